@@ -1,0 +1,56 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addMonths } from 'date-fns/addMonths';
+
+import type { Day, Month, WallTime } from '@Types/time';
+
+export const MINUTES_PER_DAY = 1440;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 3_600_000;
+export const MS_PER_DAY = 86_400_000;
+
+const MEAN_DAYS_PER_MONTH = 30.436875;
+const EPOCH = new UTCDateMini(0);
+
+export const dayOf = (time: WallTime): Day => Math.floor(time / MINUTES_PER_DAY);
+
+export const minuteOfDay = (time: WallTime): number => time - dayOf(time) * MINUTES_PER_DAY;
+
+export const timeOn = (day: Day, minute = 0): WallTime => day * MINUTES_PER_DAY + minute;
+
+export const nextFullHour = (time: WallTime): WallTime => (Math.floor(time / 60) + 1) * 60;
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: Day): number => ((day % 7) + 11) % 7;
+
+/** The first such weekday on or after `from`. */
+export const comingWeekday = (from: Day, weekday: number): Day =>
+  from + ((weekday - weekdayOf(from) + 7) % 7);
+
+const monthStarts = new Map<Month, Day>();
+
+export function firstDayOf(month: Month): Day {
+  let first = monthStarts.get(month);
+  if (first === undefined) {
+    first = addMonths(EPOCH, month).getTime() / MS_PER_DAY;
+    monthStarts.set(month, first);
+  }
+  return first;
+}
+
+export function monthOf(day: Day): Month {
+  const estimate = Math.floor(day / MEAN_DAYS_PER_MONTH);
+  if (day < firstDayOf(estimate)) return estimate - 1;
+  return day < firstDayOf(estimate + 1) ? estimate : estimate + 1;
+}
+
+/** `monthOfYear` counts from 0. */
+export const monthIn = (year: number, monthOfYear: number): Month =>
+  (year - 1970) * 12 + monthOfYear;
+
+export const yearOf = (month: Month): number => 1970 + Math.floor(month / 12);
+
+export const dayOfMonth = (day: Day): number => day - firstDayOf(monthOf(day)) + 1;
+
+/** That day of the month, or the month's last when it is too short. */
+export const clampedDay = (month: Month, date: number): Day =>
+  Math.min(firstDayOf(month) + date, firstDayOf(month + 1)) - 1;
