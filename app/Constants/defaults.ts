@@ -1,0 +1,14 @@
+import type { Settings } from '@Types/records';
+
+import { DEFAULT_COLOUR } from './swatches';
+
+export const DEFAULT_SETTINGS: Settings = {
+  theme: 'system',
+  snoozeMinutes: 10,
+  defaultColour: DEFAULT_COLOUR,
+  weekStart: 'mon',
+  fullScreenDefault: false,
+  sound: true,
+  vibrate: true,
+  onboardingDone: false,
+};

@@ -1,0 +1,32 @@
+import type { Change, OccurrenceRef, OccurrenceState, Task } from '@Types/records';
+
+import type { Book } from './Book';
+
+/** The change that takes back `change`, which must add no task and not yet be in the book. */
+export function inverseOf(book: Book, change: Change): Change {
+  const tasks: Task[] = [];
+  const states: OccurrenceState[] = [];
+  const clearedStates: OccurrenceRef[] = [];
+  for (const task of change.tasks ?? []) {
+    const log = book.get(task.id);
+    if (!log) continue;
+    tasks.push(log.task);
+    // Another browser tab may purge a deleted task while Undo is still on offer here.
+    if (task.deletedAt !== null) for (const state of log.statesFrom()) states.push(state);
+  }
+  for (const ref of [...(change.states ?? []), ...(change.clearedStates ?? [])]) {
+    const old = book.get(ref.taskId)?.stateAt(ref.occurrenceAt);
+    if (old) states.push(old);
+    else clearedStates.push(ref);
+  }
+  return { tasks, states, clearedStates };
+}
+
+export const mergeChanges = (changes: readonly Change[]): Change => ({
+  tasks: changes.flatMap((change) => change.tasks ?? []),
+  states: changes.flatMap((change) => change.states ?? []),
+  clearedStates: changes.flatMap((change) => change.clearedStates ?? []),
+});
+
+export const deletedTaskIds = (change: Change): string[] =>
+  (change.tasks ?? []).filter((task) => task.deletedAt !== null).map((task) => task.id);

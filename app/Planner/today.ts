@@ -1,0 +1,58 @@
+import { UPCOMING_DAYS } from '@Constants/limits';
+import type { Day, Moment } from '@Types/time';
+import { insertSorted } from '@Utils/sorted';
+
+import { byDueTime, type Occurrence, occurrencesByDay, statusOf } from './occurrences';
+import { backlogOf, displacedOf, tickedBetween } from './openOccurrences';
+import type { TaskLog } from './TaskLog';
+import { dayOf } from './time';
+
+export interface OverdueRow extends Occurrence {
+  /** How many more of its series are overdue. */
+  earlier: number;
+}
+
+/** An occurrence is in one of these lists only. */
+export interface Agenda {
+  day: Day;
+  overdue: OverdueRow[];
+  today: Occurrence[];
+  /** Tomorrow and the six days after. */
+  upcoming: Occurrence[][];
+}
+
+/** `logs` must hold every unfinished task, and every task near today and the week ahead. */
+export function agendaOf(logs: readonly TaskLog[], now: Moment): Agenda {
+  const [dueToday = [], ...upcoming] = occurrencesByDay(logs, now.day, 1 + UPCOMING_DAYS);
+  const today = dueToday.filter((occurrence) => {
+    const status = statusOf(occurrence, now);
+    return status === 'upcoming' || status === 'snoozed' || status === 'done';
+  });
+  // An earlier day's occurrence is today's business while snoozed, and once ticked off today.
+  for (const log of logs) {
+    const carried = [
+      ...displacedOf(log).filter((each) => statusOf(each, now) === 'snoozed'),
+      ...tickedBetween(log, now.day, now.day, now).map((tick) => tick.occurrence),
+    ];
+    for (const occurrence of carried) {
+      if (dayOf(occurrence.dueAt) < now.day) insertSorted(today, occurrence, byDueTime);
+    }
+  }
+  return { day: now.day, overdue: overdueRows(logs, now), today, upcoming };
+}
+
+/** One row per series: its latest overdue occurrence. */
+function overdueRows(logs: readonly TaskLog[], now: Moment): OverdueRow[] {
+  const bySeries = new Map<string, OverdueRow>();
+  for (const log of logs) {
+    const { count, latest } = backlogOf(log, now, 1);
+    if (latest.length === 0) continue;
+    const other = bySeries.get(log.task.seriesId);
+    const last = latest.reduce(
+      (a, b) => (byDueTime(a, b) > 0 ? a : b),
+      other ?? (latest[0] as Occurrence),
+    );
+    bySeries.set(log.task.seriesId, { ...last, earlier: count + (other ? other.earlier : -1) });
+  }
+  return [...bySeries.values()].sort(byDueTime);
+}
