@@ -1,0 +1,140 @@
+import { DEFAULT_SETTINGS } from '@Constants/defaults';
+import type {
+  Alarm,
+  AlarmAction,
+  AlarmDevice,
+  AlarmPreferences,
+  Alert,
+  PermissionState,
+  Reserve,
+} from '@Types/alarms';
+import type { OccurrenceRef } from '@Types/records';
+import type { Clock, Moment } from '@Types/time';
+
+import { RingEngine } from './RingEngine';
+
+export const GRANTED: PermissionState = {
+  notifications: 'granted',
+  canRing: true,
+  exact: null,
+  channelOpen: null,
+  fullScreen: null,
+  batteryUnrestricted: null,
+  lastFailure: null,
+};
+
+/** Rings only when `catchUp` is called, so a test fires alarms by hand and a browser by timer. */
+export class InMemoryScheduler implements AlarmDevice {
+  permission = GRANTED;
+  preferences: AlarmPreferences = DEFAULT_SETTINGS;
+  readonly openSystemPage = null;
+
+  private handler: ((action: AlarmAction) => Promise<void>) | undefined;
+  private readonly alertListeners = new Set<(alerts: Alert[]) => void>();
+  private delivery = Promise.resolve();
+  private reportedVersion = -1;
+
+  /** `onStep` hears of every step, with the alerts that it posted. */
+  constructor(
+    private readonly clock: Clock,
+    public engine = new RingEngine(),
+    private readonly onStep: (posted: Alert[]) => void = () => {},
+  ) {}
+
+  readonly reserve = {
+    held: async () => {
+      const stamps = new Map<string, string>();
+      // An alert that outlived its reserve is listed too, so that the next hand-over settles it.
+      for (const { taskId } of this.engine.shown.values()) stamps.set(taskId, '');
+      for (const { taskId, stamp } of this.engine.reserves.values()) stamps.set(taskId, stamp);
+      return Object.fromEntries(stamps);
+    },
+    replace: async (reserves: Reserve[], droppedTaskIds: string[]) =>
+      this.run((now) => this.engine.replace(reserves, droppedTaskIds, now)),
+  };
+
+  async schedule(alarm: Alarm): Promise<string | null> {
+    return this.permission.canRing ? this.run((now) => this.engine.schedule(alarm, now)) : null;
+  }
+
+  async cancel(systemNotificationId: string): Promise<void> {
+    this.run((now) => this.engine.cancel(systemNotificationId, now));
+  }
+
+  async cancelAll(): Promise<void> {
+    this.engine = new RingEngine();
+    this.reportedVersion = -1;
+    this.run(() => {});
+  }
+
+  async permissionState(): Promise<PermissionState> {
+    return this.permission;
+  }
+
+  async requestPermission(): Promise<void> {
+    if (this.permission.notifications === 'undetermined') this.permission = GRANTED;
+  }
+
+  async configure(preferences: AlarmPreferences): Promise<void> {
+    this.preferences = preferences;
+  }
+
+  onAction(handler: (action: AlarmAction) => Promise<void>): () => void {
+    this.handler = handler;
+    return () => {
+      this.handler = undefined;
+    };
+  }
+
+  onAlerts(listener: (alerts: Alert[]) => void): () => void {
+    this.alertListeners.add(listener);
+    listener([...this.engine.shown.values()]);
+    return () => void this.alertListeners.delete(listener);
+  }
+
+  async catchUp(): Promise<void> {
+    this.run(() => {});
+    await this.deliver();
+  }
+
+  async answer(alert: OccurrenceRef, action: AlarmAction['action']): Promise<void> {
+    this.run((now) => this.engine.answer(alert, action, this.preferences.snoozeMinutes, now));
+    await this.deliver();
+  }
+
+  async silence(alert: OccurrenceRef): Promise<void> {
+    this.run(() => this.engine.silence(alert));
+  }
+
+  async dismiss(alert: OccurrenceRef): Promise<void> {
+    this.run(() => this.engine.dismiss(alert));
+  }
+
+  /** Steps before the work too, so that a change never swallows an alarm that is already due. */
+  private run<Result>(work: (now: Moment) => Result): Result {
+    const now = this.clock.now();
+    const step = () => (this.permission.canRing ? this.engine.step(now) : []);
+    const posted = step();
+    const result = work(now);
+    this.onStep([...posted, ...step()]);
+    if (this.reportedVersion !== this.engine.memoryVersion) {
+      this.reportedVersion = this.engine.memoryVersion;
+      this.alertListeners.forEach((listener) => listener([...this.engine.shown.values()]));
+    }
+    return result;
+  }
+
+  /** Hands over the journal in order, acknowledging each entry once it has been saved. */
+  private deliver(): Promise<void> {
+    const drain = async () => {
+      for (let entry = this.engine.journal[0]; entry && this.handler;) {
+        const delivered = entry;
+        await this.handler(delivered.action);
+        this.run((now) => this.engine.acknowledge(delivered, now));
+        entry = this.engine.journal[0];
+      }
+    };
+    this.delivery = this.delivery.then(drain, drain);
+    return this.delivery;
+  }
+}
