@@ -1,0 +1,132 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { WantedAlarm } from '@Planner/alarmChoice';
+import type { Book } from '@Planner/Book';
+import { AlarmRows } from '@Services/Storage/AlarmRows';
+import type { KeyValue } from '@Services/Storage/keyValue';
+import { Repository } from '@Services/Storage/Repository';
+import type { AlarmDevice, Alert, PermissionState } from '@Types/alarms';
+import type { Change, OccurrenceRef, Settings } from '@Types/records';
+import type { Clock, Instant, Moment } from '@Types/time';
+import { messageOf } from '@Utils/text';
+
+import { AlarmTopUp } from './AlarmTopUp';
+
+export interface Surroundings {
+  keyValue: KeyValue;
+  clock: Clock;
+  device: AlarmDevice;
+}
+
+export interface PlannerState {
+  /** Changed in place; `revision` rises each time. */
+  book: Book;
+  revision: number;
+  settings: Settings;
+  /** The one clock reading that every screen shares. */
+  now: Moment;
+  unreadableCount: number;
+  /** Null until the first top-up has asked. */
+  permission: PermissionState | null;
+  nextAlarm: WantedAlarm | null;
+  armedCount: number;
+  /** The last top-up failed, and the next will try again. */
+  armingFails: boolean;
+  lastFailure: PermissionState['lastFailure'];
+  alerts: Alert[];
+  /** A sentence for each deletion that Undo would take back. */
+  undoable: string[];
+  /** The occurrence that a notification asked to open. */
+  openRequest: OccurrenceRef | null;
+}
+
+/** The one road for a change: storage writes it, state follows, alarms top up. */
+export class PlannerCore {
+  readonly clock: Clock;
+  readonly device: AlarmDevice;
+  readonly repository: Repository;
+  readonly alarms: AlarmTopUp;
+  readonly store: StoreApi<PlannerState>;
+
+  constructor({ keyValue, clock, device }: Surroundings) {
+    this.clock = clock;
+    this.device = device;
+    this.repository = new Repository(keyValue);
+    this.repository.open();
+    this.alarms = new AlarmTopUp(device, clock, this.repository, new AlarmRows(keyValue));
+    this.store = createStore<PlannerState>(() => ({
+      ...this.stored(),
+      revision: 0,
+      permission: null,
+      nextAlarm: null,
+      armedCount: 0,
+      armingFails: false,
+      lastFailure: null,
+      alerts: [],
+      undoable: [],
+      openRequest: null,
+    }));
+    this.repository.onPageLost = (taskId) => {
+      this.repository.recount(taskId);
+      this.publish();
+    };
+  }
+
+  /** The book as it is stored now, which another browser tab may have changed. */
+  currentBook(): Book {
+    if (this.repository.refresh()) this.publish();
+    return this.repository.book;
+  }
+
+  /** Throws, and changes nothing, if the write fails. Resolves to whether alarms are in line. */
+  commit(change: Change, changedAt: Instant = this.clock.now().instant): Promise<boolean> {
+    const taskIds = this.repository.commit(change, changedAt);
+    this.alarms.noteChanged(taskIds);
+    if (taskIds.length > 0) this.publish();
+    return this.topUp();
+  }
+
+  updateSettings(fields: Partial<Settings>): Promise<boolean> {
+    this.currentBook();
+    this.repository.saveSettings({ ...this.repository.settings, ...fields });
+    this.store.setState({ settings: this.repository.settings });
+    return this.topUp();
+  }
+
+  /** Never rejects: a failure is recorded, and the next top-up tries again. */
+  async topUp(): Promise<boolean> {
+    try {
+      const { permission, armed } = await this.alarms.run();
+      const known = this.store.getState().permission;
+      this.store.setState({
+        permission: JSON.stringify(known) === JSON.stringify(permission) ? known : permission,
+        nextAlarm: armed[0] ?? null,
+        armedCount: armed.length,
+        armingFails: false,
+      });
+      return true;
+    } catch (error) {
+      this.noteFailure(error);
+      this.store.setState({ armingFails: true });
+      return false;
+    }
+  }
+
+  noteFailure(error: unknown): void {
+    const lastFailure = { at: this.clock.now().instant, message: messageOf(error) };
+    this.store.setState({ lastFailure });
+  }
+
+  tick(): void {
+    this.store.setState({ now: this.clock.now() });
+  }
+
+  publish(): void {
+    this.store.setState(({ revision }) => ({ ...this.stored(), revision: revision + 1 }));
+  }
+
+  private stored() {
+    const { book, settings, unreadableCount } = this.repository;
+    return { book, settings, unreadableCount, now: this.clock.now() };
+  }
+}
