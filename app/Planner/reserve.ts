@@ -18,7 +18,8 @@ const LOOK_BACK_DAYS = 3;
 
 export const termOf = (now: Moment): number => Math.floor(now.day / TERM_DAYS);
 
-export const reserveStamp = (log: TaskLog, now: Moment): string => `${log.revision}:${termOf(now)}`;
+export const reserveStamp = (log: TaskLog, now: Moment): string =>
+  `${log.revision}:${log.changedAt}:${termOf(now)}`;
 
 /** Null when the task has nothing to ring or to keep on show. */
 export function reserveOf(log: TaskLog, now: Moment): Reserve | null {

@@ -1,10 +1,12 @@
 import { AlarmQueue, type WantedAlarm } from '@Planner/alarmChoice';
 import type { Book } from '@Planner/Book';
 import { reserveOf, reserveStamp, termOf } from '@Planner/reserve';
+import { TEST_TASK_ID } from '@Services/Alarms/testAlarm';
 import type { AlarmRows } from '@Services/Storage/AlarmRows';
 import type { Repository } from '@Services/Storage/Repository';
 import type { AlarmDevice, AlarmPreferences, PermissionState, Reserve } from '@Types/alarms';
 import type { Clock } from '@Types/time';
+import { takeTurns } from '@Utils/turns';
 
 /** Keeps each call across the native bridge small. */
 const TASKS_PER_HAND_OVER = 200;
@@ -22,7 +24,9 @@ export class AlarmTopUp {
   private configured = '';
   private readonly toRequeue = new Set<string>();
   private readonly toHandOver = new Set<string>();
-  private turn: Promise<unknown> = Promise.resolve();
+  /** Tasks that the platform knows nothing of, so that it need not be told to drop them. */
+  private readonly unheld = new Set<string>();
+  private readonly inTurn = takeTurns();
 
   constructor(
     private readonly device: AlarmDevice,
@@ -68,12 +72,6 @@ export class AlarmTopUp {
     });
   }
 
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.turn.then(work, work);
-    this.turn = result;
-    return result;
-  }
-
   private async configure({ snoozeMinutes, sound, vibrate }: AlarmPreferences): Promise<void> {
     const preferences = { snoozeMinutes, sound, vibrate };
     const wanted = JSON.stringify(preferences);
@@ -88,7 +86,10 @@ export class AlarmTopUp {
     if (this.checked?.book === book && this.checked.term === termOf(now)) return;
     const held = new Map(Object.entries(await this.device.reserve.held()));
     for (const row of this.rows.all()) if (!held.get(row.taskId)) this.rows.remove(row.id);
+    held.delete(TEST_TASK_ID);
+    this.unheld.clear();
     for (const log of book.unfinished()) {
+      if (!held.has(log.task.id)) this.unheld.add(log.task.id);
       if (held.get(log.task.id) !== reserveStamp(log, now)) this.toHandOver.add(log.task.id);
       held.delete(log.task.id);
     }
@@ -105,11 +106,13 @@ export class AlarmTopUp {
       for (const taskId of this.toHandOver) {
         const log = this.repository.book.get(taskId);
         const reserve = log && reserveOf(log, now);
+        this.toHandOver.delete(taskId);
+        if (this.unheld.delete(taskId) && !reserve) continue;
         if (reserve) reserves.push(reserve);
         else dropped.push(taskId);
-        this.toHandOver.delete(taskId);
         if (taskIds.push(taskId) === TASKS_PER_HAND_OVER) break;
       }
+      if (taskIds.length === 0) return;
       try {
         await this.device.reserve.replace(reserves, dropped);
       } catch (error) {

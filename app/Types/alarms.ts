@@ -92,6 +92,8 @@ export interface AlarmDevice extends AlarmScheduler {
   silence(alert: OccurrenceRef): Promise<void>;
   /** The same as swiping the notification away: neither Done nor skip. */
   dismiss(alert: OccurrenceRef): Promise<void>;
+  /** Rings a full-screen alarm of no task in 10 s. Its answers never reach `onAction`. */
+  sendTest(): Promise<void>;
   /** Null where the app cannot open the system's settings. */
   openSystemPage: ((page: SystemPage) => Promise<void>) | null;
 }

@@ -11,7 +11,9 @@ import type {
 import type { OccurrenceRef } from '@Types/records';
 import type { Clock, Moment } from '@Types/time';
 
+import { JournalDelivery } from './JournalDelivery';
 import { RingEngine } from './RingEngine';
+import { newTestReserve } from './testAlarm';
 
 export const GRANTED: PermissionState = {
   notifications: 'granted',
@@ -29,9 +31,7 @@ export class InMemoryScheduler implements AlarmDevice {
   preferences: AlarmPreferences = DEFAULT_SETTINGS;
   readonly openSystemPage = null;
 
-  private handler: ((action: AlarmAction) => Promise<void>) | undefined;
   private readonly alertListeners = new Set<(alerts: Alert[]) => void>();
-  private delivery = Promise.resolve();
   private reportedVersion = -1;
 
   /** `onStep` hears of every step, with the alerts that it posted. */
@@ -52,6 +52,14 @@ export class InMemoryScheduler implements AlarmDevice {
     replace: async (reserves: Reserve[], droppedTaskIds: string[]) =>
       this.run((now) => this.engine.replace(reserves, droppedTaskIds, now)),
   };
+
+  private readonly delivery = new JournalDelivery(
+    {
+      read: async () => [...this.engine.journal],
+      acknowledge: async (entry) => this.run((now) => this.engine.acknowledge(entry, now)),
+    },
+    this.reserve,
+  );
 
   async schedule(alarm: Alarm): Promise<string | null> {
     return this.permission.canRing ? this.run((now) => this.engine.schedule(alarm, now)) : null;
@@ -80,10 +88,7 @@ export class InMemoryScheduler implements AlarmDevice {
   }
 
   onAction(handler: (action: AlarmAction) => Promise<void>): () => void {
-    this.handler = handler;
-    return () => {
-      this.handler = undefined;
-    };
+    return this.delivery.listen(handler);
   }
 
   onAlerts(listener: (alerts: Alert[]) => void): () => void {
@@ -94,12 +99,12 @@ export class InMemoryScheduler implements AlarmDevice {
 
   async catchUp(): Promise<void> {
     this.run(() => {});
-    await this.deliver();
+    await this.delivery.deliver();
   }
 
   async answer(alert: OccurrenceRef, action: AlarmAction['action']): Promise<void> {
     this.run((now) => this.engine.answer(alert, action, this.preferences.snoozeMinutes, now));
-    await this.deliver();
+    await this.delivery.deliver();
   }
 
   async silence(alert: OccurrenceRef): Promise<void> {
@@ -108,6 +113,10 @@ export class InMemoryScheduler implements AlarmDevice {
 
   async dismiss(alert: OccurrenceRef): Promise<void> {
     this.run(() => this.engine.dismiss(alert));
+  }
+
+  sendTest(): Promise<void> {
+    return this.reserve.replace([newTestReserve(this.clock.now())], []);
   }
 
   /** Steps before the work too, so that a change never swallows an alarm that is already due. */
@@ -122,19 +131,5 @@ export class InMemoryScheduler implements AlarmDevice {
       this.alertListeners.forEach((listener) => listener([...this.engine.shown.values()]));
     }
     return result;
-  }
-
-  /** Hands over the journal in order, acknowledging each entry once it has been saved. */
-  private deliver(): Promise<void> {
-    const drain = async () => {
-      for (let entry = this.engine.journal[0]; entry && this.handler;) {
-        const delivered = entry;
-        await this.handler(delivered.action);
-        this.run((now) => this.engine.acknowledge(delivered, now));
-        entry = this.engine.journal[0];
-      }
-    };
-    this.delivery = this.delivery.then(drain, drain);
-    return this.delivery;
   }
 }
