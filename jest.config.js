@@ -1,4 +1,5 @@
 const aliases = {
+  '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
   '^@Modules/(.*)$': '<rootDir>/modules/$1',
   '^@(Components|Constants|Hooks|Planner|Routes|Screens|Services|Stores|Types|Utils)/(.*)$':
     '<rootDir>/app/$1/$2',

@@ -1,0 +1,70 @@
+import { dayOf } from '../time';
+import { dayText, minuteText, readWall } from '../timeText';
+import { choose, meaningOf } from './choose';
+import { believable } from './context';
+import { findPhrases } from './findPhrases';
+import { withoutKept } from './kept';
+import { sourceOf } from './scan';
+import { partHinted, scheduleOf } from './schedule';
+import { requestWords, titleWithout } from './title';
+import type { DateOrder, Meaning, QuickEntry, QuickEntryField } from './types';
+
+export type { DateOrder, QuickEntry, QuickEntryChip, QuickEntryField } from './types';
+
+function fieldsOf(means: Meaning, whole: Meaning): QuickEntryField[] {
+  const fields: QuickEntryField[] = [];
+  if (means.day || means.firstDay) fields.push('date');
+  // "Tonight" gives the time only when no hour is named.
+  const isOnlyPart = !means.day && !means.repeat;
+  if (means.time || (means.part && (!whole.time || isOnlyPart))) fields.push('time');
+  if (means.repeat) fields.push('repeat');
+  if (means.until) fields.push('until');
+  return fields;
+}
+
+/**
+ * Reads the date, time and repeat out of a typed task.
+ *
+ * @param now A wall-clock time such as `2027-01-06T10:20`.
+ * @param keptInTitle The text of chips that the person removed. Those words are not read.
+ */
+export function readQuickEntry(
+  text: string,
+  now: string,
+  dateOrder: DateOrder = 'dmy',
+  keptInTitle: readonly string[] = [],
+): QuickEntry {
+  const wall = readWall(now);
+  if (wall === null) throw new RangeError(`"${now}" is not a time such as 2027-01-06T10:20`);
+  const setting = { now: wall, today: dayOf(wall), dateOrder };
+  const source = sourceOf(text);
+  const { typed, folded } = source;
+
+  const believed = believable(findPhrases(folded, setting), source);
+  const choice = choose(withoutKept(believed, folded, keptInTitle), folded);
+  const refused = 'unsupported' in choice ? choice.unsupported : null;
+  const chosen = 'phrases' in choice ? choice.phrases : [];
+
+  const means = meaningOf(chosen);
+  const { day, minute, until, anchorDay } = scheduleOf(means, partHinted(folded), setting);
+  const read = chosen.filter((phrase) => !phrase.means.until || until !== null);
+  const request = refused ? [] : withoutKept(requestWords(folded, read), folded, keptInTitle);
+  const removed = [
+    ...read.map(({ start, end, means: own }) => ({ start, end, fields: fieldsOf(own, means) })),
+    ...request
+      .filter(({ start, end }) => !read.some((phrase) => phrase.start < end && start < phrase.end))
+      .map((span) => ({ ...span, fields: [] })),
+  ].sort((a, b) => a.start - b.start);
+
+  return {
+    title: titleWithout(typed, removed),
+    date: day === null ? null : dayText(day),
+    time: minute === null ? null : minuteText(minute),
+    repeat: !means.repeat || means.repeat === 'unsupported' ? 'none' : means.repeat,
+    until: until === null ? null : dayText(until),
+    unsupported: refused !== null,
+    unsupportedText: refused && typed.slice(refused.start, refused.end),
+    anchorDay,
+    chips: removed.map(({ start, end, fields }) => ({ text: typed.slice(start, end), fields })),
+  };
+}

@@ -1,0 +1,78 @@
+import { comingWeekday, weekdayOf } from '../../time';
+import { dayAfter, fixed, inWeekOf } from '../days';
+import { found, type Rule, rule, UNUSABLE_DAY } from '../scan';
+import { anyOf, FULL_WEEKDAY, TOMORROW, WEEKDAY, weekdayNamed } from '../words';
+
+const SUNDAY = 0;
+const SATURDAY = 6;
+const NEXT = '(?:next|nxt)';
+const IS_FULL_WEEKDAY = new RegExp(`^${FULL_WEEKDAY}$`);
+
+const todayOrTomorrow = rule(
+  `(?:later (?:on )?)?(?:today|2day|tdy)|((?:the )?day after )?(${TOMORROW})`,
+  ([, dayAfterIt, tomorrow], { today }) =>
+    found({ day: fixed(today + (tomorrow ? 1 : 0) + (dayAfterIt ? 1 : 0)) }),
+);
+
+const comingDay = rule(`(this coming |this |coming )?(${WEEKDAY})`, ([, which, name = '']) => {
+  const day = {
+    kind: 'weekday',
+    weekday: weekdayNamed(name),
+    mayBeToday: which === 'this ',
+  } as const;
+  if (which) return found({ day });
+  return found({ day }, IS_FULL_WEEKDAY.test(name) ? 'closedOrPreceded' : 'closed');
+});
+
+const dayOfNextWeek = rule(
+  `${NEXT} (?:week,? (?:on )?)?(${WEEKDAY})|(${WEEKDAY}),? (?:of )?${NEXT} week`,
+  ([, after, name = after ?? ''], { today }) =>
+    found({ day: fixed(inWeekOf(today + 7, weekdayNamed(name))) }),
+);
+
+const dayOfThisWeek = rule(`(${WEEKDAY}) this week`, ([, name = ''], { today }) => {
+  const day = inWeekOf(today, weekdayNamed(name));
+  return day < today ? UNUSABLE_DAY : found({ day: fixed(day) });
+});
+
+const nextWeekOrMonth = rule(`${NEXT} (?:(week|wk)|month)`, ([, week], { today }) => {
+  const day = week ? today + 7 : dayAfter(today, { months: 1, days: 0, minutes: 0 });
+  return found({ day: fixed(day) }, 'closedOrPreceded');
+});
+
+const weekend = rule(
+  `(?:this|(?:at|on|over) the|(${NEXT})) (?:weekend|wknd)`,
+  ([, next], { today }) => {
+    const coming = weekdayOf(today) === SUNDAY ? today : comingWeekday(today, SATURDAY);
+    return found({ day: fixed(next ? inWeekOf(today + 7, SATURDAY) : coming) }, 'notDescribing');
+  },
+);
+
+/** Days that are past or open to two readings. A time beside them must not ring today. */
+const unclearDay = rule(
+  [
+    `yesterday|last (?:night|week|${WEEKDAY})`,
+    `(?:${WEEKDAY}|week) after next|(?:${FULL_WEEKDAY}|${TOMORROW}) week`,
+    `${WEEKDAY}(?: ?[/&+-] ?| (?:and|or|to) |,? )${WEEKDAY}`,
+    "(?:christmas|xmas|new year'?s?|boxing|valentine'?s?) (?:day|eve)",
+  ].join('|'),
+  () => UNUSABLE_DAY,
+);
+
+/** Names with a day in them. They mean nothing, and keep other rules off their words. */
+const nameWithDay = rule(
+  `${anyOf('black good cyber ash shrove palm easter maundy pancake mothering happy')} ${FULL_WEEKDAY}s?` +
+    `|sunday ${anyOf('roast school times papers? best league')}|usa today|high noon`,
+  () => found({}),
+);
+
+export const NEAR_DAYS: readonly Rule[] = [
+  todayOrTomorrow,
+  comingDay,
+  dayOfNextWeek,
+  dayOfThisWeek,
+  nextWeekOrMonth,
+  weekend,
+  unclearDay,
+  nameWithDay,
+];

@@ -1,0 +1,149 @@
+import { fixed } from '../days';
+import { found, type Rule, rule } from '../scan';
+import type { DayPart, NamedTime, Needs } from '../types';
+import { anyOf, HOUR_WORD, NUMBER_WORD, numberNamed, UNTIL } from '../words';
+
+const AT =
+  '((?:at (?:about |around |approx )?|@ ?|around |(?<!(?:stop|drop|pop|swing|come) )by ))?';
+const HOUR = `(?:\\d\\d?|${HOUR_WORD})`;
+const HALF_DAY = '(?:[ap]\\.m\\.?|[ap]m)';
+const ZONE = anyOf('utc gmt bst cet cest [ecmp][sd]t et pt ist aest jst');
+/** A time in another zone is not this clock's time, so it stays in the title. */
+const END = `(?: ?-?ish| sharp)?(?! ?(?:${HALF_DAY} )?${ZONE}\\b)`;
+
+function timeNamed(hourWords: string, minute: number, halfDay?: string): NamedTime | null {
+  const hour = numberNamed(hourWords);
+  if (hour > 23 || minute > 59) return null;
+  if (hour === 0 || hour > 12) {
+    const contradicts = halfDay?.startsWith(hour === 0 ? 'p' : 'a');
+    return contradicts ? null : { hour, minute, settled: true };
+  }
+  if (!halfDay) return { hour, minute, settled: hourWords.startsWith('0') };
+  return { hour: (hour % 12) + (halfDay.startsWith('p') ? 12 : 0), minute, settled: true };
+}
+
+const foundTime = (time: NamedTime | null, needs: Needs) => time && found({ time }, needs);
+
+// "930am", "9.30 pm", "at 9 30 pm"; without "at", "room 9 10am" is a room and a time.
+const withHalfDay = rule(
+  `${AT}(${HOUR})(?:(?:[:.]|(?<=at \\d\\d?) )?(\\d\\d))? ?(${HALF_DAY}|(?<=\\d)[ap])${END}`,
+  ([, at, hour = '', minute, halfDay = '']) => {
+    const isOneLetter = halfDay.length === 1 && !minute;
+    const needs = !isOneLetter ? 'nothing' : at ? 'closed' : 'preceded';
+    return foundTime(timeNamed(hour, Number(minute ?? 0), halfDay), needs);
+  },
+);
+
+const withColon = rule(
+  `${AT}(\\d\\d?):(\\d\\d)(?::00| ?hrs|h)?${END}`,
+  ([, at, hour = '', minute]) => {
+    const mayBeVerse = !at && hour.length === 1 && Number(minute) % 5 !== 0;
+    return foundTime(timeNamed(hour, Number(minute)), mayBeVerse ? 'neighbour' : 'nothing');
+  },
+);
+
+const MEASURED = /\b(?:bake|roast|oven|preheat|thermostat|heating|sell|priced?|valued?|wash)\b/;
+
+// "at 5", "tomorrow 9", "at 9.30", "friday 1430"
+const bareNumber = rule(
+  `${AT}(${HOUR})(?:(\\.|h|(?<=at \\d\\d?) )?(\\d\\d))?( ?hrs|h)?${END}`,
+  ({ input, 1: at, 2: hour = '', 3: mark, 4: minute, 5: hours }) => {
+    const time = timeNamed(hour, Number(minute ?? 0));
+    if (!time || (time.hour === 0 && !minute)) return null;
+    const isLarge = minute ? !mark : time.hour > 12;
+    if (isLarge && MEASURED.test(input)) return null;
+    if (hours && !minute && time.hour <= 12) return null;
+    if (at?.includes('@') || at?.startsWith('at')) return found({ time }, 'closedOrPreceded');
+    if (at) return found({ time }, time.hour <= 12 || minute ? 'closed' : 'preceded');
+    const isMilitary = minute && hour.length === 2 && (hours || mark === 'h');
+    if (isMilitary) return found({ time: { ...time, settled: true } }, 'closed');
+    return /^\d/.test(hour) ? found({ time }, 'preceded') : null;
+  },
+);
+
+const oClock = rule(
+  `${AT}(${HOUR}) ?(?:o'? ?clock|ish)(?: (${HALF_DAY}))?${END}`,
+  ([, , hour = '', halfDay]) => foundTime(timeNamed(hour, 0, halfDay), 'nothing'),
+);
+
+const pastOrTo = rule(
+  `${AT}(?:(half)(?: past)?|(?:(?:a )?(quarter)|(5|10|20|25|five|ten|twenty(?:[ -]five)?)(?: min(?:ute)?s)?) (past|after|to)) (${HOUR})(?: ?(${HALF_DAY}))?${END}`,
+  ([words, at, half, quarter, count = '', direction, hour = '', halfDay]) => {
+    const minutes = half ? 30 : quarter ? 15 : numberNamed(count);
+    const time = timeNamed(hour, direction === 'to' ? -minutes : minutes, halfDay);
+    if (direction === 'to' && /^\d/.test(count) && !at) return null;
+    // "half one" and "five to ten" are also amounts.
+    const isPlain = quarter || words.includes('past');
+    return foundTime(time, isPlain ? 'nothing' : at ? 'closedOrPreceded' : 'neighbour');
+  },
+);
+
+const inWords = rule(
+  `${AT}(${HOUR_WORD})[ -]((?=fifteen|twenty|thirty|forty|fifty|ten)${NUMBER_WORD})(?: (${HALF_DAY}))?${END}`,
+  ([, at, hour = '', minute = '', halfDay]) =>
+    foundTime(
+      timeNamed(hour, numberNamed(minute), halfDay),
+      halfDay ? 'nothing' : at ? 'closedOrPreceded' : 'neighbour',
+    ),
+);
+
+const noonOrMidnight = rule(
+  `${AT}(?:12(?::00)? ?)?(?:noon|mid-?day|(midnight))${END}`,
+  ([, at, midnight]) =>
+    foundTime(
+      { hour: midnight ? 0 : 12, minute: 0, settled: true, endsDay: Boolean(midnight) },
+      at ? 'nothing' : 'closedOrPreceded',
+    ),
+);
+
+const RANGE_END = `(\\d\\d?)(?:[:.](\\d\\d))? ?(${HALF_DAY})?`;
+
+/** A reminder rings at the start of "2-4pm". */
+const range = rule(
+  `(from |at |between )?${RANGE_END}(?: ?- ?| (?:to|${UNTIL}) |(?<=between \\S+) and )${RANGE_END}${END}`,
+  ([words, lead, hour = '', minute, halfDay, lastHour = '', lastMinute, lastHalfDay]) => {
+    const last = timeNamed(lastHour, Number(lastMinute ?? 0), lastHalfDay);
+    let time = timeNamed(hour, Number(minute ?? 0), halfDay ?? lastHalfDay);
+    if (!last || !time || (lead === 'at ' && /^at (?:5|10|20|25) to/.test(words))) return null;
+    // "Room 4 - 5pm"
+    if (!lead && !minute && !halfDay && words.includes(' - ')) return null;
+    // "11-1pm" starts in the morning.
+    if (!halfDay && lastHalfDay && time.hour > last.hour) {
+      time = { ...time, hour: (time.hour + 12) % 24 };
+    }
+    return found({ time }, halfDay || lastHalfDay || words.includes(':') ? 'nothing' : 'preceded');
+  },
+);
+
+export const DAY_PART = '(?:morning|afternoon|evening|night|lunch ?time)';
+
+export function partNamed(word: string): DayPart {
+  if (/^(?:morn|am|first)/.test(word)) return 'morning';
+  if (/^(?:after|arvo|pm)/.test(word)) return 'afternoon';
+  if (word.startsWith('lunch')) return 'lunchtime';
+  return word.startsWith('eve') ? 'evening' : 'night';
+}
+
+const partOfToday = rule(
+  `(?:later )?(?:tonight|tonite|2nite|2night|this (${DAY_PART}|eve|arvo))`,
+  ([, part = 'night'], { today }) => found({ day: fixed(today), part: partNamed(part) }),
+);
+
+const partOfDay = rule(
+  `(in the |at |first thing(?: in the)? )?(${DAY_PART})|(morn|eve|nite|arvo|am|pm|first thing)`,
+  ([, lead, part, short]) =>
+    found({ part: partNamed(part ?? short ?? '') }, lead ? 'closed' : 'preceded'),
+);
+
+export const TIMES: readonly Rule[] = [
+  range,
+  withHalfDay,
+  withColon,
+  oClock,
+  bareNumber,
+  pastOrTo,
+  inWords,
+  noonOrMidnight,
+  partOfToday,
+  partOfDay,
+];

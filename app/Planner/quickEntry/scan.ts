@@ -1,0 +1,69 @@
+import type { Finding, Meaning, Needs, Phrase, Setting, Source, Span } from './types';
+
+export interface Rule {
+  pattern: RegExp;
+  /** Null when the words turn out not to be a phrase of this kind. */
+  read(match: RegExpExecArray, setting: Setting): Finding | null;
+}
+
+// Stricter than \b, which would find "5" in "£5", "monday" in "monday's" and "9" in "9:3".
+const WORD_START = '(?<![^ ,;:(\\[!?~*])(?<!\\d[,:])';
+const WORD_END = "(?![\\w%°/@=]|['.-]\\w|[:,]\\d)";
+
+export const rule = (pattern: string, read: Rule['read']): Rule => ({
+  pattern: new RegExp(`${WORD_START}(?:${pattern})${WORD_END}`, 'g'),
+  read,
+});
+
+export const found = (means: Meaning, needs: Needs = 'nothing'): Finding => ({ means, needs });
+
+export const UNUSABLE_DAY: Finding = {
+  means: { day: { kind: 'fixed', day: 0 } },
+  needs: 'nothing',
+  unusable: true,
+};
+
+const blanked = (text: string): string => '_'.repeat(text.length);
+
+export function sourceOf(text: string): Source {
+  const typed = text.replace(/\s+/g, ' ').trim();
+  const folded = typed
+    .replace(/[‘’]/g, "'")
+    .replace(/[–—]/g, '-')
+    // Quoted words are a name, and other alphabets' letters must count as parts of words.
+    .replace(/["“][^"“”]*["”]|[\u00c0-\u1fff]+/g, blanked)
+    .replace(/[\u2600-\u27bf\ud800-\udfff\ufe0f]/g, '*')
+    .replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
+  return { typed, folded };
+}
+
+/** Enough for the few words that any rule looks at, and keeps long texts linear. */
+const REACH = 40;
+
+export const textBefore = (text: string, { start }: Span): string =>
+  text.slice(Math.max(0, start - REACH), start);
+
+export const textAfter = (text: string, { end }: Span): string => text.slice(end, end + REACH);
+
+/** Every phrase that the rules find, in order. Of two that overlap, the first and longest stays. */
+export function scan(folded: string, rules: readonly Rule[], setting: Setting): Phrase[] {
+  const all: Phrase[] = [];
+  for (const { pattern, read } of rules) {
+    pattern.lastIndex = 0;
+    for (let match = pattern.exec(folded); match; match = pattern.exec(folded)) {
+      const finding = read(match, setting);
+      if (finding) all.push({ ...finding, start: match.index, end: pattern.lastIndex });
+      else pattern.lastIndex = match.index + 1;
+    }
+  }
+  // Hermes' sort has not always been stable, so the rules' order is compared too.
+  const ordered = [...all].sort(
+    (a, b) => a.start - b.start || b.end - a.end || all.indexOf(a) - all.indexOf(b),
+  );
+  let reached = 0;
+  return ordered.filter((phrase) => {
+    if (phrase.start < reached) return false;
+    reached = phrase.end;
+    return true;
+  });
+}

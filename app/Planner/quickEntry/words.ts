@@ -1,0 +1,59 @@
+/** Words and fragments of patterns that several kinds of phrase share. None of them captures. */
+
+export const anyOf = (words: string): string => `(?:${words.trim().split(/\s+/).join('|')})`;
+
+const WEEKDAY_STEMS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+export const FULL_WEEKDAY = anyOf(`sunday monday tuesday wednesday thursday friday saturday
+  wedn?sday wendsday wensday thurday tusday saterday`);
+export const WEEKDAY = `(?:${FULL_WEEKDAY}|${anyOf('sun mon tues? weds? thur?s? fri sat')}\\.?)`;
+
+/** 0 is Sunday. Two letters are enough, and survive the usual misspellings. */
+export const weekdayNamed = (word: string): number =>
+  WEEKDAY_STEMS.findIndex((stem) => word.startsWith(stem.slice(0, 2)));
+
+export const MONTH = `(?:${anyOf(`january february march april may june july august september
+  october november december`)}|${anyOf('jan feb mar apr jun jul aug sept? oct nov dec')}\\.?)`;
+
+export const TOMORROW = anyOf(
+  'tomm?orr?ow tomm?orr?o tomoz tomo tmrw? tmw tmro tomrw 2morrow 2moro',
+);
+
+const SMALL_NUMBERS = `one two three four five six seven eight nine ten eleven twelve thirteen
+  fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+
+export const HOUR_WORD = anyOf(SMALL_NUMBERS.slice(0, 12).join(' '));
+export const NUMBER_WORD = `(?:${anyOf(TENS.join(' '))}(?:[ -]${anyOf(
+  SMALL_NUMBERS.slice(0, 9).join(' '),
+)})?|${anyOf(SMALL_NUMBERS.join(' '))})`;
+
+/** Reads digits or a `NUMBER_WORD`. */
+export function numberNamed(words: string): number {
+  if (/^\d/.test(words)) return Number(words);
+  return words.split(/[ -]/).reduce((sum, word) => {
+    const tens = TENS.indexOf(word);
+    return sum + (tens >= 0 ? (tens + 2) * 10 : SMALL_NUMBERS.indexOf(word) + 1);
+  }, 0);
+}
+
+export const ORDINAL_DIGITS = '\\d\\d?(?:st|nd|rd|th)';
+export const ORDINAL_WORD = `(?:(?:twenty|thirty)[ -])?${anyOf(`first second third fourth fifth sixth
+  seventh eighth ninth tenth eleventh twelfth (?:thir|four|fif|six|seven|eigh|nine)teenth twentieth
+  thirtieth`)}`;
+export const ORDINAL = `(?:${ORDINAL_DIGITS}|${ORDINAL_WORD})`;
+
+export const EVERY = '(?:(?:repeat(?:s|ing)?|recurring) )?(?:every|each)';
+export const UNTIL = "(?:until+|'?till?|through|thru)";
+export const AND = '(?:,? (?:and|&|\\+) |, ?| ?[/&+] ?)';
+
+/** Words that begin the next part of a sentence, so the phrase before them describes no noun. */
+export const JOINING_WORD = anyOf(`about after and at because before but by for from if in into near
+  on or please pls re so then to until till via when while with without w/ i i'm we don't dont
+  sharp latest asap ok thanks`);
+
+/** Verbs that tasks begin with, less those that are as often nouns ("Friday run"). */
+export const TASK_VERB = anyOf(`add apply ask attend bake book bring buy call cancel change charge
+  check clean collect confirm cook defrost do drop email empty feed fetch fill find finish fix get
+  give go grab hang have leave lock make meet message mow move need order pack pay phone pick post
+  prepare print put read remember remind renew reply return ring see sell send sign start stop
+  submit take tell text tidy turn update visit wake wash watch water write`);
