@@ -1,22 +1,26 @@
 import { ALARM_LIMIT } from '@Constants/limits';
 import { ringKey } from '@Planner/alarmChoice';
 import { refKey } from '@Planner/states';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@Planner/time';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@Planner/time';
 import type { Alarm, AlarmAction, Alert, Reserve } from '@Types/alarms';
 import type { OccurrenceRef } from '@Types/records';
 import type { Instant, Moment } from '@Types/time';
 import { compareText, insertSorted, type Order, removeSorted } from '@Utils/sorted';
 
-import { alarmsFrom, findAlarm, fireAtOf } from './reserveAlarms';
+import {
+  alarmsFrom,
+  CATCH_UP_MS,
+  findAlarm,
+  findHeir,
+  fireAtOf,
+  ON_TIME_MS,
+  REMEMBER_MS,
+} from './reserveAlarms';
 
-/** What fell due longer ago than this is missed, and is not posted. */
-const CATCH_UP_MS = 24 * MS_PER_HOUR;
-/** Long enough that no flight brings a forgotten ring back into the last 24 hours. */
-const REMEMBER_MS = 72 * MS_PER_HOUR;
 /** A clock set back further than this was wrong, so what rang under it must ring again. */
 const SET_BACK_MS = 3 * MS_PER_HOUR;
-/** Later than this, a full-screen alarm is an ordinary notification. */
-const ON_TIME_MS = 10 * MS_PER_MINUTE;
+/** A clock set back further than this has been reset, and will be put right. */
+const RESET_MS = 2 * 366 * MS_PER_DAY;
 export const RINGING_MS = 75_000;
 
 export interface JournalEntry {
@@ -95,9 +99,12 @@ export class RingEngine {
       }
       this.renew(alarm.taskId, now);
     }
+    const rangAgain = new Set(posted.map(({ taskId }) => taskId));
     this.shown.forEach((alert) => {
-      const age = Math.abs(now.instant - alert.shownAt);
-      if (alert.takesScreen && age >= RINGING_MS) this.silence(alert);
+      const age = now.instant - alert.shownAt;
+      // Otherwise a repeat that is always ignored would pile up alerts without end.
+      if (age > REMEMBER_MS && rangAgain.has(alert.taskId)) this.dismiss(alert);
+      else if (alert.takesScreen && Math.abs(age) >= RINGING_MS) this.silence(alert);
     });
     return posted;
   }
@@ -123,9 +130,10 @@ export class RingEngine {
       before.set(taskId, this.reserves.get(taskId));
       this.reserves.delete(taskId);
     }
+    const earlierParts = [...before.values()].filter((reserve) => reserve !== undefined);
     for (const reserve of reserves) {
       this.reserves.set(reserve.taskId, reserve);
-      this.quieten(reserve, now);
+      this.quieten(reserve, earlierParts, now);
     }
     this.scheduled.forEach((alarm, key) => {
       if (before.has(alarm.taskId) && !findAlarm(this.reserves.get(alarm.taskId), alarm)) {
@@ -134,9 +142,7 @@ export class RingEngine {
     });
     for (const alert of [...this.shown.values()]) {
       if (!before.has(alert.taskId)) continue;
-      const seriesId = before.get(alert.taskId)?.seriesId;
-      const heirs = reserves.filter((r) => r.taskId === alert.taskId || r.seriesId === seriesId);
-      const alarm = heirs.map((reserve) => findAlarm(reserve, alert)).find(Boolean);
+      const alarm = findHeir(alert, before.get(alert.taskId)?.seriesId, reserves);
       if (alarm?.taskId !== alert.taskId && !this.isOwedBySnooze(alert)) this.dismiss(alert);
       if (alarm) this.show({ ...alert, ...alarm });
     }
@@ -202,16 +208,19 @@ export class RingEngine {
     return alarm;
   }
 
-  /** Counts as rung whatever was already past when the task changed. */
-  private quieten(reserve: Reserve, now: Moment): void {
+  /** Counts as rung what was past when the task changed, or rang under another part of it. */
+  private quieten(reserve: Reserve, earlierParts: Reserve[], now: Moment): void {
     const until = Math.min(reserve.quietUntil, now.instant);
+    const kin = earlierParts.filter(({ seriesId }) => seriesId === reserve.seriesId);
     const quieten = (alarm: Alarm) => {
-      if (fireAtOf(alarm, now.zone) > until) return true;
-      if (!this.rung.has(ringKey(alarm))) {
+      const fireAt = fireAtOf(alarm, now.zone);
+      const isOver =
+        fireAt <= until || kin.some(({ taskId }) => this.rung.has(ringKey({ ...alarm, taskId })));
+      if (isOver && !this.rung.has(ringKey(alarm))) {
         this.rung.set(ringKey(alarm), now.instant);
         this.memoryVersion += 1;
       }
-      return false;
+      return fireAt > now.instant + REMEMBER_MS;
     };
     alarmsFrom(reserve, now.instant - REMEMBER_MS, now.zone, quieten);
   }
@@ -223,7 +232,8 @@ export class RingEngine {
     const jumped = last && (last.zone.id !== now.zone.id || now.instant < last.instant);
     if (!jumped && last?.day === now.day) return;
     this.rung.forEach((at, key) => {
-      if (at < now.instant - REMEMBER_MS || at > now.instant + SET_BACK_MS) this.rung.delete(key);
+      const ahead = at - now.instant;
+      if (ahead < -REMEMBER_MS || (ahead > SET_BACK_MS && ahead <= RESET_MS)) this.rung.delete(key);
     });
     if (!jumped) return;
     const taskIds = [...this.reserves.keys(), ...this.nextByTask.keys()];
@@ -248,14 +258,19 @@ export class RingEngine {
     };
     const reserve = this.reserves.get(taskId);
     if (reserve) alarmsFrom(reserve, since, now.zone, consider);
-    this.scheduled.forEach((alarm) => alarm.taskId === taskId && consider(alarm));
+    this.scheduled.forEach((alarm, key) => {
+      if (alarm.taskId !== taskId) return;
+      if (fireAtOf(alarm, now.zone) < since) this.scheduled.delete(key);
+      else consider(alarm);
+    });
     for (const { snoozed } of this.journal) if (snoozed?.taskId === taskId) consider(snoozed);
 
     if (next) {
       this.nextByTask.set(taskId, next);
       insertSorted(this.queue, next, earliestFirst);
-    } else if (this.nextByTask.delete(taskId) && reserve?.runsDry) {
-      this.asksToOpen = true;
+    } else {
+      this.nextByTask.delete(taskId);
+      if (reserve?.runsDry) this.asksToOpen = true;
     }
   }
 }

@@ -1,3 +1,4 @@
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@Planner/time';
 import { toInstant, toWall } from '@Planner/zone';
 import type { Alarm, Reserve, Ring } from '@Types/alarms';
 import type { OccurrenceRef } from '@Types/records';
@@ -6,6 +7,13 @@ import { partitionPoint } from '@Utils/sorted';
 
 /** No clock change is longer, so a search by wall-clock time this much early misses nothing. */
 const CLOCK_CHANGE_MINUTES = 180;
+
+/** What fell due longer ago than this is missed, and is not posted. */
+export const CATCH_UP_MS = 24 * MS_PER_HOUR;
+/** Long enough that no flight brings a forgotten ring back into the last 24 hours. */
+export const REMEMBER_MS = 72 * MS_PER_HOUR;
+/** Later than this, a full-screen alarm is an ordinary notification. */
+export const ON_TIME_MS = 10 * MS_PER_MINUTE;
 
 export const fireAtOf = (ring: Ring, zone: Zone): Instant =>
   ring.snoozedUntil ?? toInstant(ring.dueAt, zone);
@@ -62,4 +70,15 @@ export function findAlarm(
     'dueAt' in wanted &&
     (wanted.dueAt !== alarm.dueAt || wanted.snoozedUntil !== alarm.snoozedUntil);
   return differs ? undefined : alarm;
+}
+
+/** The same ring among new reserves: under its own task, or else another part of its series. */
+export function findHeir(
+  ring: Ring,
+  seriesId: string | undefined,
+  reserves: Reserve[],
+): Alarm | undefined {
+  const own = reserves.filter(({ taskId }) => taskId === ring.taskId);
+  const kin = reserves.filter((reserve) => reserve.seriesId === seriesId);
+  return [...own, ...kin].map((reserve) => findAlarm(reserve, ring)).find(Boolean);
 }
