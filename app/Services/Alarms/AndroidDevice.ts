@@ -1,4 +1,4 @@
-import type { AndroidAlarms } from '@Modules/planner-alarms';
+import type { AndroidAlarms, SentReserve, SentRing } from '@Modules/planner-alarms';
 import type {
   Alarm,
   AlarmAction,
@@ -7,24 +7,33 @@ import type {
   Alert,
   PermissionState,
   Reserve,
+  Ring,
   SystemPage,
 } from '@Types/alarms';
 import type { OccurrenceRef } from '@Types/records';
 import type { Clock } from '@Types/time';
 
 import { JournalDelivery } from './JournalDelivery';
-import { askToNotify, notificationPermission } from './notificationPermission';
+import type { NotificationPermission } from './notificationPermission';
 import { newTestReserve } from './testAlarm';
 
 /** The bridge copies every field, so an alert is cut down to what names it. */
 const bare = ({ taskId, occurrenceAt }: OccurrenceRef): OccurrenceRef => ({ taskId, occurrenceAt });
+
+const sentRing = <Kind extends Ring>({ snoozedUntil, ...ring }: Kind): SentRing<Kind> =>
+  snoozedUntil === null ? ring : { ...ring, snoozedUntil };
+
+const sentReserve = (reserve: Reserve): SentReserve => ({
+  ...reserve,
+  exceptions: reserve.exceptions.map(sentRing),
+});
 
 /** The module's Kotlin arms, posts and answers with no JavaScript running; this only relays. */
 export class AndroidDevice implements AlarmDevice {
   readonly reserve = {
     held: () => this.native.held(),
     replace: (reserves: Reserve[], droppedTaskIds: string[]) =>
-      this.native.replace(reserves, droppedTaskIds),
+      this.native.replace(reserves.map(sentReserve), droppedTaskIds),
   };
 
   private readonly delivery = new JournalDelivery(
@@ -34,14 +43,15 @@ export class AndroidDevice implements AlarmDevice {
 
   constructor(
     private readonly native: AndroidAlarms,
+    private readonly permission: NotificationPermission,
     private readonly clock: Clock,
   ) {}
 
-  readonly requestPermission = askToNotify;
+  readonly requestPermission = () => this.permission.request();
   readonly openSystemPage = (page: SystemPage) => this.native.openSystemPage(page);
 
   schedule(alarm: Alarm): Promise<string | null> {
-    return this.native.schedule(alarm);
+    return this.native.schedule(sentRing(alarm));
   }
 
   cancel(systemNotificationId: string): Promise<void> {
@@ -58,22 +68,14 @@ export class AndroidDevice implements AlarmDevice {
 
   async permissionState(): Promise<PermissionState> {
     const [notifications, health] = await Promise.all([
-      notificationPermission(),
+      this.permission.state(),
       this.native.health(),
     ]);
     return { notifications, ...health };
   }
 
   onAction(handler: (action: AlarmAction) => Promise<void>): () => void {
-    const stop = this.delivery.listen(handler);
-    // What fails here stays in the journal, and the next `catchUp` reports it.
-    const changes = this.native.addListener('onChange', () => {
-      this.delivery.deliver().catch(console.warn);
-    });
-    return () => {
-      changes.remove();
-      stop();
-    };
+    return this.delivery.listen(handler, this.native);
   }
 
   onAlerts(listener: (alerts: Alert[]) => void): () => void {

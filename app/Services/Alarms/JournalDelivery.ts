@@ -1,3 +1,4 @@
+import type { CommonAlarms } from '@Modules/planner-alarms';
 import type { AlarmAction, AlarmScheduler } from '@Types/alarms';
 import { takeTurns } from '@Utils/turns';
 
@@ -21,9 +22,13 @@ export class JournalDelivery<Entry extends { action: AlarmAction }> {
     private readonly reserve: AlarmScheduler['reserve'],
   ) {}
 
-  listen(handler: Handler): () => void {
+  /** Given the native module, also delivers whenever it announces a change. */
+  listen(handler: Handler, native?: CommonAlarms): () => void {
     this.handler = handler;
+    // What fails here stays in the journal, and the next `catchUp` reports it.
+    const changes = native?.addListener('onChange', () => void this.deliver().catch(console.warn));
     return () => {
+      changes?.remove();
       if (this.handler === handler) this.handler = undefined;
     };
   }

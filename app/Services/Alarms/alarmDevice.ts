@@ -1,7 +1,18 @@
-import { androidAlarms } from '@Modules/planner-alarms';
+import { Platform } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
+
+import { androidAlarms, iosAlarms } from '@Modules/planner-alarms';
 import { clock } from '@Services/Clock/clock';
 import type { AlarmDevice } from '@Types/alarms';
 
 import { AndroidDevice } from './AndroidDevice';
+import { IosDevice } from './ios/IosDevice';
+import { NotificationPermission } from './notificationPermission';
 
-export const alarmDevice: AlarmDevice = new AndroidDevice(androidAlarms, clock);
+const store = createMMKV({ id: 'alarms' });
+const permission = new NotificationPermission(store);
+
+export const alarmDevice: AlarmDevice =
+  Platform.OS === 'ios'
+    ? new IosDevice(iosAlarms, permission, clock, store)
+    : new AndroidDevice(androidAlarms, permission, clock);

@@ -1,0 +1,150 @@
+import {
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  dismissAllNotificationsAsync,
+  dismissNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getPresentedNotificationsAsync,
+  type NotificationRequest,
+} from 'expo-notifications';
+
+import { VISIBLE_ALERT_LIMIT } from '@Constants/limits';
+import type { IosPress } from '@Modules/planner-alarms';
+import { ringKey } from '@Planner/alarmChoice';
+import { refKey } from '@Planner/states';
+import { MS_PER_MINUTE } from '@Planner/time';
+import type { Alarm, Reserve } from '@Types/alarms';
+import type { Clock } from '@Types/time';
+
+import { findAlarm, fireAtOf } from '../reserveAlarms';
+import { lookOf, OPEN_APP_ID, requestOpenApp, requestRing, slotFrom, slotOf } from './requests';
+import { ledgerKey, type RingLedger } from './RingLedger';
+import { planSlots, type Slot } from './slots';
+
+/** A pending request this near its time is on its way, and touching it could lose or double it. */
+const IN_FLIGHT_MS = { before: 2000, after: MS_PER_MINUTE };
+
+const slotsOf = (requests: NotificationRequest[]): Slot[] =>
+  requests.flatMap((request) => slotOf(request) ?? []);
+
+export const deliveredSlots = async (): Promise<Slot[]> =>
+  slotsOf((await getPresentedNotificationsAsync()).map(({ request }) => request));
+
+/** By occurrence, the last Done (null) or Snooze (its ring) that the app has not saved. */
+export function unsavedAnswers(presses: IosPress[]): Map<string, Slot | null> {
+  const answers = new Map<string, Slot | null>();
+  for (const { action, payload, snoozedUntil } of presses) {
+    const slot = slotFrom(payload, snoozedUntil);
+    if (action !== 'open') answers.set(refKey(slot), action === 'snooze' ? slot : null);
+  }
+  return answers;
+}
+
+/**
+ * Keeps the system's pending requests in line with the reserves. Those live only in memory, so
+ * after a launch a task's requests stand until its reserve has been handed over again.
+ */
+export class RequestQueue {
+  readonly reserves = new Map<string, Reserve>();
+  readonly scheduled = new Map<string, Alarm>();
+  /** The keys of the rings that had a slot after the last `fill`. */
+  armed = new Set<string>();
+
+  private readonly heard = new Set<string>();
+
+  constructor(
+    private readonly ledger: RingLedger,
+    private readonly clock: Clock,
+  ) {}
+
+  slotFor(alarm: Alarm): Slot {
+    return { ...alarm, seriesId: this.reserves.get(alarm.taskId)?.seriesId ?? alarm.taskId };
+  }
+
+  async held(): Promise<Record<string, string>> {
+    const stamps = new Map<string, string>();
+    const pending = slotsOf(await getAllScheduledNotificationsAsync());
+    for (const { taskId } of [...pending, ...(await deliveredSlots())]) stamps.set(taskId, '');
+    for (const { taskId, stamp } of this.reserves.values()) stamps.set(taskId, stamp);
+    return Object.fromEntries(stamps);
+  }
+
+  take(reserves: Reserve[], taskIds: Set<string>): void {
+    for (const taskId of taskIds) {
+      this.heard.add(taskId);
+      this.reserves.delete(taskId);
+    }
+    for (const reserve of reserves) this.reserves.set(reserve.taskId, reserve);
+    this.scheduled.forEach((alarm, key) => {
+      const isOver = !findAlarm(this.reserves.get(alarm.taskId), alarm);
+      if (taskIds.has(alarm.taskId) && isOver) this.scheduled.delete(key);
+    });
+  }
+
+  async clear(): Promise<void> {
+    this.reserves.clear();
+    this.scheduled.clear();
+    this.armed.clear();
+    this.ledger.prune(Infinity);
+    await cancelAllScheduledNotificationsAsync();
+    await dismissAllNotificationsAsync();
+  }
+
+  /** While `canRing` is false it still removes what is over, but adds nothing. */
+  async fill(answers: Map<string, Slot | null>, sound: boolean, canRing: boolean): Promise<void> {
+    const { ledger } = this;
+    const requests = await getAllScheduledNotificationsAsync();
+    const delivered = await deliveredSlots();
+    const now = this.clock.now();
+    const pending = slotsOf(requests);
+    const pendingKeys = new Set(pending.map(ledgerKey));
+    const looks = new Map(requests.map((each) => [each.identifier, each.content.data?.look]));
+    const snoozes = [...answers.values()].filter((slot) => slot !== null);
+    const unheard = pending.filter(({ taskId }) => !this.heard.has(taskId));
+
+    for (const slot of snoozes) ledger.note(slot, fireAtOf(slot, now.zone));
+    for (const slot of delivered) {
+      ledger.note(slot, Math.min(ledger.dueAt(slot) ?? Infinity, now.instant));
+    }
+    const isOwed = (slot: Slot) => {
+      const answer = answers.get(refKey(slot));
+      if (answer !== undefined && answer?.snoozedUntil !== slot.snoozedUntil) return false;
+      const dueAt = ledger.dueAt(slot) ?? Infinity;
+      return pendingKeys.has(ledgerKey(slot)) || dueAt > now.instant + IN_FLIGHT_MS.before;
+    };
+    const scheduled = [...this.scheduled.values()].map((alarm) => this.slotFor(alarm));
+    const loose = [...scheduled, ...snoozes, ...unheard];
+    const { ahead, overdue, askToOpenAt } = planSlots(this.reserves.values(), loose, isOwed, now);
+    const wanted = new Set([...ahead, ...overdue].map(({ id }) => id));
+
+    // The ledger is struck before and noted after, so that a death between never loses a ring.
+    for (const slot of pending.filter((each) => !wanted.has(ringKey(each)))) {
+      ledger.strike(slot);
+      await cancelScheduledNotificationAsync(ringKey(slot));
+    }
+    this.armed = new Set();
+    if (!canRing) return;
+
+    for (const { id, fireAt, slot } of ahead) {
+      const isSettled = !this.heard.has(slot.taskId) || fireAt - now.instant < IN_FLIGHT_MS.before;
+      const stands =
+        looks.has(id) && (isSettled || looks.get(id) === lookOf(slot, sound, now.zone));
+      if (!stands) await requestRing(slot, sound, this.clock.now());
+      ledger.note(slot, fireAt);
+      this.armed.add(id);
+    }
+    const late = overdue.filter(
+      ({ id, fireAt }) => !looks.has(id) || now.instant - fireAt > IN_FLIGHT_MS.after,
+    );
+    for (const [index, { slot }] of late.entries()) {
+      const fromEnd = late.length - index;
+      if (fromEnd > VISIBLE_ALERT_LIMIT) await cancelScheduledNotificationAsync(ringKey(slot));
+      else await requestRing(slot, fromEnd === 1 ? sound : 'quiet', now);
+      ledger.note(slot, now.instant);
+    }
+
+    if (askToOpenAt !== null) await requestOpenApp(askToOpenAt, sound, this.clock.now());
+    else if (unheard.length === 0) await cancelScheduledNotificationAsync(OPEN_APP_ID);
+    await dismissNotificationAsync(OPEN_APP_ID);
+  }
+}
