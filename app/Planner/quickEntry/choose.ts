@@ -1,7 +1,7 @@
 import { clash, continues, hasOwnPreposition } from './context';
 import { textAfter, textBefore } from './scan';
 import type { Meaning, Phrase, Span } from './types';
-import { anyOf, ORDINAL_WORD, UNTIL } from './words';
+import { anyOf, UNTIL } from './words';
 
 /** Phrases side by side that tell of one moment: "every Friday at 9am". */
 interface Run extends Span {
@@ -11,12 +11,12 @@ interface Run extends Span {
 
 /** After these a date is what the task is about, not when to do it: "slides for Monday". */
 const SUBJECT_WORD = new RegExp(
-  `(?:^| )(?:${anyOf('for from of about re since before after than to between dated last not except')}|${UNTIL}|${ORDINAL_WORD}) $`,
+  `(?:^| )(?:${anyOf('for from of about re since before after than to between dated not except')}|${UNTIL}) $`,
 );
 const ALTERNATIVE = /^,? ?(?:and|or|&|\+|\/|to|-|and again|then|and then) ?$/;
-const LIST_COMMA = /^, ?$/;
+const LIST_GAP = /^,? ?$/;
 const ANOTHER_HOUR =
-  /^ (?:and|&|or) (?:at )?\d\d?(?:$|[ ,.](?!\d)(?=$|every|each|daily|on |tomorrow))/;
+  /^(?:, \d\d?)*,? (?:and|&|or) (?:at )?\d\d?(?:$|[,.](?!\d)| (?:every|each|daily|on|tomorrow)\b)/;
 
 export const meaningOf = (phrases: readonly Phrase[]): Meaning =>
   phrases.reduce<Meaning>((all, { means }) => ({ ...all, ...means }), {});
@@ -48,7 +48,7 @@ function listsOf(runs: readonly Run[], folded: string): Run[][] {
     const next = runs[index + 1];
     const gap = next ? folded.slice(run.end, next.start) : '';
     const isListed =
-      ALTERNATIVE.test(gap) || (LIST_COMMA.test(gap) && run.means.time && next?.means.time);
+      ALTERNATIVE.test(gap) || (LIST_GAP.test(gap) && run.means.time && next?.means.time);
     if (next && isListed && clash(run.means, next.means)) lists.push([run, next]);
     else if (run.means.time && ANOTHER_HOUR.test(textAfter(folded, run))) lists.push([run]);
   });

@@ -2,74 +2,94 @@ import { textAfter, textBefore } from './scan';
 import type { Meaning, Phrase, Source } from './types';
 import { anyOf, JOINING_WORD, TASK_VERB } from './words';
 
-const CLOSING = new RegExp(
-  `^(?: ?(?:$|[,;:.!?()\\[\\]*#]|- |-$)| (?:${JOINING_WORD}|${TASK_VERB})(?![\\w'-]))`,
-);
+const BREAK = new RegExp(`^(?: ?(?:$|[,;:.!?()\\[\\]*#]|- |-$)| ${JOINING_WORD}(?![\\w'-]))`);
+const NEXT_VERB = new RegExp(`^ ${TASK_VERB}(?![\\w'-])`);
+const OWN_PREPOSITION = /^(?:(?:at|on|by|in|every|each)\b|@)/;
 const DETERMINER = /(?:^| )(?:the|my|our|your|their|some) $/;
 const ARTICLE = /(?:^| )an? $/;
-const LABEL = new RegExp(
-  `(?:^| )${anyOf(`psalms? verse chapter ratio scale scored? version v size sizes page pages
-    rated odds invoice ref`)} $`,
+const PREVIOUS_VERB = new RegExp(`(?:^| )(?:${TASK_VERB}|catch|join|record|reschedule|skip) $`);
+const NUMBER_LABEL = new RegExp(
+  `(?:^| )${anyOf('psalms? verse chapter ratio scale scored? version sizes? pages? rated odds ref')} $`,
 );
 const STREET = new RegExp(
   `^(?: [a-z']+){1,2} ${anyOf('street st road rd avenue ave lane close drive way square place')}\\b`,
 );
-const OPENS_ITSELF = /^(?:at|on|by|in|every|each|@)\b/;
 
 export const clash = (a: Meaning, b: Meaning): boolean => Object.keys(a).some((key) => key in b);
 
 export const hasOwnPreposition = ({ start, end }: Phrase, folded: string): boolean =>
-  OPENS_ITSELF.test(folded.slice(start, end));
+  OWN_PREPOSITION.test(folded.slice(start, end));
 
 /** True when the two stand side by side and say different things, as "Friday, 9am" does. */
-export function continues(first: Phrase | undefined, second: Phrase | undefined, folded: string) {
+export function continues(
+  first: Phrase | undefined,
+  second: Phrase | undefined,
+  folded: string,
+): boolean {
   if (!first || !second || clash(first.means, second.means)) return false;
   return /^[ ,(]*(?:- )?$/.test(folded.slice(first.end, second.start));
 }
 
-const isClosed = (phrase: Phrase, folded: string): boolean =>
-  CLOSING.test(textAfter(folded, phrase));
+const isAtBreak = (phrase: Phrase, next: Phrase | undefined, folded: string): boolean =>
+  continues(phrase, next, folded) || BREAK.test(textAfter(folded, phrase));
+
+const isClosed = (phrase: Phrase, next: Phrase | undefined, folded: string): boolean =>
+  isAtBreak(phrase, next, folded) || NEXT_VERB.test(textAfter(folded, phrase));
 
 const isBeforeCapital = (phrase: Phrase, typed: string): boolean =>
   /^ [A-Z][a-z]/.test(textAfter(typed, phrase));
 
-/** "the 8:15 train", "Sam's 21st", "Psalm 23:10", "Tomorrow Never Dies", "at 10 Downing Street" */
-function isPartOfName(phrase: Phrase, { typed, folded }: Source): boolean {
-  const before = textBefore(folded, phrase);
+/** "Tomorrow Never Dies", "Around the World in 80 Days", "Take SAT" */
+function isWrittenAsName(phrase: Phrase, closed: boolean, { typed, folded }: Source): boolean {
   const words = typed.slice(phrase.start, phrase.end);
+  if (/^in \d+ [A-Z][a-z]+$/.test(words) || (words === 'SAT' && /[a-z]/.test(typed))) return true;
+  if (closed || hasOwnPreposition(phrase, folded) || /\d/.test(words)) return false;
+  // A text's first word has a capital whatever it is.
+  const isCapitalised = (phrase.start > 0 ? /(?:^| )[A-Z][a-z]+$/ : / [A-Z][a-z]+$/).test(words);
+  return isCapitalised && isBeforeCapital(phrase, typed);
+}
+
+/** "the 8:15", "cancel 3pm meeting", "Sam's 21st", "Psalm 23:10", "at 10 Downing Street" */
+function namesAThing(phrase: Phrase, closed: boolean, folded: string): boolean {
   if (hasOwnPreposition(phrase, folded)) {
-    const isAddress = phrase.needs !== 'nothing' && !isClosed(phrase, folded);
-    return (
-      (isAddress && STREET.test(textAfter(folded, phrase))) || /^in \d+ [A-Z][a-z]+$/.test(words)
-    );
+    return !closed && phrase.needs !== 'nothing' && STREET.test(textAfter(folded, phrase));
   }
-  if (DETERMINER.test(before) || (LABEL.test(before) && /^[\d/:.-]+$/.test(words))) return true;
-  if (phrase.needs === 'neighbour' && phrase.means.day && before.endsWith("'s ")) return true;
-  if (isClosed(phrase, folded)) return false;
-  const isCapitalisedMidway =
-    /(?:^| )[A-Z][a-z]+$/.test(words) && (phrase.start > 0 || words.includes(' '));
-  return (
-    ARTICLE.test(before) ||
-    (isCapitalisedMidway && !/\d/.test(words) && isBeforeCapital(phrase, typed))
-  );
+  const before = textBefore(folded, phrase);
+  const words = folded.slice(phrase.start, phrase.end);
+  if (DETERMINER.test(before)) return true;
+  if (/^[\d/:.-]+$/.test(words) && NUMBER_LABEL.test(before)) return true;
+  if (/^\d+(?:st|nd|rd|th)$/.test(words) && before.endsWith("'s ")) return true;
+  return !closed && (ARTICLE.test(before) || (/\d/.test(words) && PREVIOUS_VERB.test(before)));
+}
+
+function withoutNames(phrases: readonly Phrase[], source: Source): Phrase[] {
+  return phrases.filter((phrase, index) => {
+    // A verb closes nothing here, since in "move 10am call" it is a noun.
+    const closed = isAtBreak(phrase, phrases[index + 1], source.folded);
+    return !isWrittenAsName(phrase, closed, source) && !namesAThing(phrase, closed, source.folded);
+  });
+}
+
+/** The phrases that follow on from one that can stand first. */
+function precededAmong(phrases: readonly Phrase[], folded: string): Set<Phrase> {
+  const preceded = new Set<Phrase>();
+  phrases.forEach((phrase, index) => {
+    const previous = phrases[index - 1];
+    const isFounded = previous && (previous.needs !== 'preceded' || preceded.has(previous));
+    if (isFounded && continues(previous, phrase, folded)) preceded.add(phrase);
+  });
+  return preceded;
 }
 
 /** The phrases that have what they need around them. */
-export function believable(all: readonly Phrase[], source: Source): Phrase[] {
+export function believable(candidates: readonly Phrase[], source: Source): Phrase[] {
   const { typed, folded } = source;
-  const phrases = all.filter(
-    (phrase, index) =>
-      (continues(phrase, all[index + 1], folded) &&
-        !DETERMINER.test(textBefore(folded, phrase)) &&
-        phrase.needs === 'nothing') ||
-      !isPartOfName(phrase, source),
-  );
-  const believed: Phrase[] = [];
+  const phrases = withoutNames(candidates, source);
+  const allPreceded = precededAmong(phrases, folded);
 
-  function isSupported(phrase: Phrase, previous: Phrase | undefined): boolean {
-    const followed = continues(phrase, believed[0], folded);
-    const closed = followed || isClosed(phrase, folded);
-    const preceded = previous?.needs !== 'preceded' && continues(previous, phrase, folded);
+  function isSupported(phrase: Phrase, later: readonly Phrase[]): boolean {
+    const closed = isClosed(phrase, later[0], folded);
+    const preceded = allPreceded.has(phrase);
     const opensText = phrase.start === 0;
     switch (phrase.needs) {
       case 'nothing':
@@ -78,24 +98,20 @@ export function believable(all: readonly Phrase[], source: Source): Phrase[] {
         return closed;
       case 'closedOrPreceded':
         // In "Friday dentist 3pm", the time alone would ring on the wrong day.
-        return (
-          closed ||
-          preceded ||
-          (opensText && !!phrase.means.day && believed.some(({ means }) => means.time))
-        );
+        if (opensText && phrase.means.day && later.some(({ means }) => means.time)) return true;
+        return closed || preceded;
       case 'notDescribing':
         return closed || preceded || opensText || isBeforeCapital(phrase, typed);
       case 'neighbour':
-        return followed || (closed && preceded);
+        return continues(phrase, later[0], folded) || (closed && preceded);
       case 'preceded':
         return closed && preceded;
     }
   }
 
   // Backwards, because a phrase can be closed by the one after it.
-  for (let index = phrases.length - 1; index >= 0; index--) {
-    const phrase = phrases[index];
-    if (phrase && isSupported(phrase, phrases[index - 1])) believed.unshift(phrase);
-  }
-  return believed;
+  return phrases.reduceRight<Phrase[]>(
+    (later, phrase) => (isSupported(phrase, later) ? [phrase, ...later] : later),
+    [],
+  );
 }

@@ -11,7 +11,10 @@ import {
 } from '../time';
 import type { Length, NamedDay } from './types';
 
-const MONDAY = 1;
+export const SUNDAY = 0;
+export const MONDAY = 1;
+export const SATURDAY = 6;
+
 /** 29 February can be eight years away. */
 const YEARS_TO_SEARCH = 8;
 

@@ -3,47 +3,37 @@ import { LENGTHS } from './phrases/lengths';
 import { NEAR_DAYS } from './phrases/nearDays';
 import { REPEAT_RULES } from './phrases/repeats';
 import { TIMES } from './phrases/times';
-import { scan, textBefore } from './scan';
-import type { Needs, Phrase, Setting } from './types';
-import { TOMORROW, UNTIL } from './words';
+import { scan, textAfter, textBefore } from './scan';
+import type { NamedDay, Phrase, Setting } from './types';
+import { BY, TODAY, TOMORROW, UNTIL } from './words';
 
 const RULES = [...REPEAT_RULES, ...CALENDAR_DATES, ...NEAR_DAYS, ...LENGTHS, ...TIMES];
 
-const LEAD_IN = new RegExp(
-  `(?:^|[ ,(])((${UNTIL}|up to|up until|ending(?: on)?|ends(?: on)?)|((?:starting|beginning)(?: on| from)?|from)` +
-    '|(?<!(?:stop|drop|pop|swing|come) )by|on|at(?= $)|(?<=(?:alarm|reminder|timer|scheduled?) )for) $',
+const ENDING = `${UNTIL}|up (?:to|until)|end(?:s|ing)(?: on)?`;
+const STARTING = '(?:starting|beginning)(?: on| from)?|from';
+const ALARM_FOR = '(?<=(?:alarm|reminder|timer|scheduled?) )for';
+const DAY_LEAD_IN = new RegExp(
+  `(?:^|[ ,(])((${ENDING})|(${STARTING})|${BY}|on|at|due|${ALARM_FOR}) $`,
 );
-const TAKES_NO_ON = new RegExp(`^(?:to|2|this |next |in |later |day after|${TOMORROW})`);
-
-/** After a preposition a day needs less around it, though "on 2nd floor" is still no date. */
-function needsAfterLeadIn({ needs, means }: Phrase, words: string): Needs {
-  const mayDescribe = means.day?.kind === 'ofMonth' || /^(?:sun|sat|\d\/\d+)$/.test(words);
-  return mayDescribe && needs !== 'nothing' ? 'closed' : 'nothing';
-}
+const TIME_LEAD_IN = new RegExp(`(?:^| )(from|starting|${ALARM_FOR}) $`);
+const TAKES_NO_ON = new RegExp(
+  `^(?:${TODAY}|${TOMORROW}|(?:to|2)ni|this |in |later |(?:the )?day after)`,
+);
+const MAY_DESCRIBE = /^(?:sun|sat|\d\/\d+|(?:the )?(?:\d+(?:st|nd|rd|th)|[a-z-]+(?:st|nd|rd|th)))$/;
 
 /** Takes in the "on", "until" or "starting" before a day, which says what the day is for. */
-function withLeadIn(phrase: Phrase, folded: string, hasRepeat: boolean): Phrase {
-  const { day, time, repeat } = phrase.means;
-  if (repeat || !(day || time)) return phrase;
-  const before = textBefore(folded, phrase);
-  const [, lead, until, starting] = LEAD_IN.exec(before) ?? [];
+function dayWithLeadIn(phrase: Phrase, day: NamedDay, folded: string, hasRepeat: boolean): Phrase {
+  const [, lead, ending, starting] = DAY_LEAD_IN.exec(textBefore(folded, phrase)) ?? [];
+  if (!lead) return phrase;
   const words = folded.slice(phrase.start, phrase.end);
-  if (!lead) {
-    return day && before.endsWith('due ')
-      ? { ...phrase, needs: needsAfterLeadIn(phrase, words) }
-      : phrase;
-  }
+  // After a preposition a day needs nothing more, except in the likes of "on 2nd floor".
+  const needs = phrase.needs !== 'nothing' && MAY_DESCRIBE.test(words) ? 'closed' : 'nothing';
+  const led = { ...phrase, start: phrase.start - lead.length - 1, needs } as const;
 
-  const start = phrase.start - lead.length - 1;
-  if (!day || time) {
-    const opensTime = lead === 'for' || (starting && lead !== 'from');
-    if (lead === 'from') return { ...phrase, start, needs: 'preceded' };
-    return opensTime ? { ...phrase, start } : phrase;
-  }
-  const led = { ...phrase, start, needs: needsAfterLeadIn(phrase, words) };
-  if (until) return hasRepeat ? { ...led, means: { until: day } } : phrase;
+  if (ending) return hasRepeat ? { ...led, means: { until: day } } : phrase;
   if (starting && hasRepeat) return { ...led, means: { firstDay: day } };
-  // "Turn the heating on tomorrow", "email from Monday", "look at Friday"
+  if (lead === 'due') return { ...phrase, needs };
+  // "Email from Monday", "turn the heating on tomorrow", "look at Friday"
   const belongsToTitle =
     lead === 'from' ||
     (lead === 'on' && TAKES_NO_ON.test(words)) ||
@@ -51,23 +41,30 @@ function withLeadIn(phrase: Phrase, folded: string, hasRepeat: boolean): Phrase 
   return belongsToTitle ? phrase : led;
 }
 
+function withLeadIn(phrase: Phrase, folded: string, hasRepeat: boolean): Phrase {
+  const { day, time, repeat } = phrase.means;
+  if (repeat) return phrase;
+  if (day && !time) return dayWithLeadIn(phrase, day, folded, hasRepeat);
+  const [, lead] = (time && TIME_LEAD_IN.exec(textBefore(folded, phrase))) ?? [];
+  if (!lead) return phrase;
+  const needs = lead === 'from' ? 'preceded' : lead === 'for' ? 'closed' : phrase.needs;
+  return { ...phrase, start: phrase.start - lead.length - 1, needs };
+}
+
 /** "Friday" and "evening" become one phrase, as do "at 7" and "in the morning". */
 function joinedWithPart(phrase: Phrase, next: Phrase, folded: string): Phrase | null {
   const { part, ...others } = next.means;
-  const { means, needs } = phrase;
-  const takesPart = !means.part && (means.day ?? means.firstDay ?? means.repeat ?? means.time);
-  if (!part || Object.keys(others).length > 0 || !takesPart || next.start !== phrase.end + 1) {
-    return null;
-  }
-  const words = folded.slice(next.start, next.end);
-  const hasLead = next.needs !== 'preceded';
-  // "9am morning run", "daily morning run", "tomorrow am going out"
-  const isLastWord =
-    !/^ [a-z]/.test(folded.slice(next.end, next.end + 2)) || folded.startsWith(' at ', next.end);
-  const mayStartTitle = !means.day || words === 'am';
-  if (!hasLead && mayStartTitle && !isLastWord) return null;
-  const eased = hasLead ? 'nothing' : needs === 'nothing' ? needs : 'notDescribing';
-  return { ...phrase, end: next.end, means: { ...means, part }, needs: eased };
+  const { means } = phrase;
+  if (!part || Object.keys(others).length > 0 || next.start !== phrase.end + 1) return null;
+  if (means.part || means.until) return null;
+
+  const isBareWord = next.needs === 'preceded';
+  const isBeforeWord = /^ (?!at )[a-z]/.test(textAfter(folded, next));
+  // "9am morning run", "tomorrow am going out"
+  const mayOpenTitle = !means.day || folded.slice(next.start, next.end) === 'am';
+  if (isBareWord && isBeforeWord && mayOpenTitle) return null;
+  const needs = isBareWord && phrase.needs !== 'nothing' ? 'notDescribing' : 'nothing';
+  return { ...phrase, end: next.end, means: { ...means, part }, needs };
 }
 
 /** Everything in the text that could be a date, a time or a repeat, in order. */

@@ -3,9 +3,10 @@ import { dayText, minuteText, readWall } from '../timeText';
 import { choose, meaningOf } from './choose';
 import { believable } from './context';
 import { findPhrases } from './findPhrases';
+import { minutesOf } from './hours';
 import { withoutKept } from './kept';
 import { sourceOf } from './scan';
-import { partHinted, scheduleOf } from './schedule';
+import { scheduleOf } from './schedule';
 import { requestWords, titleWithout } from './title';
 import type { DateOrder, Meaning, QuickEntry, QuickEntryField } from './types';
 
@@ -46,7 +47,8 @@ export function readQuickEntry(
   const chosen = 'phrases' in choice ? choice.phrases : [];
 
   const means = meaningOf(chosen);
-  const { day, minute, until, anchorDay } = scheduleOf(means, partHinted(folded), setting);
+  const minutes = minutesOf(means, titleWithout(folded, chosen));
+  const { day, minute, until, anchorDay } = scheduleOf(means, minutes, setting);
   const read = chosen.filter((phrase) => !phrase.means.until || until !== null);
   const request = refused ? [] : withoutKept(requestWords(folded, read), folded, keptInTitle);
   const removed = [

@@ -8,7 +8,7 @@ export interface Rule {
 
 // Stricter than \b, which would find "5" in "£5", "monday" in "monday's" and "9" in "9:3".
 const WORD_START = '(?<![^ ,;:(\\[!?~*])(?<!\\d[,:])';
-const WORD_END = "(?![\\w%°/@=]|['.-]\\w|[:,]\\d)";
+const WORD_END = "(?![\\w%/@=]|['.-]\\w|[:,]\\d)";
 
 export const rule = (pattern: string, read: Rule['read']): Rule => ({
   pattern: new RegExp(`${WORD_START}(?:${pattern})${WORD_END}`, 'g'),
@@ -23,6 +23,10 @@ export const UNUSABLE_DAY: Finding = {
   unusable: true,
 };
 
+/** Words in quotes are a name, and are never read. */
+const QUOTED = /["“][^"“”]*["”]/g;
+const EMOJI = /[\u2300-\u23ff\u2600-\u27bf\ufe0f]|[\ud83c-\ud83e][\udc00-\udfff]/g;
+
 const blanked = (text: string): string => '_'.repeat(text.length);
 
 export function sourceOf(text: string): Source {
@@ -30,9 +34,11 @@ export function sourceOf(text: string): Source {
   const folded = typed
     .replace(/[‘’]/g, "'")
     .replace(/[–—]/g, '-')
-    // Quoted words are a name, and other alphabets' letters must count as parts of words.
-    .replace(/["“][^"“”]*["”]|[\u00c0-\u1fff]+/g, blanked)
-    .replace(/[\u2600-\u27bf\ud800-\udfff\ufe0f]/g, '*')
+    .replace(/…/g, '.')
+    .replace(QUOTED, blanked)
+    .replace(EMOJI, (emoji) => '*'.repeat(emoji.length))
+    // Other letters and signs count as parts of the word that they touch.
+    .replace(/[^ -~]+/g, blanked)
     .replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
   return { typed, folded };
 }
@@ -56,12 +62,9 @@ export function scan(folded: string, rules: readonly Rule[], setting: Setting): 
       else pattern.lastIndex = match.index + 1;
     }
   }
-  // Hermes' sort has not always been stable, so the rules' order is compared too.
-  const ordered = [...all].sort(
-    (a, b) => a.start - b.start || b.end - a.end || all.indexOf(a) - all.indexOf(b),
-  );
+  all.sort((a, b) => a.start - b.start || b.end - a.end);
   let reached = 0;
-  return ordered.filter((phrase) => {
+  return all.filter((phrase) => {
     if (phrase.start < reached) return false;
     reached = phrase.end;
     return true;

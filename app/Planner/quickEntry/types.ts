@@ -56,10 +56,8 @@ export interface NamedTime {
   hour: number;
   /** Negative for "ten to six". */
   minute: number;
-  /** False while the hour could be morning or afternoon. */
-  settled: boolean;
-  /** "Friday at midnight" is the end of Friday. */
-  endsDay?: boolean;
+  /** A bare hour could be morning or afternoon. One counted from now is beyond all doubt. */
+  form: 'bare' | 'stated' | 'midnight' | 'counted';
 }
 
 export type DayPart = 'morning' | 'lunchtime' | 'afternoon' | 'evening' | 'night';

@@ -14,6 +14,7 @@ export const weekdayNamed = (word: string): number =>
 export const MONTH = `(?:${anyOf(`january february march april may june july august september
   october november december`)}|${anyOf('jan feb mar apr jun jul aug sept? oct nov dec')}\\.?)`;
 
+export const TODAY = anyOf('today 2day tdy');
 export const TOMORROW = anyOf(
   'tomm?orr?ow tomm?orr?o tomoz tomo tmrw? tmw tmro tomrw 2morrow 2moro',
 );
@@ -44,12 +45,13 @@ export const ORDINAL = `(?:${ORDINAL_DIGITS}|${ORDINAL_WORD})`;
 
 export const EVERY = '(?:(?:repeat(?:s|ing)?|recurring) )?(?:every|each)';
 export const UNTIL = "(?:until+|'?till?|through|thru)";
+export const BY = '(?<!(?:stop|drop|pop|swing|come) )by';
 export const AND = '(?:,? (?:and|&|\\+) |, ?| ?[/&+] ?)';
 
 /** Words that begin the next part of a sentence, so the phrase before them describes no noun. */
 export const JOINING_WORD = anyOf(`about after and at because before but by for from if in into near
   on or please pls re so then to until till via when while with without w/ i i'm we don't dont
-  sharp latest asap ok thanks`);
+  outside inside opposite sharp latest asap ok thanks`);
 
 /** Verbs that tasks begin with, less those that are as often nouns ("Friday run"). */
 export const TASK_VERB = anyOf(`add apply ask attend bake book bring buy call cancel change charge

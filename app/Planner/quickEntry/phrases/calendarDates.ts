@@ -1,6 +1,8 @@
 import { Chrono, configuration } from 'chrono-node/en';
 
-import { clampedDay, firstDayOf, monthIn, monthOf, weekdayOf } from '../../time';
+import type { Day, Month } from '@Types/time';
+
+import { clampedDay, dayOfMonth, monthIn, monthOf, weekdayOf } from '../../time';
 import { firstFitting, fixed, LAST_OF_MONTH } from '../days';
 import { found, type Rule, rule, UNUSABLE_DAY } from '../scan';
 import type { DateOrder, Finding, NamedDay, Needs, Setting } from '../types';
@@ -39,12 +41,15 @@ export function dateNamed(ordinal: string): number | null {
   return date && date <= 31 ? date : null;
 }
 
-function namedDay({ year, monthOfYear, date }: StatedDate): NamedDay | null {
-  if (year === null) return { kind: 'ofYear', monthOfYear, date };
-  const month = monthIn(year, monthOfYear);
+function exactDay(month: Month, date: number): NamedDay | null {
   const day = clampedDay(month, date);
-  return day === firstDayOf(month) + date - 1 ? fixed(day) : null;
+  return dayOfMonth(day) === date ? fixed(day) : null;
 }
+
+const namedDay = ({ year, monthOfYear, date }: StatedDate): NamedDay | null =>
+  year === null
+    ? { kind: 'ofYear', monthOfYear, date }
+    : exactDay(monthIn(year, monthOfYear), date);
 
 /** A date is usable if it exists, is still to come, and is the weekday that the text says. */
 function checked(
@@ -110,39 +115,39 @@ const inDigits = rule(
     // chrono swaps the numbers when the order does not fit, which would be a guess.
     if (!stated || stated.monthOfYear + 1 !== month) return UNUSABLE_DAY;
     const mayBeFraction = /^[1-9]\/(?:[1-9]|1[0-6])$/.test(words);
-    return checked(namedDay(stated), weekday, mayBeFraction ? 'closed' : 'notDescribing', setting);
+    const needs = words === '1/2' ? 'neighbour' : mayBeFraction ? 'closed' : 'notDescribing';
+    return checked(namedDay(stated), weekday, needs, setting);
   },
 );
 
 const dayOfAnyMonth = rule(
-  `${ON_WEEKDAY}(?:(the )?(${ORDINAL_DIGITS})|(?<=(?:on|by|until|till|day) )the (${ORDINAL_WORD}))` +
+  `${ON_WEEKDAY}(?:(the )?(${ORDINAL_DIGITS})|(?<=(?:on|by|until|till|day) )the (${ORDINAL_WORD})|(?:the )?(first|start|beginning)(?= of (?:the|next) month))` +
     '(?: of (the|this|next) month| (next) month)?',
-  ([, weekday, the, digits, word, ofWhich, which = ofWhich], setting) => {
-    const date = dateNamed(digits ?? word ?? '');
+  ([, weekday, the, digits, word, first, ofWhich, which = ofWhich], setting) => {
+    const date = first ? 1 : dateNamed(digits ?? word ?? '');
     if (date === null) return null;
-    const from = which === 'next' ? firstDayOf(monthOf(setting.today) + 1) : null;
-    const named: NamedDay = { kind: 'ofMonth', date };
-    if (from === null) {
+    if (!which || which === 'the') {
       const needs = which ? 'nothing' : the || word ? 'closed' : 'neighbour';
-      return checked(named, weekday, needs, setting);
+      return checked({ kind: 'ofMonth', date }, weekday, needs, setting);
     }
-    const day = clampedDay(monthOf(from), date);
-    return checked(
-      day === firstFitting(named, from) ? fixed(day) : null,
-      weekday,
-      'nothing',
-      setting,
-    );
+    const month = monthOf(setting.today) + (which === 'next' ? 1 : 0);
+    return checked(exactDay(month, date), weekday, 'nothing', setting);
   },
 );
 
+/** The first month of that name, counting the present one. */
+export function comingMonth(name: string, today: Day): Month {
+  const present = monthOf(today);
+  const monthOfYear = statedDate(`1 ${name}`)?.monthOfYear ?? 0;
+  return present + ((monthOfYear - (present % 12) + 12) % 12);
+}
+
 const endOfMonth = rule(
   `(?:the )?(?:end|last day) of (?:(?:the |this )?month|(next) month|(${MONTH}))|month[ -]end|eom`,
-  ([, next, month], { today }) => {
-    if (!next && !month) return found({ day: LAST_OF_MONTH }, 'closedOrPreceded');
-    const monthOfYear = month ? statedDate(`1 ${month}`)?.monthOfYear : undefined;
-    const ahead = monthOfYear === undefined ? 1 : (monthOfYear - (monthOf(today) % 12) + 12) % 12;
-    return found({ day: fixed(clampedDay(monthOf(today) + ahead, 31)) }, 'closedOrPreceded');
+  ([, next, name], { today }) => {
+    if (!next && !name) return found({ day: LAST_OF_MONTH }, 'closedOrPreceded');
+    const month = name ? comingMonth(name, today) : monthOf(today) + 1;
+    return found({ day: fixed(clampedDay(month, 31)) }, 'closedOrPreceded');
   },
 );
 

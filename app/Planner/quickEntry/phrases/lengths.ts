@@ -1,4 +1,4 @@
-import { comingWeekday, dayOf, minuteOfDay, MINUTES_PER_DAY } from '../../time';
+import { comingWeekday, dayOf, minuteOfDay, timeOn } from '../../time';
 import { dayAfter, fixed, inWeekOf } from '../days';
 import { found, type Rule, rule } from '../scan';
 import type { Finding, Length, Needs, Setting } from '../types';
@@ -52,13 +52,13 @@ function fromNow(words: string, needs: Needs, { now, today }: Setting): Finding 
   if (!length) return null;
   const day = dayAfter(today, length);
   if (length.minutes === 0) return found({ day: fixed(day) }, needs);
-  const then = now + (day - today) * MINUTES_PER_DAY + length.minutes;
-  const time = { hour: 0, minute: minuteOfDay(then), settled: true };
+  const then = timeOn(day, minuteOfDay(now) + length.minutes);
+  const time = { hour: 0, minute: minuteOfDay(then), form: 'counted' } as const;
   return found({ day: fixed(dayOf(then)), time }, needs);
 }
 
 const inLength = rule(
-  `in (?:about |around |approx |roughly |another |~)?(${LENGTH})(?:'s?(?= time))?(?: time| from now)?`,
+  `(?:in|after) (?:about |around |approx |roughly |another |~)?(${LENGTH})(?:'s?(?= time))?(?: time| from now)?`,
   ([, words = ''], setting) => {
     // "in 2m lengths", "in a day bag", "in 3d"
     const isPlain = /(?:s|min|hr|hour|half)$/.test(words);
@@ -84,10 +84,22 @@ const weeksFromDay = rule(
   },
 );
 
-/** Only read beside a repeat: "daily for 10 days". */
+const dayInWeeks = rule(
+  `(${WEEKDAY}) in (a|\\d\\d?|${NUMBER_WORD}) weeks?(?:'? time)?`,
+  ([, name = '', count = ''], { today }) =>
+    found({ day: fixed(inWeekOf(today + amountNamed(count) * 7, weekdayNamed(name))) }),
+);
+
+/** Only read after a repeat: "daily for 10 days". */
 const forLength = rule(`for (?:the next )?(${LENGTH})`, ([, words = '']) => {
   const length = lengthNamed(words);
-  return length?.minutes === 0 ? found({ until: { kind: 'after', length } }, 'closed') : null;
+  return length?.minutes === 0 ? found({ until: { kind: 'after', length } }, 'preceded') : null;
 });
 
-export const LENGTHS: readonly Rule[] = [inLength, lengthFromNow, weeksFromDay, forLength];
+export const LENGTHS: readonly Rule[] = [
+  inLength,
+  lengthFromNow,
+  weeksFromDay,
+  dayInWeeks,
+  forLength,
+];

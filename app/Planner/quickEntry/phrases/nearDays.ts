@@ -1,15 +1,22 @@
 import { comingWeekday, weekdayOf } from '../../time';
-import { dayAfter, fixed, inWeekOf } from '../days';
+import { dayAfter, fixed, inWeekOf, SATURDAY, SUNDAY } from '../days';
 import { found, type Rule, rule, UNUSABLE_DAY } from '../scan';
-import { anyOf, FULL_WEEKDAY, TOMORROW, WEEKDAY, weekdayNamed } from '../words';
+import {
+  anyOf,
+  FULL_WEEKDAY,
+  MONTH,
+  ORDINAL,
+  TODAY,
+  TOMORROW,
+  WEEKDAY,
+  weekdayNamed,
+} from '../words';
 
-const SUNDAY = 0;
-const SATURDAY = 6;
 const NEXT = '(?:next|nxt)';
-const IS_FULL_WEEKDAY = new RegExp(`^${FULL_WEEKDAY}$`);
+const ORDINARY_WORD = /^(?:sun|sat|wed)$/;
 
 const todayOrTomorrow = rule(
-  `(?:later (?:on )?)?(?:today|2day|tdy)|((?:the )?day after )?(${TOMORROW})`,
+  `(?:later (?:on )?)?${TODAY}|((?:the )?day after )?(${TOMORROW})`,
   ([, dayAfterIt, tomorrow], { today }) =>
     found({ day: fixed(today + (tomorrow ? 1 : 0) + (dayAfterIt ? 1 : 0)) }),
 );
@@ -21,7 +28,7 @@ const comingDay = rule(`(this coming |this |coming )?(${WEEKDAY})`, ([, which, n
     mayBeToday: which === 'this ',
   } as const;
   if (which) return found({ day });
-  return found({ day }, IS_FULL_WEEKDAY.test(name) ? 'closedOrPreceded' : 'closed');
+  return found({ day }, ORDINARY_WORD.test(name) ? 'closed' : 'closedOrPreceded');
 });
 
 const dayOfNextWeek = rule(
@@ -52,6 +59,7 @@ const weekend = rule(
 const unclearDay = rule(
   [
     `yesterday|last (?:night|week|${WEEKDAY})`,
+    `(?:${ORDINAL}|last) ${WEEKDAY} (?:of|in) (?:${MONTH}|next month)`,
     `(?:${WEEKDAY}|week) after next|(?:${FULL_WEEKDAY}|${TOMORROW}) week`,
     `${WEEKDAY}(?: ?[/&+-] ?| (?:and|or|to) |,? )${WEEKDAY}`,
     "(?:christmas|xmas|new year'?s?|boxing|valentine'?s?) (?:day|eve)",
@@ -61,8 +69,9 @@ const unclearDay = rule(
 
 /** Names with a day in them. They mean nothing, and keep other rules off their words. */
 const nameWithDay = rule(
-  `${anyOf('black good cyber ash shrove palm easter maundy pancake mothering happy')} ${FULL_WEEKDAY}s?` +
-    `|sunday ${anyOf('roast school times papers? best league')}|usa today|high noon`,
+  `${anyOf('black good cyber ash shrove palm easter maundy pancake mothering happy mrs?')} ${FULL_WEEKDAY}s?` +
+    `|sunday ${anyOf('roast school times papers? best league')}|usa today|high noon` +
+    '|(?:(?:in|get|catch|avoid|enjoy|full) sun|get wed)(?! (?:at )?\\d)',
   () => found({}),
 );
 

@@ -1,4 +1,5 @@
-import { LAST_OF_MONTH } from '../days';
+import { clampedDay, firstDayOf, monthOf } from '../../time';
+import { fixed, inWeekOf, LAST_OF_MONTH, MONDAY, SUNDAY } from '../days';
 import { found, type Rule, rule } from '../scan';
 import type { Meaning } from '../types';
 import {
@@ -13,14 +14,14 @@ import {
   WEEKDAY,
   weekdayNamed,
 } from '../words';
-import { dateNamed } from './calendarDates';
+import { comingMonth, dateNamed } from './calendarDates';
 import { DAY_PART, partNamed } from './times';
 
 const periodNamed = (word: string): Meaning['repeat'] =>
   /^(?:w|7)/.test(word) ? 'weekly' : word.startsWith('m') ? 'monthly' : 'daily';
 
 const everyPeriod = rule(
-  `(?:${EVERY} (?:single |1 |one )?|once (?:a|per|every) )(day|week|wk|month|mth)|${EVERY} (7 days|24 ?(?:hours|hrs|h))`,
+  `(?:${EVERY} (?:single |1 |one )?|once (?:a|per|every) )(day(?: of the week)?|week|wk|month|mth)|${EVERY} (7 days|24 ?(?:hours|hrs|h))`,
   ([, period, length]) => found({ repeat: periodNamed(period ?? length ?? '') }),
 );
 
@@ -57,14 +58,30 @@ const everyWeekday = rule(
 const everyDayOfMonth = rule(
   `(?:on )?(?:the )?(?:(${ORDINAL}|\\d\\d?)(?: day)?|last day|(?:at the )?end|(?:at the )?(start|beginning)) of ${EVERY} month` +
     `|${EVERY} (?:(${ORDINAL_DIGITS})|(${ORDINAL})(?: day)?(?= of the month)|last day(?= of the month))( of the month)?` +
-    `|(?:monthly|${EVERY} month) on the last day`,
-  ([, before, start, digits, word, ofMonth]) => {
-    const ordinal = before ?? digits ?? word ?? (start && '1');
+    `|(?:monthly|${EVERY} month) on (?:the last day|(?:the |day )?(\\d\\d?)(?! ${MONTH}))`,
+  ([, before, start, digits, word, ofMonth, after]) => {
+    const ordinal = before ?? digits ?? word ?? after ?? (start && '1');
     if (!ordinal) return found({ repeat: 'monthly', day: LAST_OF_MONTH });
     const date = dateNamed(ordinal);
     if (date === null) return null;
     const needs = digits && !ofMonth ? 'closed' : 'nothing';
     return found({ repeat: 'monthly', day: { kind: 'ofMonth', date } }, needs);
+  },
+);
+
+// "every day next week", "every Monday in March"
+const withinPeriod = rule(
+  `(?<=(?:${EVERY} (?:day|${DAY_PART}|${WEEKDAY})|daily)(?: (?:at )?\\d[\\d:.]{0,4} ?(?:[ap]m)?)? )` +
+    `(?:(this|next) (week|month)|(?:in|during|throughout) (${MONTH}))`,
+  ([, which, period, name], { today }) => {
+    const ahead = which === 'next' ? 1 : 0;
+    const month = name ? comingMonth(name, today) : monthOf(today) + ahead;
+    const [first, last] =
+      period === 'week'
+        ? [inWeekOf(today + ahead * 7, MONDAY), inWeekOf(today + ahead * 7, SUNDAY)]
+        : [firstDayOf(month), clampedDay(month, 31)];
+    const until = fixed(last);
+    return found(first > today ? { firstDay: fixed(first), until } : { until }, 'closed');
   },
 );
 
@@ -106,6 +123,7 @@ const unsupportedPattern = rule(
     `${DAILY},? (?:except|but not|but(?= ${WEEKDAY})|apart from|excluding)(?: on)?(?: ${A_DAY}| weekends?)?`,
     `(?:on )?(?:alternate (?:days|weeks|months|${A_DAY})|${FULL_WEEKDAY}s${MORE_DAYS}+)`,
     `${WEEKDAY}${MORE_DAYS}{2,6}`,
+    `${DAY_PART}${AND}${DAY_PART},? ${DAILY}|${DAILY},? ${DAY_PART}${AND}${DAY_PART}`,
     `(?:on|at) (?:${WORKDAY}|weekend)s`,
   ].join('|'),
   () => found({ repeat: 'unsupported' }),
@@ -127,4 +145,5 @@ export const REPEAT_RULES: readonly Rule[] = [
   everyPartOfDay,
   everyWeekday,
   everyDayOfMonth,
+  withinPeriod,
 ];

@@ -1,10 +1,19 @@
 import { fixed } from '../days';
 import { found, type Rule, rule } from '../scan';
 import type { DayPart, NamedTime, Needs } from '../types';
-import { anyOf, HOUR_WORD, NUMBER_WORD, numberNamed, UNTIL } from '../words';
+import {
+  anyOf,
+  BY,
+  HOUR_WORD,
+  NUMBER_WORD,
+  numberNamed,
+  TODAY,
+  TOMORROW,
+  UNTIL,
+  WEEKDAY,
+} from '../words';
 
-const AT =
-  '((?:at (?:about |around |approx )?|@ ?|around |(?<!(?:stop|drop|pop|swing|come) )by ))?';
+const AT = `((?:at (?:about |around |approx )?|@ ?|around |${BY} ))?`;
 const HOUR = `(?:\\d\\d?|${HOUR_WORD})`;
 const HALF_DAY = '(?:[ap]\\.m\\.?|[ap]m)';
 const ZONE = anyOf('utc gmt bst cet cest [ecmp][sd]t et pt ist aest jst');
@@ -16,10 +25,10 @@ function timeNamed(hourWords: string, minute: number, halfDay?: string): NamedTi
   if (hour > 23 || minute > 59) return null;
   if (hour === 0 || hour > 12) {
     const contradicts = halfDay?.startsWith(hour === 0 ? 'p' : 'a');
-    return contradicts ? null : { hour, minute, settled: true };
+    return contradicts ? null : { hour, minute, form: 'stated' };
   }
-  if (!halfDay) return { hour, minute, settled: hourWords.startsWith('0') };
-  return { hour: (hour % 12) + (halfDay.startsWith('p') ? 12 : 0), minute, settled: true };
+  if (!halfDay) return { hour, minute, form: hourWords.startsWith('0') ? 'stated' : 'bare' };
+  return { hour: (hour % 12) + (halfDay.startsWith('p') ? 12 : 0), minute, form: 'stated' };
 }
 
 const foundTime = (time: NamedTime | null, needs: Needs) => time && found({ time }, needs);
@@ -42,22 +51,39 @@ const withColon = rule(
   },
 );
 
-const MEASURED = /\b(?:bake|roast|oven|preheat|thermostat|heating|sell|priced?|valued?|wash)\b/;
+const MEASURING = /\b(?:bake|roast|oven|preheat|thermostat|heating|sell|priced?|valued?|wash)\b/;
+const MONEY = /\b(?:pay|rent|fees?|bill|owes?|transfer|give|send|lend|save|withdraw|costs?)\b/;
 
-// "at 5", "tomorrow 9", "at 9.30", "friday 1430"
-const bareNumber = rule(
-  `${AT}(${HOUR})(?:(\\.|h|(?<=at \\d\\d?) )?(\\d\\d))?( ?hrs|h)?${END}`,
-  ({ input, 1: at, 2: hour = '', 3: mark, 4: minute, 5: hours }) => {
-    const time = timeNamed(hour, Number(minute ?? 0));
-    if (!time || (time.hour === 0 && !minute)) return null;
-    const isLarge = minute ? !mark : time.hour > 12;
-    if (isLarge && MEASURED.test(input)) return null;
-    if (hours && !minute && time.hour <= 12) return null;
-    if (at?.includes('@') || at?.startsWith('at')) return found({ time }, 'closedOrPreceded');
-    if (at) return found({ time }, time.hour <= 12 || minute ? 'closed' : 'preceded');
-    const isMilitary = minute && hour.length === 2 && (hours || mark === 'h');
-    if (isMilitary) return found({ time: { ...time, settled: true } }, 'closed');
-    return /^\d/.test(hour) ? found({ time }, 'preceded') : null;
+// "at 5", "at five", "tomorrow 9"
+const hourAlone = rule(`${AT}(${HOUR})${END}`, ({ input, 1: at, 2: hour = '' }) => {
+  const time = timeNamed(hour, 0);
+  if (!time || time.hour === 0) return null;
+  const isAt = at !== undefined && /^(?:at|@)/.test(at);
+  if (time.hour > 12 && (!isAt || MEASURING.test(input))) return null;
+  if (at) return found({ time }, isAt ? 'closedOrPreceded' : 'closed');
+  return /^\d/.test(hour) ? found({ time }, 'preceded') : null;
+});
+
+// "at 9.30", "at 9 30", "friday 1430": without a colon these are as often prices and amounts.
+const hourAndMinute = rule(
+  `${AT}(\\d\\d?)(\\.|(?<=at \\d\\d?) )?(\\d\\d)${END}`,
+  ({ input, 1: at, 2: hour = '', 3: mark, 4: digits }) => {
+    const minute = Number(digits);
+    const time = timeNamed(hour, minute);
+    const mayBeAmount =
+      !hour.startsWith('0') && (at ? !mark && MEASURING.test(input) : MONEY.test(input));
+    if (mayBeAmount || (!mark && minute % 5 !== 0)) return null;
+    if (at) return foundTime(time, 'closedOrPreceded');
+    return foundTime(time, mark && minute % 15 === 0 ? 'neighbour' : 'preceded');
+  },
+);
+
+// "1800hrs", "17h30", "at 17h"
+const withHours = rule(
+  `${AT}(?:(\\d\\d)(?:(\\d\\d) ?(?:hrs|h)|h(\\d\\d))|(?<=at )(\\d\\d?)h(\\d\\d)?)${END}`,
+  ([, , hour, beforeUnit, afterUnit, ledHour = hour ?? '', minute = beforeUnit ?? afterUnit]) => {
+    const time = timeNamed(ledHour, Number(minute ?? 0));
+    return time && found({ time: { ...time, form: 'stated' } }, 'closedOrPreceded');
   },
 );
 
@@ -91,22 +117,25 @@ const noonOrMidnight = rule(
   `${AT}(?:12(?::00)? ?)?(?:noon|mid-?day|(midnight))${END}`,
   ([, at, midnight]) =>
     foundTime(
-      { hour: midnight ? 0 : 12, minute: 0, settled: true, endsDay: Boolean(midnight) },
+      { hour: midnight ? 0 : 12, minute: 0, form: midnight ? 'midnight' : 'stated' },
       at ? 'nothing' : 'closedOrPreceded',
     ),
 );
 
+const ENDS_WITH_DAY = new RegExp(`\\b(?:${TODAY}|${TOMORROW}|${WEEKDAY}) $`);
 const RANGE_END = `(\\d\\d?)(?:[:.](\\d\\d))? ?(${HALF_DAY})?`;
 
 /** A reminder rings at the start of "2-4pm". */
 const range = rule(
   `(from |at |between )?${RANGE_END}(?: ?- ?| (?:to|${UNTIL}) |(?<=between \\S+) and )${RANGE_END}${END}`,
-  ([words, lead, hour = '', minute, halfDay, lastHour = '', lastMinute, lastHalfDay]) => {
+  (match) => {
+    const [words, lead, hour = '', minute, halfDay, lastHour = '', lastMinute, lastHalfDay] = match;
     const last = timeNamed(lastHour, Number(lastMinute ?? 0), lastHalfDay);
     let time = timeNamed(hour, Number(minute ?? 0), halfDay ?? lastHalfDay);
     if (!last || !time || (lead === 'at ' && /^at (?:5|10|20|25) to/.test(words))) return null;
     // "Room 4 - 5pm"
-    if (!lead && !minute && !halfDay && words.includes(' - ')) return null;
+    const mayBeLabel = !lead && !minute && !halfDay && words.includes(' - ');
+    if (mayBeLabel && !ENDS_WITH_DAY.test(match.input.slice(0, match.index))) return null;
     // "11-1pm" starts in the morning.
     if (!halfDay && lastHalfDay && time.hour > last.hour) {
       time = { ...time, hour: (time.hour + 12) % 24 };
@@ -130,9 +159,9 @@ const partOfToday = rule(
 );
 
 const partOfDay = rule(
-  `(in the |at |first thing(?: in the)? )?(${DAY_PART})|(morn|eve|nite|arvo|am|pm|first thing)`,
-  ([, lead, part, short]) =>
-    found({ part: partNamed(part ?? short ?? '') }, lead ? 'closed' : 'preceded'),
+  `(?:in the |at |first thing (?:in the )?)(${DAY_PART})|(first thing|lunch ?time)|(${DAY_PART}|morn|eve|nite|arvo|am|pm)`,
+  ([, led, plain, bare]) =>
+    found({ part: partNamed(led ?? plain ?? bare ?? '') }, bare ? 'preceded' : 'closed'),
 );
 
 export const TIMES: readonly Rule[] = [
@@ -140,7 +169,9 @@ export const TIMES: readonly Rule[] = [
   withHalfDay,
   withColon,
   oClock,
-  bareNumber,
+  hourAlone,
+  hourAndMinute,
+  withHours,
   pastOrTo,
   inWords,
   noonOrMidnight,
