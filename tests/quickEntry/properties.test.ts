@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
 import { readQuickEntry } from '@Planner/quickEntry';
+import { FAMILIES } from '@Planner/quickEntry/findPhrases';
+import { sourceOf } from '@Planner/quickEntry/scan';
 import { readDay, readMinute, readWall, wallText } from '@Planner/timeText';
 
 import { LABELLED } from './labelled';
@@ -91,3 +93,15 @@ test.each(['1', '1 ', ' ', '(', 'mon ', 'every ', 'in 1h ', '1/', '"', 'at 5 ', 
     );
   },
 );
+
+test('a cue never hides a text from a rule that would match it', () => {
+  const isHeard = (text) => {
+    const { folded } = sourceOf(text);
+    return FAMILIES.every(
+      ({ cue, rules }) =>
+        !cue || cue.test(folded) || rules.every(({ pattern }) => ` ${folded}`.search(pattern) < 0),
+    );
+  };
+  expect(LABELLED.filter(({ text }) => !isHeard(text))).toEqual([]);
+  fc.assert(fc.property(anyText, isHeard), RUNS);
+});

@@ -1,13 +1,14 @@
 import { CALENDAR_DATES } from './phrases/calendarDates';
 import { LENGTHS } from './phrases/lengths';
 import { NEAR_DAYS } from './phrases/nearDays';
-import { REPEAT_RULES } from './phrases/repeats';
-import { TIMES } from './phrases/times';
+import { PARTS_OF_DAY } from './phrases/partsOfDay';
+import { REPEATS } from './phrases/repeats';
+import { CLOCK_TIMES } from './phrases/times';
 import { scan, textAfter, textBefore } from './scan';
 import type { NamedDay, Phrase, Setting } from './types';
 import { BY, TODAY, TOMORROW, UNTIL } from './words';
 
-const RULES = [...REPEAT_RULES, ...CALENDAR_DATES, ...NEAR_DAYS, ...LENGTHS, ...TIMES];
+export const FAMILIES = [REPEATS, CALENDAR_DATES, NEAR_DAYS, LENGTHS, CLOCK_TIMES, PARTS_OF_DAY];
 
 const ENDING = `${UNTIL}|up (?:to|until)|end(?:s|ing)(?: on)?`;
 const STARTING = '(?:starting|beginning)(?: on| from)?|from';
@@ -69,7 +70,9 @@ function joinedWithPart(phrase: Phrase, next: Phrase, folded: string): Phrase | 
 
 /** Everything in the text that could be a date, a time or a repeat, in order. */
 export function findPhrases(folded: string, setting: Setting): Phrase[] {
-  const scanned = scan(folded, RULES, setting).filter(({ means }) => Object.keys(means).length > 0);
+  const scanned = scan(folded, FAMILIES, setting).filter(
+    ({ means }) => Object.keys(means).length > 0,
+  );
   const hasRepeat = scanned.some(({ means }) => means.repeat);
   const phrases: Phrase[] = [];
   for (const bare of scanned) {

@@ -7,13 +7,20 @@ export interface Rule {
 }
 
 // Stricter than \b, which would find "5" in "£5", "monday" in "monday's" and "9" in "9:3".
-const WORD_START = '(?<![^ ,;:(\\[!?~*])(?<!\\d[,:])';
+// The mark before the word is matched, not looked behind for, so the engine can skip to it.
+const WORD_START = '[ ,;:(\\[!?~*](?<!\\d[,:])';
 const WORD_END = "(?![\\w%/@=]|['.-]\\w|[:,]\\d)";
 
 export const rule = (pattern: string, read: Rule['read']): Rule => ({
   pattern: new RegExp(`${WORD_START}(?:${pattern})${WORD_END}`, 'g'),
   read,
 });
+
+/** Rules that are only tried on a text that holds the cue, which most texts do not. */
+export interface Family {
+  cue?: RegExp;
+  rules: readonly Rule[];
+}
 
 export const found = (means: Meaning, needs: Needs = 'nothing'): Finding => ({ means, needs });
 
@@ -52,14 +59,19 @@ export const textBefore = (text: string, { start }: Span): string =>
 export const textAfter = (text: string, { end }: Span): string => text.slice(end, end + REACH);
 
 /** Every phrase that the rules find, in order. Of two that overlap, the first and longest stays. */
-export function scan(folded: string, rules: readonly Rule[], setting: Setting): Phrase[] {
+export function scan(folded: string, families: readonly Family[], setting: Setting): Phrase[] {
+  const padded = ` ${folded}`;
   const all: Phrase[] = [];
-  for (const { pattern, read } of rules) {
-    pattern.lastIndex = 0;
-    for (let match = pattern.exec(folded); match; match = pattern.exec(folded)) {
-      const finding = read(match, setting);
-      if (finding) all.push({ ...finding, start: match.index, end: pattern.lastIndex });
-      else pattern.lastIndex = match.index + 1;
+  for (const { cue, rules } of families) {
+    if (cue && !cue.test(folded)) continue;
+    for (const { pattern, read } of rules) {
+      pattern.lastIndex = 0;
+      for (let match = pattern.exec(padded); match; match = pattern.exec(padded)) {
+        match[0] = match[0].slice(1);
+        const finding = read(match, setting);
+        if (finding) all.push({ ...finding, start: match.index, end: pattern.lastIndex - 1 });
+        else pattern.lastIndex = match.index + 1;
+      }
     }
   }
   all.sort((a, b) => a.start - b.start || b.end - a.end);

@@ -4,7 +4,7 @@ import type { Day, Month } from '@Types/time';
 
 import { clampedDay, dayOfMonth, monthIn, monthOf, weekdayOf } from '../../time';
 import { firstFitting, fixed, LAST_OF_MONTH } from '../days';
-import { found, type Rule, rule, UNUSABLE_DAY } from '../scan';
+import { type Family, found, rule, UNUSABLE_DAY } from '../scan';
 import type { DateOrder, Finding, NamedDay, Needs, Setting } from '../types';
 import { MONTH, ORDINAL, ORDINAL_DIGITS, ORDINAL_WORD, WEEKDAY, weekdayNamed } from '../words';
 
@@ -156,12 +156,7 @@ const severalDates = rule(
   () => UNUSABLE_DAY,
 );
 
-export const CALENDAR_DATES: readonly Rule[] = [
-  dayThenMonth,
-  monthThenDay,
-  yearFirst,
-  inDigits,
-  dayOfAnyMonth,
-  endOfMonth,
-  severalDates,
-];
+export const CALENDAR_DATES: Family = {
+  cue: new RegExp(`\\d[-/.]\\d|${ORDINAL}|${MONTH}|month|eom`),
+  rules: [dayThenMonth, monthThenDay, yearFirst, inDigits, dayOfAnyMonth, endOfMonth, severalDates],
+};

@@ -1,6 +1,6 @@
 import { comingWeekday, dayOf, minuteOfDay, timeOn } from '../../time';
 import { dayAfter, fixed, inWeekOf } from '../days';
-import { found, type Rule, rule } from '../scan';
+import { type Family, found, rule } from '../scan';
 import type { Finding, Length, Needs, Setting } from '../types';
 import { NUMBER_WORD, numberNamed, TOMORROW, WEEKDAY, weekdayNamed } from '../words';
 
@@ -96,10 +96,7 @@ const forLength = rule(`for (?:the next )?(${LENGTH})`, ([, words = '']) => {
   return length?.minutes === 0 ? found({ until: { kind: 'after', length } }, 'preceded') : null;
 });
 
-export const LENGTHS: readonly Rule[] = [
-  inLength,
-  lengthFromNow,
-  weeksFromDay,
-  dayInWeeks,
-  forLength,
-];
+export const LENGTHS: Family = {
+  cue: /\b(?:in|after|for|from) |week/,
+  rules: [inLength, lengthFromNow, weeksFromDay, dayInWeeks, forLength],
+};

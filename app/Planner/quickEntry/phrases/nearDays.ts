@@ -1,6 +1,6 @@
 import { comingWeekday, weekdayOf } from '../../time';
 import { dayAfter, fixed, inWeekOf, SATURDAY, SUNDAY } from '../days';
-import { found, type Rule, rule, UNUSABLE_DAY } from '../scan';
+import { type Family, found, rule, UNUSABLE_DAY } from '../scan';
 import {
   anyOf,
   FULL_WEEKDAY,
@@ -75,13 +75,15 @@ const nameWithDay = rule(
   () => found({}),
 );
 
-export const NEAR_DAYS: readonly Rule[] = [
-  todayOrTomorrow,
-  comingDay,
-  dayOfNextWeek,
-  dayOfThisWeek,
-  nextWeekOrMonth,
-  weekend,
-  unclearDay,
-  nameWithDay,
-];
+export const NEAR_DAYS: Family = {
+  rules: [
+    todayOrTomorrow,
+    comingDay,
+    dayOfNextWeek,
+    dayOfThisWeek,
+    nextWeekOrMonth,
+    weekend,
+    unclearDay,
+    nameWithDay,
+  ],
+};

@@ -1,6 +1,6 @@
 import { clampedDay, firstDayOf, monthOf } from '../../time';
 import { fixed, inWeekOf, LAST_OF_MONTH, MONDAY, SUNDAY } from '../days';
-import { found, type Rule, rule } from '../scan';
+import { type Family, found, rule } from '../scan';
 import type { Meaning } from '../types';
 import {
   AND,
@@ -15,7 +15,7 @@ import {
   weekdayNamed,
 } from '../words';
 import { comingMonth, dateNamed } from './calendarDates';
-import { DAY_PART, partNamed } from './times';
+import { DAY_PART, partNamed } from './partsOfDay';
 
 const periodNamed = (word: string): Meaning['repeat'] =>
   /^(?:w|7)/.test(word) ? 'weekly' : word.startsWith('m') ? 'monthly' : 'daily';
@@ -136,14 +136,19 @@ const unsupportedAdverb = rule(
   () => found({ repeat: 'unsupported' }, 'closed'),
 );
 
-export const REPEAT_RULES: readonly Rule[] = [
-  unsupportedEvery,
-  unsupportedPattern,
-  unsupportedAdverb,
-  everyPeriod,
-  adverb,
-  everyPartOfDay,
-  everyWeekday,
-  everyDayOfMonth,
-  withinPeriod,
-];
+export const REPEATS: Family = {
+  cue: new RegExp(
+    `eve?ry|each|ly\\b|once|ice |times|x|alternate|month|(?:day|end|ing|noon|night)s|${WEEKDAY}.+${WEEKDAY}`,
+  ),
+  rules: [
+    unsupportedEvery,
+    unsupportedPattern,
+    unsupportedAdverb,
+    everyPeriod,
+    adverb,
+    everyPartOfDay,
+    everyWeekday,
+    everyDayOfMonth,
+    withinPeriod,
+  ],
+};

@@ -1,6 +1,5 @@
-import { fixed } from '../days';
-import { found, type Rule, rule } from '../scan';
-import type { DayPart, NamedTime, Needs } from '../types';
+import { type Family, found, rule } from '../scan';
+import type { NamedTime, Needs } from '../types';
 import {
   anyOf,
   BY,
@@ -122,7 +121,7 @@ const noonOrMidnight = rule(
     ),
 );
 
-const ENDS_WITH_DAY = new RegExp(`\\b(?:${TODAY}|${TOMORROW}|${WEEKDAY}) $`);
+const ENDS_WITH_DAY = new RegExp(`\\b(?:${TODAY}|${TOMORROW}|${WEEKDAY})$`);
 const RANGE_END = `(\\d\\d?)(?:[:.](\\d\\d))? ?(${HALF_DAY})?`;
 
 /** A reminder rings at the start of "2-4pm". */
@@ -144,37 +143,18 @@ const range = rule(
   },
 );
 
-export const DAY_PART = '(?:morning|afternoon|evening|night|lunch ?time)';
-
-export function partNamed(word: string): DayPart {
-  if (/^(?:morn|am|first)/.test(word)) return 'morning';
-  if (/^(?:after|arvo|pm)/.test(word)) return 'afternoon';
-  if (word.startsWith('lunch')) return 'lunchtime';
-  return word.startsWith('eve') ? 'evening' : 'night';
-}
-
-const partOfToday = rule(
-  `(?:later )?(?:tonight|tonite|2nite|2night|this (${DAY_PART}|eve|arvo))`,
-  ([, part = 'night'], { today }) => found({ day: fixed(today), part: partNamed(part) }),
-);
-
-const partOfDay = rule(
-  `(?:in the |at |first thing (?:in the )?)(${DAY_PART})|(first thing|lunch ?time)|(${DAY_PART}|morn|eve|nite|arvo|am|pm)`,
-  ([, led, plain, bare]) =>
-    found({ part: partNamed(led ?? plain ?? bare ?? '') }, bare ? 'preceded' : 'closed'),
-);
-
-export const TIMES: readonly Rule[] = [
-  range,
-  withHalfDay,
-  withColon,
-  oClock,
-  hourAlone,
-  hourAndMinute,
-  withHours,
-  pastOrTo,
-  inWords,
-  noonOrMidnight,
-  partOfToday,
-  partOfDay,
-];
+export const CLOCK_TIMES: Family = {
+  cue: new RegExp(`\\d|${HOUR_WORD}|noon|mid`),
+  rules: [
+    range,
+    withHalfDay,
+    withColon,
+    oClock,
+    hourAlone,
+    hourAndMinute,
+    withHours,
+    pastOrTo,
+    inWords,
+    noonOrMidnight,
+  ],
+};
