@@ -11,7 +11,7 @@ interface Run extends Span {
 
 /** After these a date is what the task is about, not when to do it: "slides for Monday". */
 const SUBJECT_WORD = new RegExp(
-  `(?:^| )(?:${anyOf('for from of about re since before after than to between dated not except')}|${UNTIL}) $`,
+  `(?:^| )(?:${anyOf('for from of about re since before after than to between dated not except')}|${UNTIL}) $|^plan $`,
 );
 const ALTERNATIVE = /^,? ?(?:and|or|&|\+|\/|to|-|and again|then|and then) ?$/;
 const LIST_GAP = /^,? ?$/;

@@ -8,8 +8,10 @@ const OWN_PREPOSITION = /^(?:(?:at|on|by|in|every|each)\b|@)/;
 const DETERMINER = /(?:^| )(?:the|my|our|your|their|some) $/;
 const ARTICLE = /(?:^| )an? $/;
 const PREVIOUS_VERB = new RegExp(`(?:^| )(?:${TASK_VERB}|catch|join|record|reschedule|skip) $`);
+const TAKES_IN = /(?:^| )(?:hand|put|fill|log|turn|send|check|book) $/;
+const READING = /(?:^| )(?:[Rr]ead|[Ss]tudy|[Mm]emori[sz]e) (?:\d )?[A-Z][a-z]+ $/;
 const NUMBER_LABEL = new RegExp(
-  `(?:^| )${anyOf('psalms? verse chapter ratio scale scored? version sizes? pages? rated odds ref')} $`,
+  `(?:^| )${anyOf('psalms? verse chapter ratio scale scored? version sizes? pages? rated aged odds ref')} $`,
 );
 const STREET = new RegExp(
   `^(?: [a-z']+){1,2} ${anyOf('street st road rd avenue ave lane close drive way square place')}\\b`,
@@ -33,33 +35,42 @@ export function continues(
 const isAtBreak = (phrase: Phrase, next: Phrase | undefined, folded: string): boolean =>
   continues(phrase, next, folded) || BREAK.test(textAfter(folded, phrase));
 
-const isClosed = (phrase: Phrase, next: Phrase | undefined, folded: string): boolean =>
-  isAtBreak(phrase, next, folded) || NEXT_VERB.test(textAfter(folded, phrase));
+function isClosed(phrase: Phrase, next: Phrase | undefined, folded: string): boolean {
+  if (isAtBreak(phrase, next, folded)) return true;
+  // In "weekly call with Sam" the verb is a noun.
+  return !folded.endsWith('ly', phrase.end) && NEXT_VERB.test(textAfter(folded, phrase));
+}
 
 const isBeforeCapital = (phrase: Phrase, typed: string): boolean =>
   /^ [A-Z][a-z]/.test(textAfter(typed, phrase));
 
-/** "Tomorrow Never Dies", "Around the World in 80 Days", "Take SAT" */
+/** "Tomorrow Never Dies", "Around the World in 80 Days", "Take SAT", "Read Luke 2:10" */
 function isWrittenAsName(phrase: Phrase, closed: boolean, { typed, folded }: Source): boolean {
   const words = typed.slice(phrase.start, phrase.end);
   if (/^in \d+ [A-Z][a-z]+$/.test(words) || (words === 'SAT' && /[a-z]/.test(typed))) return true;
+  if (/^\d+:\d+$/.test(words) && READING.test(textBefore(typed, phrase))) return true;
   if (closed || hasOwnPreposition(phrase, folded) || /\d/.test(words)) return false;
   // A text's first word has a capital whatever it is.
   const isCapitalised = (phrase.start > 0 ? /(?:^| )[A-Z][a-z]+$/ : / [A-Z][a-z]+$/).test(words);
-  return isCapitalised && isBeforeCapital(phrase, typed);
+  const isObject = PREVIOUS_VERB.test(textBefore(folded, phrase));
+  return isCapitalised && (isObject || isBeforeCapital(phrase, typed));
 }
 
 /** "the 8:15", "cancel 3pm meeting", "Sam's 21st", "Psalm 23:10", "at 10 Downing Street" */
 function namesAThing(phrase: Phrase, closed: boolean, folded: string): boolean {
-  if (hasOwnPreposition(phrase, folded)) {
-    return !closed && phrase.needs !== 'nothing' && STREET.test(textAfter(folded, phrase));
-  }
   const before = textBefore(folded, phrase);
   const words = folded.slice(phrase.start, phrase.end);
+  if (hasOwnPreposition(phrase, folded)) {
+    if (closed) return false;
+    // "hand in 2 weeks notice"
+    if (words.startsWith('in ')) return TAKES_IN.test(before);
+    return phrase.needs !== 'nothing' && STREET.test(textAfter(folded, phrase));
+  }
   if (DETERMINER.test(before)) return true;
   if (/^[\d/:.-]+$/.test(words) && NUMBER_LABEL.test(before)) return true;
   if (/^\d+(?:st|nd|rd|th)$/.test(words) && before.endsWith("'s ")) return true;
-  return !closed && (ARTICLE.test(before) || (/\d/.test(words) && PREVIOUS_VERB.test(before)));
+  const mayDescribe = /\d/.test(words) || phrase.needs !== 'nothing';
+  return !closed && (ARTICLE.test(before) || (mayDescribe && PREVIOUS_VERB.test(before)));
 }
 
 function withoutNames(phrases: readonly Phrase[], source: Source): Phrase[] {

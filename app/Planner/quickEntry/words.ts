@@ -4,7 +4,7 @@ export const anyOf = (words: string): string => `(?:${words.trim().split(/\s+/).
 
 const WEEKDAY_STEMS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 export const FULL_WEEKDAY = anyOf(`sunday monday tuesday wednesday thursday friday saturday
-  wedn?sday wendsday wensday thurday tusday saterday`);
+  wedn?sday wendsday wensday thurday thrusday tusday saterday`);
 export const WEEKDAY = `(?:${FULL_WEEKDAY}|${anyOf('sun mon tues? weds? thur?s? fri sat')}\\.?)`;
 
 /** 0 is Sunday. Two letters are enough, and survive the usual misspellings. */
@@ -16,7 +16,7 @@ export const MONTH = `(?:${anyOf(`january february march april may june july aug
 
 export const TODAY = anyOf('today 2day tdy');
 export const TOMORROW = anyOf(
-  'tomm?orr?ow tomm?orr?o tomoz tomo tmrw? tmw tmro tomrw 2morrow 2moro',
+  'tomm?orr?ow tomm?orr?o tomoz tomo tmrw? tmw tmro tomrw tmrow tomrorow 2morrow 2moro',
 );
 
 const SMALL_NUMBERS = `one two three four five six seven eight nine ten eleven twelve thirteen
@@ -43,7 +43,7 @@ export const ORDINAL_WORD = `(?:(?:twenty|thirty)[ -])?${anyOf(`first second thi
   thirtieth`)}`;
 export const ORDINAL = `(?:${ORDINAL_DIGITS}|${ORDINAL_WORD})`;
 
-export const EVERY = '(?:(?:repeat(?:s|ing)?|recurring) )?(?:every|each)';
+export const EVERY = '(?:(?:repeat(?:s|ing)?|recurring) )?(?:eve?ry|each)';
 export const UNTIL = "(?:until+|'?till?|through|thru)";
 export const BY = '(?<!(?:stop|drop|pop|swing|come) )by';
 export const AND = '(?:,? (?:and|&|\\+) |, ?| ?[/&+] ?)';

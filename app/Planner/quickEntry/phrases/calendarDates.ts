@@ -135,6 +135,16 @@ const dayOfAnyMonth = rule(
   },
 );
 
+/** Before a time, a bare number after a weekday or "on" is a date: "fri 15 7pm". */
+const bareDate = rule(
+  `(?:(${WEEKDAY}) (?:the )?|(?<=on )(?:the )?)(\\d\\d?)(?=,? (?:at \\d|\\d\\d?(?::\\d\\d| ?[ap]m)))`,
+  ([, weekday, digits = ''], setting) => {
+    const date = dateNamed(digits);
+    if (date === null) return null;
+    return weekday ? checked({ kind: 'ofMonth', date }, weekday, 'nothing', setting) : UNUSABLE_DAY;
+  },
+);
+
 /** The first month of that name, counting the present one. */
 export function comingMonth(name: string, today: Day): Month {
   const present = monthOf(today);
@@ -157,6 +167,15 @@ const severalDates = rule(
 );
 
 export const CALENDAR_DATES: Family = {
-  cue: new RegExp(`\\d[-/.]\\d|${ORDINAL}|${MONTH}|month|eom`),
-  rules: [dayThenMonth, monthThenDay, yearFirst, inDigits, dayOfAnyMonth, endOfMonth, severalDates],
+  cue: new RegExp(`\\d(?:[-/.]|,? (?:at )?)\\d|${ORDINAL}|${MONTH}|month|eom`),
+  rules: [
+    dayThenMonth,
+    monthThenDay,
+    yearFirst,
+    inDigits,
+    dayOfAnyMonth,
+    bareDate,
+    endOfMonth,
+    severalDates,
+  ],
 };

@@ -13,6 +13,7 @@ import {
 } from '../words';
 
 const NEXT = '(?:next|nxt)';
+const HOLIDAY = "(?:christmas|xmas|easter|new year'?s?|boxing|valentine'?s?)";
 const ORDINARY_WORD = /^(?:sun|sat|wed)$/;
 
 const todayOrTomorrow = rule(
@@ -37,10 +38,13 @@ const dayOfNextWeek = rule(
     found({ day: fixed(inWeekOf(today + 7, weekdayNamed(name))) }),
 );
 
-const dayOfThisWeek = rule(`(${WEEKDAY}) this week`, ([, name = ''], { today }) => {
-  const day = inWeekOf(today, weekdayNamed(name));
-  return day < today ? UNUSABLE_DAY : found({ day: fixed(day) });
-});
+const dayOfThisWeek = rule(
+  `this week,? (?:on )?(${WEEKDAY})|(${WEEKDAY}) this week`,
+  ([, after, name = after ?? ''], { today }) => {
+    const day = inWeekOf(today, weekdayNamed(name));
+    return day < today ? UNUSABLE_DAY : found({ day: fixed(day) });
+  },
+);
 
 const nextWeekOrMonth = rule(`${NEXT} (?:(week|wk)|month)`, ([, week], { today }) => {
   const day = week ? today + 7 : dayAfter(today, { months: 1, days: 0, minutes: 0 });
@@ -62,14 +66,17 @@ const unclearDay = rule(
     `(?:${ORDINAL}|last) ${WEEKDAY} (?:of|in) (?:${MONTH}|next month)`,
     `(?:${WEEKDAY}|week) after next|(?:${FULL_WEEKDAY}|${TOMORROW}) week`,
     `${WEEKDAY}(?: ?[/&+-] ?| (?:and|or|to) |,? )${WEEKDAY}`,
-    "(?:christmas|xmas|new year'?s?|boxing|valentine'?s?) (?:day|eve)",
+    `${HOLIDAY} (?:day|eve)|(?<=on )${HOLIDAY}|halloween`,
+    `(?:in|mid|early|late|next)[ -]${MONTH}(?! ?(?:the )?\\d\\d?(?:st|nd|rd|th)?\\b(?![:.]\\d| ?[ap]m))`,
+    `(?:this|end of(?: the)?) week|${NEXT} (?:year|day)`,
+    'in (?:(?:a few|several|\\d+(?:-| to | or )\\d+) (?:days|weeks|months)|\\w+ (?:working|business) days?)',
   ].join('|'),
   () => UNUSABLE_DAY,
 );
 
 /** Names with a day in them. They mean nothing, and keep other rules off their words. */
 const nameWithDay = rule(
-  `${anyOf('black good cyber ash shrove palm easter maundy pancake mothering happy mrs?')} ${FULL_WEEKDAY}s?` +
+  `${anyOf('black blue casual good cyber ash shrove palm easter maundy pancake mothering happy mrs?')} ${FULL_WEEKDAY}s?` +
     `|sunday ${anyOf('roast school times papers? best league')}|usa today|high noon` +
     '|(?:(?:in|get|catch|avoid|enjoy|full) sun|get wed)(?! (?:at )?\\d)',
   () => found({}),

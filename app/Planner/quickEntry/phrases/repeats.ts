@@ -41,6 +41,11 @@ const everyPartOfDay = rule(`${EVERY} (${DAY_PART})|(mornings|evenings)`, ([, pa
   found({ repeat: 'daily', part: partNamed(part ?? plural ?? '') }, part ? 'nothing' : 'neighbour'),
 );
 
+const everyAtTime = rule(
+  `${EVERY}(?= (?:noon|midday|midnight|\\d\\d?(?::\\d\\d)? ?[ap]m)\\b)`,
+  () => found({ repeat: 'daily' }),
+);
+
 const everyWeekday = rule(
   `(?:${EVERY}|(?:weekly|${EVERY} week) on) (${WEEKDAY})s?|(on )?(${FULL_WEEKDAY})(?:s| (${DAY_PART})s)`,
   ([, name, on, plural, part]) => {
@@ -55,9 +60,11 @@ const everyWeekday = rule(
   },
 );
 
+const OF_THE_MONTH = ' of (?:the )?month';
+
 const everyDayOfMonth = rule(
   `(?:on )?(?:the )?(?:(${ORDINAL}|\\d\\d?)(?: day)?|last day|(?:at the )?end|(?:at the )?(start|beginning)) of ${EVERY} month` +
-    `|${EVERY} (?:(${ORDINAL_DIGITS})|(${ORDINAL})(?: day)?(?= of the month)|last day(?= of the month))( of the month)?` +
+    `|${EVERY} (?:(${ORDINAL_DIGITS})|(${ORDINAL})(?: day)?(?=${OF_THE_MONTH})|last day(?=${OF_THE_MONTH}))(${OF_THE_MONTH})?` +
     `|(?:monthly|${EVERY} month) on (?:the last day|(?:the |day )?(\\d\\d?)(?! ${MONTH}))`,
   ([, before, start, digits, word, ofMonth, after]) => {
     const ordinal = before ?? digits ?? word ?? after ?? (start && '1');
@@ -99,7 +106,7 @@ const DAILY = `(?:daily|${EVERY} (?:day|${DAY_PART})|everyday)`;
 const unsupportedEvery = rule(
   `${EVERY} (?:${[
     `${WHICH}(?:${AND}${WHICH})? (?:${WEEKDAY}|${WORKDAY})(?: ${OF_MONTH})?`,
-    `(?!(?:1|one) (?:day|week|month)|7 days|24 ?h|${ORDINAL} day of the month)${SEVERAL} ?(?:${PERIOD}|${A_DAY}|[mhdw])`,
+    `(?!(?:1|one) (?:day|week|month)|7 days|24 ?h|${ORDINAL} day${OF_THE_MONTH})${SEVERAL} ?(?:${PERIOD}|${A_DAY}|[mhdw])`,
     `${A_DAY}(?:${MORE_DAYS}+|(?: ?- ?| (?:to|through|thru) )${A_DAY})`,
     `${DAY_PART}${AND}(?:every )?${DAY_PART}`,
     `${ORDINAL_DIGITS}(?:${AND}${ORDINAL_DIGITS})+`,
@@ -113,7 +120,8 @@ const unsupportedEvery = rule(
 
 const unsupportedPattern = rule(
   [
-    `(?:twice|thrice|(?:\\d+|${NUMBER_WORD}) ?(?:times|x)) (?:(?:a|an|per|each|every) ${PERIOD}|daily|weekly|monthly)`,
+    `(?:twice|thrice|(?:\\d+|${NUMBER_WORD}) ?(?:times|x))(?:(?: (?:an?|per|each|every) |/)${PERIOD}| daily| weekly| monthly)`,
+    `(?:[2-6]|two|three|four|five|six) (?:days|nights) (?:a|per) week`,
     'once (?:a|an|per) (?:hour|fortnight|quarter|year)',
     `${WHICH}(?:${AND}${WHICH})? (?:${WEEKDAY}|${WORKDAY}|weekend) ${OF_MONTH}`,
     `${MONTHLY},? (?:on )?(?:the )?(?:${WHICH} (?:${WEEKDAY}|${WORKDAY})|${ORDINAL}${AND}(?:the )?${ORDINAL})`,
@@ -147,6 +155,7 @@ export const REPEATS: Family = {
     everyPeriod,
     adverb,
     everyPartOfDay,
+    everyAtTime,
     everyWeekday,
     everyDayOfMonth,
     withinPeriod,
