@@ -9,7 +9,7 @@ const DETERMINER = /(?:^| )(?:the|my|our|your|their|some) $/;
 const ARTICLE = /(?:^| )an? $/;
 const PREVIOUS_VERB = new RegExp(`(?:^| )(?:${TASK_VERB}|catch|join|record|reschedule|skip) $`);
 const TAKES_IN = /(?:^| )(?:hand|put|fill|log|turn|send|check|book) $/;
-const READING = /(?:^| )(?:[Rr]ead|[Ss]tudy|[Mm]emori[sz]e) (?:\d )?[A-Z][a-z]+ $/;
+const BEFORE_WORK = /\b(?:[Rr]ead|[Ww]atch) ((?:\d )?[A-Z][a-z]+ )?$/;
 const NUMBER_LABEL = new RegExp(
   `(?:^| )${anyOf('psalms? verse chapter ratio scale scored? version sizes? pages? rated aged odds ref')} $`,
 );
@@ -44,11 +44,19 @@ function isClosed(phrase: Phrase, next: Phrase | undefined, folded: string): boo
 const isBeforeCapital = (phrase: Phrase, typed: string): boolean =>
   /^ [A-Z][a-z]/.test(textAfter(typed, phrase));
 
-/** "Tomorrow Never Dies", "Around the World in 80 Days", "Take SAT", "Read Luke 2:10" */
+/** "Read Luke 2:10", "Watch Midnight in Paris" */
+function isPartOfWork(phrase: Phrase, words: string, typed: string): boolean {
+  const [opening, book] = BEFORE_WORK.exec(textBefore(typed, phrase)) ?? [];
+  if (!opening) return false;
+  if (book) return /^read/i.test(opening) && /^\d+:\d+$/.test(words);
+  return /^[A-Z\d]/.test(words) && /^ (?:with|in|to) [A-Z][a-z]/.test(textAfter(typed, phrase));
+}
+
+/** "Tomorrow Never Dies", "Around the World in 80 Days", "Take SAT" */
 function isWrittenAsName(phrase: Phrase, closed: boolean, { typed, folded }: Source): boolean {
   const words = typed.slice(phrase.start, phrase.end);
   if (/^in \d+ [A-Z][a-z]+$/.test(words) || (words === 'SAT' && /[a-z]/.test(typed))) return true;
-  if (/^\d+:\d+$/.test(words) && READING.test(textBefore(typed, phrase))) return true;
+  if (isPartOfWork(phrase, words, typed)) return true;
   if (closed || hasOwnPreposition(phrase, folded) || /\d/.test(words)) return false;
   // A text's first word has a capital whatever it is.
   const isCapitalised = (phrase.start > 0 ? /(?:^| )[A-Z][a-z]+$/ : / [A-Z][a-z]+$/).test(words);

@@ -11,14 +11,15 @@ const LAST_AFTERNOON_HOUR = 6;
 const LAST_SMALL_HOUR = 4;
 
 /** An errand's "night" or "dinner" is its object, and says nothing of when: "book dinner". */
-const ERRAND = /\b(?:buy|book|order|plan|defrost|prep|cancel|confirm|reserve|email|pay|about)\b/;
+const ERRAND =
+  /\b(?:buy|book|order|plan|shop|defrost|prep(?:are)?|cancel|confirm|reserve|email|pay|about|take .*out)\b/;
 
 const occasion = (opening: string, closing: string): RegExp =>
   new RegExp(`^(?:${opening}) |\\b(?:${closing})(?:$| (?:with|at|out|party)\\b)`);
 
 const MORNING_TITLE = occasion('morning', 'morning|breakfast|wake(?: me)? up|get up|wake');
 const EVENING_TITLE = occasion(
-  'night|evening',
+  'evening|night(?= (?:shift|feed|out|meds|pills|tablets|walk|routine))',
   'tonight|night|evening|dinner|supper|bedtime|(?:^|to )bed',
 );
 

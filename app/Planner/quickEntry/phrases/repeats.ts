@@ -140,13 +140,13 @@ const unsupportedPattern = rule(
 /** These also describe nouns: "quarterly report". */
 const unsupportedAdverb = rule(
   `(?:(?:bi|semi|half)[ -]?(?:weekly|monthly|yearly|annually)|hourly|fortnightly|quarterly|yearly|annually` +
-    `|${WORKDAY}s|weekday ${DAY_PART}s|weekends|mon(?:day)?(?: ?- ?| (?:to|through|thru) )fri(?:day)?)`,
+    `|${WORKDAY}s|weekday ${DAY_PART}s|weekends|m-f|mon(?:day)?(?: ?- ?| (?:to|through|thru) )fri(?:day)?)`,
   () => found({ repeat: 'unsupported' }, 'closed'),
 );
 
 export const REPEATS: Family = {
   cue: new RegExp(
-    `eve?ry|each|ly\\b|once|ice |times|x|alternate|month|(?:day|end|ing|noon|night)s|${WEEKDAY}.+${WEEKDAY}`,
+    `eve?ry|each|ly\\b|once|ice |times|x|alternate|month|m-f|(?:day|end|ing|noon|night)s|${WEEKDAY}.+${WEEKDAY}`,
   ),
   rules: [
     unsupportedEvery,
