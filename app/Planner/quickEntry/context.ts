@@ -2,7 +2,9 @@ import { textAfter, textBefore } from './scan';
 import type { Meaning, Phrase, Source } from './types';
 import { anyOf, JOINING_WORD, TASK_VERB } from './words';
 
-const BREAK = new RegExp(`^(?: ?(?:$|[,;:.!?()\\[\\]*#]|- |-$)| ${JOINING_WORD}(?![\\w'-]))`);
+const BREAK = new RegExp(
+  `^(?: ?(?:$|[,;:.!?()\\[\\]*#]|- |-$|[$_]\\d)| ${JOINING_WORD}(?![\\w'-]))`,
+);
 const NEXT_VERB = new RegExp(`^ ${TASK_VERB}(?![\\w'-])`);
 const OWN_PREPOSITION = /^(?:(?:at|on|by|in|every|each)\b|@)/;
 const DETERMINER = /(?:^| )(?:the|my|our|your|their|some) $/;

@@ -1,10 +1,13 @@
+import type { Day } from '@Types/time';
+
+import { firstFitting, fixed } from './days';
 import { CALENDAR_DATES } from './phrases/calendarDates';
 import { LENGTHS } from './phrases/lengths';
 import { NEAR_DAYS } from './phrases/nearDays';
 import { PARTS_OF_DAY } from './phrases/partsOfDay';
 import { REPEATS } from './phrases/repeats';
 import { CLOCK_TIMES } from './phrases/times';
-import { scan, textAfter, textBefore } from './scan';
+import { found, scan, textAfter, textBefore, UNUSABLE_DAY } from './scan';
 import type { NamedDay, Phrase, Setting } from './types';
 import { BY, TODAY, TOMORROW, UNTIL } from './words';
 
@@ -68,6 +71,32 @@ function joinedWithPart(phrase: Phrase, next: Phrase, folded: string): Phrase | 
   return { ...phrase, end: next.end, means: { ...means, part }, needs };
 }
 
+/** A day named twice is one phrase: "tomorrow (Thursday)", "15 Jan, Friday". */
+function joinedWithSameDay(
+  phrase: Phrase,
+  next: Phrase,
+  folded: string,
+  today: Day,
+): Phrase | null {
+  const { day, ...others } = phrase.means;
+  const { day: again, ...nextOthers } = next.means;
+  if (!day || !again || Object.keys({ ...others, ...nextOthers }).length > 0) return null;
+  // "Sam's 21st sat", "tomorrow sun hat"
+  const mayDescribe = /^ (?!at |morn|aftern|even)[a-z]/.test(textAfter(folded, next));
+  if (day.kind === 'ofMonth' || mayDescribe) return null;
+  const gap = folded.slice(phrase.end, next.start);
+  const isBracketed = gap === ' (' && folded[next.end] === ')';
+  if (phrase.unusable || next.unusable || !(isBracketed || /^,? $/.test(gap))) return null;
+
+  const span = { start: phrase.start, end: next.end + (isBracketed ? 1 : 0) };
+  const first = firstFitting(day, today);
+  if (first !== null && firstFitting(again, first) === first) {
+    return { ...span, ...found({ day: fixed(first) }) };
+  }
+  const contradicts = again.kind === 'weekday' && /\d/.test(folded.slice(phrase.start, phrase.end));
+  return contradicts ? { ...span, ...UNUSABLE_DAY } : null;
+}
+
 /** Everything in the text that could be a date, a time or a repeat, in order. */
 export function findPhrases(folded: string, setting: Setting): Phrase[] {
   const scanned = scan(folded, FAMILIES, setting).filter(
@@ -79,7 +108,10 @@ export function findPhrases(folded: string, setting: Setting): Phrase[] {
     const last = phrases[phrases.length - 1];
     const led = withLeadIn(bare, folded, hasRepeat);
     const phrase = last && led.start < last.end ? bare : led;
-    const joined = last && joinedWithPart(last, phrase, folded);
+    const joined =
+      last &&
+      (joinedWithPart(last, phrase, folded) ??
+        joinedWithSameDay(last, phrase, folded, setting.today));
     if (joined) phrases[phrases.length - 1] = joined;
     else phrases.push(phrase);
   }

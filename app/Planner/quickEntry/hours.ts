@@ -20,7 +20,7 @@ const occasion = (opening: string, closing: string): RegExp =>
 const MORNING_TITLE = occasion('morning', 'morning|breakfast|wake(?: me)? up|get up|wake');
 const EVENING_TITLE = occasion(
   'evening|night(?= (?:shift|feed|out|meds|pills|tablets|walk|routine))',
-  'tonight|night|evening|dinner|supper|bedtime|(?:^|to )bed',
+  'tonight|night|evening|dinner|supper|bedtime|(?:^|to |before )bed',
 );
 
 /** Settles a bare hour by what the task is: "movie night at 8", "wake up at 6". */
@@ -36,14 +36,14 @@ function bareHour(hour: number, part: DayPart | undefined): number {
   return part || hour <= LAST_AFTERNOON_HOUR ? hour + 12 : hour;
 }
 
-function hourOf({ hour, form }: NamedTime, part: DayPart | undefined, title: string): number {
-  if (form === 'bare') return bareHour(hour, part ?? partOfTitle(title, hour));
+function hourOf({ hour, form }: NamedTime, part: DayPart | undefined, title: () => string): number {
+  if (form === 'bare') return bareHour(hour, part ?? partOfTitle(title(), hour));
   const endsNight = form === 'stated' && part === 'night' && hour < 12;
   return form === 'midnight' || endsNight ? hour + 24 : hour;
 }
 
 /** Minutes from the named day's start, so more than a day's for the small hours of its night. */
-export function minutesOf({ time, part }: Meaning, foldedTitle: string): number | null {
+export function minutesOf({ time, part }: Meaning, foldedTitle: () => string): number | null {
   if (time) return hourOf(time, part, foldedTitle) * 60 + time.minute;
   return part ? USUAL_HOUR[part] * 60 : null;
 }

@@ -47,7 +47,7 @@ export function readQuickEntry(
   const chosen = 'phrases' in choice ? choice.phrases : [];
 
   const means = meaningOf(chosen);
-  const minutes = minutesOf(means, titleWithout(folded, chosen));
+  const minutes = minutesOf(means, () => titleWithout(folded, chosen));
   const { day, minute, until, anchorDay } = scheduleOf(means, minutes, setting);
   const read = chosen.filter((phrase) => !phrase.means.until || until !== null);
   const request = refused ? [] : withoutKept(requestWords(folded, read), folded, keptInTitle);

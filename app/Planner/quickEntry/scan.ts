@@ -8,8 +8,8 @@ export interface Rule {
 
 // Stricter than \b, which would find "5" in "£5", "monday" in "monday's" and "9" in "9:3".
 // The mark before the word is matched, not looked behind for, so the engine can skip to it.
-const WORD_START = '[ ,;:(\\[!?~*](?<!\\d[,:])';
-const WORD_END = "(?![\\w%/@=]|['.-]\\w|[:,]\\d)";
+const WORD_START = '[ ,;:(\\[!?~*](?<!\\d[,:;])';
+const WORD_END = "(?![\\w%/@=]|['.-]\\w|[:;,]\\d)";
 
 export const rule = (pattern: string, read: Rule['read']): Rule => ({
   pattern: new RegExp(`${WORD_START}(?:${pattern})${WORD_END}`, 'g'),

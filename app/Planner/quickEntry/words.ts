@@ -43,6 +43,9 @@ export const ORDINAL_WORD = `(?:(?:twenty|thirty)[ -])?${anyOf(`first second thi
   thirtieth`)}`;
 export const ORDINAL = `(?:${ORDINAL_DIGITS}|${ORDINAL_WORD})`;
 
+/** Nouns that a number names: "room 12". */
+export const NUMBERED = anyOf('chapter room flat unit level part page week year number');
+
 export const EVERY = '(?:(?:repeat(?:s|ing)?|recurring) )?(?:eve?ry|each)';
 export const UNTIL = "(?:until+|'?till?|through|thru)";
 export const BY = '(?<!(?:stop|drop|pop|swing|come) )by';

@@ -6,7 +6,15 @@ import { clampedDay, dayOfMonth, monthIn, monthOf, weekdayOf } from '../../time'
 import { firstFitting, fixed, LAST_OF_MONTH } from '../days';
 import { type Family, found, rule, UNUSABLE_DAY } from '../scan';
 import type { DateOrder, Finding, NamedDay, Needs, Setting } from '../types';
-import { MONTH, ORDINAL, ORDINAL_DIGITS, ORDINAL_WORD, WEEKDAY, weekdayNamed } from '../words';
+import {
+  MONTH,
+  NUMBERED,
+  ORDINAL,
+  ORDINAL_DIGITS,
+  ORDINAL_WORD,
+  WEEKDAY,
+  weekdayNamed,
+} from '../words';
 
 const chronoFor = (dayFirst: boolean): Chrono =>
   new Chrono({ parsers: configuration.createConfiguration(true, dayFirst).parsers, refiners: [] });
@@ -82,7 +90,7 @@ function readNamedMonth(
 }
 
 const dayThenMonth = rule(
-  `${ON_WEEKDAY}(?:the )?(${DATE})(?: of |[ -]?)(${MONTH})(?! ${ORDINAL_DIGITS})(?:-(\\d{4}|\\d\\d)|${YEAR})`,
+  `(?!(?<=${NUMBERED} )\\d+ ${MONTH} \\d\\d?(?![\\w:.]| [ap]m))${ON_WEEKDAY}(?:the )?(${DATE})(?: of |[ -]?)(${MONTH})(?! ${ORDINAL_DIGITS})(?:-(\\d{4}|\\d\\d)|${YEAR})`,
   ([, weekday, date, month, joinedYear, year], setting) =>
     readNamedMonth(
       `${date} ${month} ${joinedYear ?? year ?? ''}`,
@@ -135,6 +143,14 @@ const dayOfAnyMonth = rule(
   },
 );
 
+const dayOfNextMonth = rule(
+  `next month,? (?:on )?the (${ORDINAL})`,
+  ([, ordinal = ''], setting) => {
+    const day = exactDay(monthOf(setting.today) + 1, dateNamed(ordinal) ?? 0);
+    return checked(day, undefined, 'closed', setting);
+  },
+);
+
 /** Before a time, a bare number after a weekday or "on" is a date: "fri 15 7pm". */
 const bareDate = rule(
   `(?:(${WEEKDAY}) (?:the )?|(?<=on )(?:the )?)(\\d\\d?)(?=,? (?:at \\d|\\d\\d?(?::\\d\\d| ?[ap]m)))`,
@@ -174,6 +190,7 @@ export const CALENDAR_DATES: Family = {
     yearFirst,
     inDigits,
     dayOfAnyMonth,
+    dayOfNextMonth,
     bareDate,
     endOfMonth,
     severalDates,

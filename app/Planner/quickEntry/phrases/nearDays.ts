@@ -67,6 +67,7 @@ const unclearDay = rule(
     `(?:${WEEKDAY}|week) after next|(?:${FULL_WEEKDAY}|${TOMORROW}) week`,
     `${WEEKDAY}(?: ?[/&+-] ?| (?:and|or|to) |,? )${WEEKDAY}`,
     `${HOLIDAY} (?:day|eve)|(?<=on )${HOLIDAY}|halloween`,
+    `the ${ORDINAL} in ${MONTH}|in ${MONTH},? on the ${ORDINAL}`,
     `(?:in|mid|early|late|next)[ -]${MONTH}(?! ?(?:the )?\\d\\d?(?:st|nd|rd|th)?\\b(?![:.]\\d| ?[ap]m))`,
     `(?:this|end of(?: the)?) week|${NEXT} (?:year|day)`,
     'in (?:(?:a few|several|\\d+(?:-| to | or )\\d+) (?:days|weeks|months)|\\w+ (?:working|business) days?)',
@@ -74,10 +75,10 @@ const unclearDay = rule(
   () => UNUSABLE_DAY,
 );
 
-/** Names with a day in them. They mean nothing, and keep other rules off their words. */
+/** Names with a day or an hour in them. They mean nothing, and keep other rules off their words. */
 const nameWithDay = rule(
   `${anyOf('black blue casual good cyber ash shrove palm easter maundy pancake mothering happy mrs?')} ${FULL_WEEKDAY}s?` +
-    `|sunday ${anyOf('roast school times papers? best league')}|usa today|high noon` +
+    `|sunday ${anyOf('roast school times papers? best league')}|usa today|high noon|1(?:-|[ -](?:to|on|2)[ -])1|[23] for [12]` +
     '|(?:(?:in|get|catch|avoid|enjoy|full) sun|get wed)(?! (?:at )?\\d)',
   () => found({}),
 );
