@@ -1,48 +1,19 @@
 import type { Change, OccurrenceState, Task, TaskDraft, Timing } from '@Types/records';
 import type { Moment, WallTime } from '@Types/time';
 
-import { skippedState, writeState } from './answers';
+import { NO_CHANGE, skippedState, stateWith, writeState } from './answers';
 import type { Book } from './Book';
 import { mergeChanges } from './changes';
 import { draftOf, isRepeating, newTask, refiled, withoutSnooze } from './edits';
-import { type Occurrence, statusOf } from './occurrences';
+import { type Occurrence, occurrenceOf } from './occurrences';
 import { anchorDayOf, firstTimeFrom, lastTimeBefore, occursAt } from './repeats';
-import { dueAtOf, isAnswered, refKey, standsAlone } from './states';
+import { deleted, endedBefore, endSeries, firstTimeOf, restartedAt } from './seriesParts';
+import { dueAtOf, isAnswered, standsAlone } from './states';
 import type { TaskLog } from './TaskLog';
-import { dayOf, dayOfMonth, minuteOfDay, timeOn } from './time';
+import { dayOf, minuteOfDay, timeOn } from './time';
 
 const DETAILS = ['title', 'notes', 'colour', 'fullScreen'] as const;
 type Details = Partial<Pick<TaskDraft, (typeof DETAILS)[number]>>;
-
-const deleted = (task: Task, now: Moment): Task => ({ ...task, deletedAt: now.instant });
-
-/** `timing` begun again at one of its own occurrences, still aiming at the same day of the month. */
-function restartedAt(timing: Timing, startAt: WallTime): Timing {
-  const anchorDay = timing.repeat === 'monthly' ? anchorDayOf(timing) : null;
-  return {
-    startAt,
-    repeat: timing.repeat,
-    repeatUntil: timing.repeatUntil,
-    anchorDay: anchorDay === dayOfMonth(dayOf(startAt)) ? null : anchorDay,
-  };
-}
-
-/** The part with nothing left from `cut` on. One with nothing before it keeps only `kept` states. */
-function endedBefore(log: TaskLog, cut: WallTime, kept: OccurrenceState[], now: Moment): Change {
-  const { task } = log;
-  const clearedStates = log.statesFrom(cut).filter((state) => !kept.includes(state));
-  if (task.startAt < cut) {
-    if (firstTimeFrom(task, cut) === null) return { clearedStates };
-    const repeatUntil = dayOf(lastTimeBefore(task, cut) as WallTime);
-    return { tasks: [{ ...task, repeatUntil, updatedAt: now.instant }], clearedStates };
-  }
-  const [first] = kept;
-  if (!first) return { tasks: [deleted(task, now)] };
-  // A task needs one occurrence, so it shrinks to that of a state which must stay.
-  const timing = restartedAt(task, first.occurrenceAt);
-  const repeatUntil = isRepeating(task) ? dayOf(first.occurrenceAt) : null;
-  return { tasks: [{ ...task, ...timing, repeatUntil, updatedAt: now.instant }], clearedStates };
-}
 
 /** What has already counted toward a day's figures. */
 const isHistory = (state: OccurrenceState, now: Moment) =>
@@ -51,6 +22,14 @@ const isHistory = (state: OccurrenceState, now: Moment) =>
 /** Where a change of times takes hold: at this occurrence, but never before today. */
 const cutFor = (occurrence: Occurrence, now: Moment): WallTime =>
   Math.max(occurrence.occurrenceAt, timeOn(now.day));
+
+/** The occurrence by itself under a new title, for when its part of the series keeps the old one. */
+const retitled = (occurrence: Occurrence, { title }: Details): Change =>
+  title === undefined
+    ? NO_CHANGE
+    : writeState(
+        stateWith(occurrence, { overrideTitle: title === occurrence.task.title ? null : title }),
+      );
 
 export function editAllFuture(
   book: Book,
@@ -68,7 +47,9 @@ export function editAllFuture(
     draft.repeat === before.repeat &&
     draft.repeatUntil === before.repeatUntil;
   if (!keepsTimes) return retime(book, occurrence, draft, details, newId, now);
-  return Object.keys(details).length > 0 ? restyle(book, occurrence, details, newId, now) : {};
+  return Object.keys(details).length > 0
+    ? restyle(book, occurrence, details, newId, now)
+    : NO_CHANGE;
 }
 
 /** Changes details from this occurrence on, and leaves every time and outcome alone. */
@@ -83,18 +64,22 @@ function restyle(
   const renamed = (state: OccurrenceState) =>
     state === occurrence.state && details.title ? { ...state, overrideTitle: null } : state;
 
+  let splitCount = 0;
   const changes = book.series(occurrence.task.seriesId).map((log): Change => {
     const task = { ...log.task, ...details, updatedAt: now.instant };
-    if (task.startAt >= cut) {
-      const own = task.id === occurrence.task.id ? occurrence.state : undefined;
+    const isOwn = task.id === occurrence.task.id;
+    if (task.startAt >= cut && firstTimeOf(log) >= cut) {
+      const own = isOwn ? occurrence.state : undefined;
       return { tasks: [task], ...(own && writeState(renamed(own))) };
     }
     const next = firstTimeFrom(task, cut);
-    if (next === null) return {};
-    const part: Task = { ...task, ...restartedAt(task, next), id: newId };
+    if (next === null) return isOwn ? retitled(occurrence, details) : NO_CHANGE;
+    // Parts can overlap, so more than one may need a new id.
+    const id = splitCount++ === 0 ? newId : `${newId}-${splitCount}`;
+    const part: Task = { ...task, ...restartedAt(task, next), id };
     const states = log
       .statesFrom(cut)
-      .map((state) => refiled(renamed(state), newId, state.occurrenceAt));
+      .map((state) => refiled(renamed(state), id, state.occurrenceAt));
     return mergeChanges([
       endedBefore(log, cut, [], now),
       { tasks: [part] },
@@ -116,7 +101,10 @@ function retime(
   const parts = book.series(occurrence.task.seriesId);
   const cut = cutFor(occurrence, now);
   const successor = successorOf(parts, occurrence, draft, details, newId, cut, now);
-  if (!successor && occurrence.occurrenceAt >= cut) {
+  const isBeforeCut = occurrence.occurrenceAt < cut;
+  const isMovedAhead =
+    isBeforeCut && occurrence.state && !isHistory(occurrence.state, now) && occurrence.dueAt >= cut;
+  if (!successor && (!isBeforeCut || isMovedAhead)) {
     throw new Error('Choose a later date: days that have passed stay as they were');
   }
   const movedHere = draft.startAt !== occurrence.dueAt;
@@ -142,16 +130,24 @@ function retime(
     return dueAtOf(next) === dueAtOf(state) ? next : withoutSnooze(next);
   };
 
-  const changes = parts.map((log) => {
+  const carried: Change[] = [];
+  const endings = parts.map((log) => {
     const kept: OccurrenceState[] = [];
-    const carried = log.statesFrom(cut).flatMap((state) => {
+    for (const state of log.statesFrom(cut)) {
       const next = carry(state);
-      if (!next && isHistory(state, now)) kept.push(state);
-      return next ? [writeState(next)] : [];
-    });
-    return mergeChanges([endedBefore(log, cut, kept, now), ...carried]);
+      if (next) carried.push(writeState(next));
+      else if (isHistory(state, now)) kept.push(state);
+    }
+    return { log, kept };
   });
-  return mergeChanges([...changes, { tasks: successor ? [successor] : [] }]);
+  // A past occurrence that was moved to a day still to come gives way to the new start.
+  if (isMovedAhead) {
+    carried.push(
+      movedHere ? { states: [skippedState(occurrence)] } : retitled(occurrence, details),
+    );
+  }
+  const started = { tasks: successor ? [successor] : [] };
+  return mergeChanges([endSeries(endings, cut, successor, now), ...carried, started]);
 }
 
 /** Null when the new timing leaves nothing to occur from today on. */
@@ -195,17 +191,20 @@ function successorOf(
 
 export function deleteAllFuture(book: Book, occurrence: Occurrence, now: Moment): Change {
   const cut = cutFor(occurrence, now);
-  const isOwn = (state: OccurrenceState) =>
-    occurrence.state !== undefined && refKey(state) === refKey(occurrence.state);
-  const changes = book.series(occurrence.task.seriesId).map((log) => {
-    const kept = log
-      .statesFrom(cut)
-      .filter((state) => isHistory(state, now) && (!isOwn(state) || isAnswered(state)));
-    return endedBefore(log, cut, kept, now);
-  });
-  // The occurrence that the person chose goes too, though the rest of its day stays as it was.
-  const lingers = occurrence.occurrenceAt < cut && statusOf(occurrence, now) !== 'done';
-  return mergeChanges([...changes, { states: lingers ? [skippedState(occurrence)] : [] }]);
+  const parts = book.series(occurrence.task.seriesId);
+  const isKept = (state: OccurrenceState) =>
+    isHistory(state, now) && (state !== occurrence.state || isAnswered(state));
+  const endings = parts.map((log) => ({ log, kept: log.statesFrom(cut).filter(isKept) }));
+  // Past days stay as they were, but for the chosen occurrence and later ones moved out of them.
+  const movedAhead = parts.flatMap(({ task, displaced }) =>
+    displaced
+      .filter((state) => state.occurrenceAt >= occurrence.occurrenceAt && dueAtOf(state) >= cut)
+      .map((state) => occurrenceOf(task, state.occurrenceAt, state)),
+  );
+  const states = [occurrence, ...movedAhead]
+    .filter((each) => each.occurrenceAt < cut && !isAnswered(each.state))
+    .map(skippedState);
+  return mergeChanges([endSeries(endings, cut, null, now), { states }]);
 }
 
 export const deleteSeries = (book: Book, task: Task, now: Moment): Change => ({

@@ -4,7 +4,9 @@ import { MS_PER_DAY } from '@Planner/time';
 import { readBackup } from '@Services/Backup/readBackup';
 import { writeBackup } from '@Services/Backup/writeBackup';
 
-import { histories, play, recordsOf, viewOf } from '../support/histories';
+import { histories, play, recordsOf, RUNS, tangledHistories, viewOf } from '../support/histories';
+
+jest.setTimeout(RUNS * 600);
 
 const exported = async (world) =>
   writeBackup(await world.planner.exportContents(), world.clock.now());
@@ -18,7 +20,7 @@ const everything = (world) => [viewOf(world), recordsOf(world), world.armedLines
 test('export, delete all, import: every screen, record and alarm is as it was', async () => {
   let splitSeries = 0;
   await fc.assert(
-    fc.asyncProperty(histories(), async (history) => {
+    fc.asyncProperty(tangledHistories(), async (history) => {
       const world = await play(history);
       await world.planner.updateSettings({ theme: 'dark', snoozeMinutes: 30, sound: false });
       const before = everything(world);
@@ -34,10 +36,10 @@ test('export, delete all, import: every screen, record and alarm is as it was', 
       expect(everything(world)).toEqual(before);
       expect([world.rings, world.shownTitles()]).toEqual([[], []]);
     }),
-    { numRuns: 100 },
+    { numRuns: RUNS },
   );
-  expect(splitSeries).toBeGreaterThan(20);
-}, 60_000);
+  expect(splitSeries).toBeGreaterThan(RUNS / 5);
+});
 
 test('an old backup brings no flood of past alerts, and rings what is still to come', async () => {
   await fc.assert(
@@ -54,6 +56,6 @@ test('an old backup brings no flood of past alerts, and rings what is still to c
       await world.runTo(world.clock.instant + 1);
       expect(world.rings.length > 0).toBe(nextAlarm !== null);
     }),
-    { numRuns: 60 },
+    { numRuns: RUNS },
   );
-}, 60_000);
+});

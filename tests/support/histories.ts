@@ -12,6 +12,9 @@ import { REPEATS } from '@Types/records';
 import { zoneNamed } from './time';
 import { openWorld } from './world';
 
+/** Histories per property. `RUNS=5000 SEED=1 npm test` searches further. */
+export const RUNS = Number(process.env.RUNS ?? 80);
+
 export const ZONE_IDS = [
   'Europe/London',
   'America/Santiago',
@@ -47,10 +50,11 @@ const minute = fc.constantFrom(480, 0, 90, 135, 510, 720, 1200, 1410, 1439);
 const days = (min, max) => fc.integer({ min, max });
 const lastsDays = fc.option(days(0, 70), { freq: 2 });
 
-/** An occurrence: the `nth` of those due from `fromDay` days after today. */
+/** The `nth` occurrence due from `fromDay` days after today, of all or of those acted on before. */
 const pick = fc.record({
   fromDay: fc.oneof(days(-2, 2), days(-12, 35)),
   nth: fc.nat(3),
+  again: fc.boolean(),
 });
 
 /** The editor's fields that change; `moveDays` and `lastsDays` count from the occurrence. */
@@ -121,14 +125,26 @@ export function histories({ maxSteps = 30, without = [] } = {}) {
     .map(([start, zoneId, first, rest]) => ({ start, zoneId, steps: [first, ...rest] }));
 }
 
+/** Half of them keep to one series, so that its edits pile up on each other. */
+export const tangledHistories = () =>
+  fc.oneof(histories(), histories({ without: ['add', 'answerAlert', 'relaunch', 'skipEarlier'] }));
+
 const nthOf = (items, nth) => items[nth % items.length];
 
 const dueOn = (world, firstDay, dayCount) =>
   occurrencesByDay(world.state.book.near(firstDay, firstDay + dayCount - 1), firstDay, dayCount);
 
 /** The occurrence that a step's `pick` means at present, if there is one. */
-export const picked = (world, { fromDay, nth }) =>
-  nthOf(dueOn(world, world.clock.now().day + fromDay, 32).flat(), nth);
+export function picked(world, { fromDay, nth, again }) {
+  const { day } = world.clock.now();
+  const actedOn = again
+    ? dueOn(world, day - 60, 150)
+        .flat()
+        .filter(({ state }) => state)
+    : [];
+  if (actedOn.length > 0) return nthOf(actedOn, Math.abs(fromDay) + nth);
+  return nthOf(dueOn(world, day + fromDay, 32).flat(), nth);
+}
 
 const endOf = (startAt, lasts) => (lasts === null ? null : dayOf(startAt) + lasts);
 

@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+
+import {
+  deleteStep,
+  tangledHistories,
+  play,
+  recordsOf,
+  RUNS,
+  skipEarlierStep,
+  takeStep,
+  viewOf,
+} from '../support/histories';
+
+jest.setTimeout(RUNS * 600);
+
+const removals = fc.array(fc.oneof(deleteStep('occurrence', 'future', 'task'), skipEarlierStep), {
+  minLength: 1,
+  maxLength: 3,
+});
+
+const everything = (world) => [recordsOf(world), viewOf(world, 60), world.armedLines()];
+
+test('Undo after any run of deletes and skips restores every record, screen and alarm', async () => {
+  let restored = 0;
+  await fc.assert(
+    fc.asyncProperty(tangledHistories(), removals, async (history, steps) => {
+      const world = await play(history);
+      const before = everything(world);
+      const rung = world.rings.length;
+      for (const step of steps) await takeStep(world, step);
+      if (world.state.undoable.length > 0) restored += 1;
+      await world.planner.undo();
+      expect(everything(world)).toEqual(before);
+      jest.runOnlyPendingTimers();
+      await world.launch();
+      expect(everything(world)).toEqual(before);
+      expect(world.rings.slice(rung)).toEqual([]);
+    }),
+    { numRuns: RUNS },
+  );
+  expect(restored).toBeGreaterThan(RUNS / 2);
+});
