@@ -39,6 +39,12 @@ export interface LogEdit extends Pick<LogHead, 'task' | 'changedAt' | 'revision'
   states: ReadonlyMap<WallTime, OccurrenceState | null>;
 }
 
+export interface EditedLog {
+  log: TaskLog;
+  /** The pages that the edit touched; an empty one is gone. */
+  changedPages: Map<PageNumber, Page>;
+}
+
 /** One task and its history, which is read a page at a time. A change makes a new log. */
 export class TaskLog implements LogHead {
   readonly task: Task;
@@ -93,8 +99,7 @@ export class TaskLog implements LogHead {
     return states;
   }
 
-  /** The log after `edit`, and the pages that differ; an empty one is gone. */
-  edited(edit: LogEdit): { log: TaskLog; changedPages: Map<PageNumber, Page> } {
+  edited(edit: LogEdit, recount = false): EditedLog {
     const changedPages = new Map<PageNumber, Map<WallTime, OccurrenceState>>();
     const draft = (number: PageNumber) => {
       const page = changedPages.get(number) ?? new Map(this.page(number));
@@ -103,10 +108,13 @@ export class TaskLog implements LogHead {
     };
     edit.states.forEach((state, occurrenceAt) => {
       const old = this.stateAt(occurrenceAt);
-      if (old) for (const number of pagesOf(old)) draft(number).delete(occurrenceAt);
-      if (state) for (const number of pagesOf(state)) draft(number).set(occurrenceAt, state);
+      const numbers = state ? pagesOf(state) : [];
+      for (const number of old ? pagesOf(old) : []) {
+        if (!numbers.includes(number)) draft(number).delete(occurrenceAt);
+      }
+      if (state) for (const number of numbers) draft(number).set(occurrenceAt, state);
     });
-    const head = this.headAfter(edit);
+    const head = this.headAfter(edit, recount);
     const pages = new Map(this.pages);
     changedPages.forEach((page, number) =>
       page.size > 0 ? pages.set(number, page) : pages.delete(number),
@@ -114,10 +122,13 @@ export class TaskLog implements LogHead {
     return { log: new TaskLog(head, pages, this.readPage), changedPages };
   }
 
-  /** Counts the whole history again, for when some of it was lost. */
-  recounted(): TaskLog {
-    const head = this.headAfter({ ...this.head(), states: new Map() }, true);
-    return new TaskLog(head, this.pages, this.readPage);
+  /** For when a page was lost: files again each state of which a copy is left, and counts anew. */
+  mended(revision: string): EditedLog {
+    const copies = this.pageNumbers.flatMap((number) => [...(this.page(number)?.values() ?? [])]);
+    const states = new Map(
+      [...copies, ...this.displaced].map((state) => [state.occurrenceAt, state]),
+    );
+    return this.edited({ task: this.task, changedAt: this.changedAt, revision, states }, true);
   }
 
   head(): LogHead {
@@ -125,7 +136,7 @@ export class TaskLog implements LogHead {
     return { task, settledCount, displaced, changedAt, revision };
   }
 
-  private headAfter({ task, states, changedAt, revision }: LogEdit, recount = false): LogHead {
+  private headAfter({ task, states, changedAt, revision }: LogEdit, recount: boolean): LogHead {
     const untouched = (state: OccurrenceState) => !states.has(state.occurrenceAt);
     const written = [...states.values()].filter((state) => state !== null);
     let settledCount = 0;

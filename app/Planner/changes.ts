@@ -1,4 +1,5 @@
 import type { Change, OccurrenceRef, OccurrenceState, Task } from '@Types/records';
+import type { WallTime } from '@Types/time';
 
 import type { Book } from './Book';
 
@@ -30,3 +31,26 @@ export const mergeChanges = (changes: readonly Change[]): Change => ({
 
 export const deletedTaskIds = (change: Change): string[] =>
   (change.tasks ?? []).filter((task) => task.deletedAt !== null).map((task) => task.id);
+
+interface TaskChange {
+  task?: Task;
+  states: Map<WallTime, OccurrenceState | null>;
+}
+
+/** A change sorted by task id; a null state is a cleared one. */
+export function byTask({
+  tasks = [],
+  states = [],
+  clearedStates = [],
+}: Change): Map<string, TaskChange> {
+  const changes = new Map<string, TaskChange>();
+  const of = (taskId: string) => {
+    const change: TaskChange = changes.get(taskId) ?? { states: new Map() };
+    changes.set(taskId, change);
+    return change;
+  };
+  for (const task of tasks) of(task.id).task = task;
+  for (const ref of clearedStates) of(ref.taskId).states.set(ref.occurrenceAt, null);
+  for (const state of states) of(state.taskId).states.set(state.occurrenceAt, state);
+  return changes;
+}

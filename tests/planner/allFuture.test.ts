@@ -18,12 +18,12 @@ import {
   deleteStep,
   editedDraft,
   editStep,
-  tangledHistories,
   lineOf,
   picked,
   play,
   RUNS,
   takeStep,
+  tangledHistories,
 } from '../support/histories';
 
 jest.setTimeout(RUNS * 600);

@@ -16,7 +16,7 @@ import { timesBetween } from '@Planner/repeats';
 import { isDisplaced, refKey, settlesOccurrence } from '@Planner/states';
 import { dayOf, timeOn } from '@Planner/time';
 
-import { tangledHistories, play, recordsOf, RUNS } from '../support/histories';
+import { play, recordsOf, RUNS, tangledHistories } from '../support/histories';
 
 jest.setTimeout(RUNS * 600);
 

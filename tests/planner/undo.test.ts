@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import {
   deleteStep,
-  tangledHistories,
   play,
   recordsOf,
   RUNS,
   skipEarlierStep,
   takeStep,
+  tangledHistories,
   viewOf,
 } from '../support/histories';
 

@@ -1,41 +1,56 @@
 import { DEFAULT_SETTINGS } from '@Constants/defaults';
 import { Book } from '@Planner/Book';
-import { type LogEdit, type Page, type PageNumber, TaskLog } from '@Planner/TaskLog';
-import type { Change, Contents, OccurrenceState, Settings, Task } from '@Types/records';
-import type { Instant, WallTime } from '@Types/time';
+import { byTask } from '@Planner/changes';
+import {
+  type EditedLog,
+  type LogEdit,
+  type Page,
+  type PageNumber,
+  TaskLog,
+} from '@Planner/TaskLog';
+import type { Change, Contents, Settings } from '@Types/records';
+import type { Instant } from '@Types/time';
 import { newId } from '@Utils/newId';
 
 import { decodeHead, decodePage, decodeSettings, encodeHead, encodePage } from './codec';
-import { currentGeneration, dropOtherGenerations, switchGeneration } from './generations';
-import { pageKey, REVISION_KEY, settingsKey, taskKey, taskKeysIn, UNREADABLE_PREFIX } from './keys';
 import {
+  checkSchema,
+  currentGeneration,
+  dropOtherGenerations,
+  switchGeneration,
+} from './generations';
+import {
+  pageKey,
+  REVISION_KEY,
+  settingsKey,
+  taskKey,
+  taskKeysIn,
+  UNREADABLE_PREFIX,
+  unreadableKey,
+} from './keys';
+import {
+  committedView,
   ifPossible,
-  keepSpareRoom,
   type KeyValue,
-  releaseSpareRoom,
+  type Reader,
+  removeKey,
   rollBack,
+  setAside,
   type Write,
   writeTogether,
 } from './keyValue';
+import { SpareRoom } from './SpareRoom';
 
 const NO_STATES: Page = new Map();
 
-interface TaskChange {
-  task?: Task;
-  states: Map<WallTime, OccurrenceState | null>;
-}
-
-function byTask({ tasks = [], states = [], clearedStates = [] }: Change): Map<string, TaskChange> {
-  const changes = new Map<string, TaskChange>();
-  const of = (taskId: string) => {
-    const change: TaskChange = changes.get(taskId) ?? { states: new Map() };
-    changes.set(taskId, change);
-    return change;
-  };
-  for (const task of tasks) of(task.id).task = task;
-  for (const ref of clearedStates) of(ref.taskId).states.set(ref.occurrenceAt, null);
-  for (const state of states) of(state.taskId).states.set(state.occurrenceAt, state);
-  return changes;
+function writesFor(generation: number, { log, changedPages }: EditedLog): Write[] {
+  const { id } = log.task;
+  const writes: Write[] = [];
+  changedPages.forEach((page, number) =>
+    writes.push([pageKey(generation, id, number), page.size > 0 ? encodePage(page) : null]),
+  );
+  writes.push([taskKey(generation, id), encodeHead(log.head())]);
+  return writes;
 }
 
 /** The stored records. `book` and `settings` change only after a write has succeeded. */
@@ -49,13 +64,22 @@ export class Repository {
   private generation = 0;
   private revision: string | undefined;
   private readonly deleted = new Map<string, TaskLog>();
+  /** Unreadable records that could not be moved, by key. A write moves one before replacing it. */
+  private readonly stuck = new Map<string, string>();
+  private readonly spareRoom: SpareRoom;
+  private reader: Reader;
 
-  constructor(private readonly store: KeyValue) {}
+  constructor(private readonly store: KeyValue) {
+    this.reader = store;
+    this.spareRoom = new SpareRoom(store);
+  }
 
   /** Finishes what the last run left undone, then reads the tasks but not their history. */
   open(): void {
+    checkSchema(this.store);
     ifPossible(() => rollBack(this.store));
-    const keys = this.store.getAllKeys();
+    this.reader = committedView(this.store);
+    const keys = this.reader.getAllKeys();
     this.load(keys);
     dropOtherGenerations(this.store, keys, this.generation);
     this.purge([...this.deleted.keys()]);
@@ -63,24 +87,26 @@ export class Repository {
 
   /** Reads everything again if another browser tab has written since. */
   refresh(): boolean {
-    if (this.store.getString(REVISION_KEY) === this.revision) return false;
-    this.load(this.store.getAllKeys());
+    this.reader = committedView(this.store);
+    if (this.reader.getString(REVISION_KEY) === this.revision) return false;
+    checkSchema(this.store);
+    this.load(this.reader.getAllKeys());
     return true;
   }
 
   /** Returns the ids of the tasks that changed. */
   commit(change: Change, changedAt: Instant): string[] {
-    const logs: TaskLog[] = [];
-    const writes: Write[] = [];
+    const edits: EditedLog[] = [];
     byTask(change).forEach(({ task, states }, taskId) => {
       const old = this.book.get(taskId) ?? this.deleted.get(taskId);
       const next = task ?? old?.task;
-      if (next)
-        logs.push(this.edit(this.generation, old, { task: next, states, changedAt }, writes));
+      if (next) edits.push(this.edited(old, { task: next, states, changedAt }));
     });
-    if (logs.length === 0) return [];
-    if (logs.some((log) => log.task.deletedAt !== null)) releaseSpareRoom(this.store);
-    this.write(writes);
+    if (edits.length === 0) return [];
+    const logs = edits.map((edit) => edit.log);
+    if (this.deletesOrRestores(logs)) this.spareRoom.release();
+    else this.spareRoom.keep();
+    this.write(edits.flatMap((edit) => writesFor(this.generation, edit)));
     logs.forEach((log) => this.keep(log));
     return logs.map((log) => log.task.id);
   }
@@ -90,11 +116,12 @@ export class Repository {
     this.settings = settings;
   }
 
+  /** Mends a task that has lost a page. If that cannot be written, it holds until the next launch. */
   recount(taskId: string): void {
-    const log = this.book.get(taskId)?.recounted();
-    if (!log) return;
-    ifPossible(() => this.write([[taskKey(this.generation, taskId), encodeHead(log.head())]]));
-    this.keep(log);
+    const mended = this.book.get(taskId)?.mended(newId());
+    if (!mended) return;
+    ifPossible(() => this.write(writesFor(this.generation, mended)));
+    this.keep(mended.log);
   }
 
   /** Removes deleted tasks for good: the record last, so that a cut-short purge is resumed. */
@@ -104,11 +131,12 @@ export class Repository {
         const log = this.deleted.get(id);
         if (!log) continue;
         this.deleted.delete(id);
-        for (const page of log.pageNumbers) this.store.remove(pageKey(this.generation, id, page));
+        for (const page of log.pageNumbers)
+          removeKey(this.store, pageKey(this.generation, id, page));
         this.store.remove(taskKey(this.generation, id));
       }
     });
-    keepSpareRoom(this.store);
+    this.spareRoom.keep();
   }
 
   contents(): Contents {
@@ -126,15 +154,16 @@ export class Repository {
     changedAt: Instant,
     pause: (tasksWritten: number) => Promise<void> | undefined = () => undefined,
   ): Promise<void> {
-    await switchGeneration(this.store, this.generation, async (next) => {
+    await switchGeneration(this.store, this.generation, async (next, resume) => {
       let written = 0;
       for (const { task, states } of byTask(contents).values()) {
         if (!task) continue;
-        const writes: Write[] = [];
-        this.edit(next, undefined, { task, states, changedAt }, writes);
+        const writes = writesFor(next, this.edited(undefined, { task, states, changedAt }));
         for (const [key, value] of writes) if (value !== null) this.store.set(key, value);
         const paused = pause(++written);
-        if (paused) await paused;
+        if (!paused) continue;
+        await paused;
+        resume();
       }
       this.store.set(settingsKey(next), JSON.stringify(contents.settings));
     });
@@ -144,18 +173,21 @@ export class Repository {
 
   /** Also removes the records that were set aside. */
   async erase(changedAt: Instant): Promise<void> {
-    releaseSpareRoom(this.store);
+    this.spareRoom.release();
     await this.replaceAll({ tasks: [], states: [], settings: DEFAULT_SETTINGS }, changedAt);
-    for (const key of this.store.getAllKeys()) {
-      if (key.startsWith(UNREADABLE_PREFIX)) this.store.remove(key);
-    }
-    this.unreadableCount = 0;
-    this.store.trim();
+    ifPossible(() => {
+      for (const key of this.store.getAllKeys()) {
+        if (key.startsWith(UNREADABLE_PREFIX)) removeKey(this.store, key);
+      }
+      this.unreadableCount = 0;
+      this.store.trim();
+    });
   }
 
   private load(keys: string[]): void {
-    this.generation = currentGeneration(this.store, keys);
-    this.revision = this.store.getString(REVISION_KEY);
+    this.generation = currentGeneration(this.reader, keys);
+    this.revision = this.reader.getString(REVISION_KEY);
+    this.stuck.clear();
     this.unreadableCount = keys.filter((key) => key.startsWith(UNREADABLE_PREFIX)).length;
     this.settings = this.read(settingsKey(this.generation), decodeSettings) ?? DEFAULT_SETTINGS;
     this.book = new Book();
@@ -169,34 +201,41 @@ export class Repository {
     });
   }
 
+  /** A split also deletes parts, but it adds one, and so may not use the spare room. */
+  private deletesOrRestores(logs: readonly TaskLog[]): boolean {
+    const wasDeleted = ({ task }: TaskLog) => this.deleted.has(task.id);
+    return (
+      logs.some((log) => log.task.deletedAt !== null || wasDeleted(log)) &&
+      logs.every((log) => this.book.get(log.task.id) || wasDeleted(log))
+    );
+  }
+
   private keep(log: TaskLog): void {
     this.book.put(log);
     if (log.task.deletedAt === null) this.deleted.delete(log.task.id);
     else this.deleted.set(log.task.id, log);
   }
 
-  /** Adds the writes for one task's edit to `writes`, and returns its new log. */
-  private edit(
-    generation: number,
-    old: TaskLog | undefined,
-    edit: Omit<LogEdit, 'revision'>,
-    writes: Write[],
-  ): TaskLog {
-    const { task, changedAt } = edit;
+  private edited(old: TaskLog | undefined, edit: Omit<LogEdit, 'revision'>): EditedLog {
+    const { task, states, changedAt } = edit;
     const revision = newId();
     const fresh = { task, settledCount: 0, displaced: [], changedAt, revision };
     const base = old ?? new TaskLog(fresh, new Map(), this.readPage);
-    const { log, changedPages } = base.edited({ ...edit, revision });
-    changedPages.forEach((page, number) =>
-      writes.push([pageKey(generation, task.id, number), page.size > 0 ? encodePage(page) : null]),
-    );
-    writes.push([taskKey(generation, task.id), encodeHead(log.head())]);
-    return log;
+    return base.edited({ task, states, changedAt, revision });
   }
 
   private write(writes: Write[]): void {
     const revision = newId();
-    writeTogether(this.store, [...writes, [REVISION_KEY, revision]]);
+    const moves = writes.flatMap(([key]): Write[] => {
+      const text = this.stuck.get(key);
+      return text === undefined ? [] : [[unreadableKey(key), text]];
+    });
+    try {
+      writeTogether(this.store, [...moves, ...writes, [REVISION_KEY, revision]]);
+    } finally {
+      this.reader = committedView(this.store);
+    }
+    for (const [key] of writes) this.stuck.delete(key);
     this.revision = revision;
   }
 
@@ -208,17 +247,17 @@ export class Repository {
     return page ?? NO_STATES;
   };
 
-  /** A record that cannot be read moves to a key that nothing overwrites. */
   private read<Value>(key: string, decode: (text: string) => Value): Value | undefined {
-    const text = this.store.getString(key);
+    const text = this.reader.getString(key);
     if (text === undefined) return undefined;
     try {
       return decode(text);
     } catch {
       this.unreadableCount += 1;
+      this.stuck.set(key, text);
       ifPossible(() => {
-        this.store.set(`${UNREADABLE_PREFIX}${key}/${newId()}`, text);
-        this.store.remove(key);
+        setAside(this.store, key, text);
+        this.stuck.delete(key);
       });
       return undefined;
     }

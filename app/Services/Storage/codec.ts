@@ -88,6 +88,8 @@ export function decodeHead(text: string): LogHead {
       isText(task.seriesId) &&
       isText(task.title) &&
       isText(task.notes ?? '') &&
+      isText(task.timezone) &&
+      isFlag(task.fullScreen) &&
       isColour(task.colour) &&
       REPEATS.includes(task.repeat) &&
       isInteger(task.startAt) &&
@@ -95,6 +97,7 @@ export function decodeHead(text: string): LogHead {
       isInteger(task.createdAt) &&
       isInteger(task.updatedAt) &&
       isInteger(head.settledCount) &&
+      isInteger(head.changedAt) &&
       (task.repeatUntil === null || isInteger(task.repeatUntil)) &&
       (task.anchorDay === null || isInteger(task.anchorDay)) &&
       (task.deletedAt === null || isInteger(task.deletedAt)),
@@ -103,13 +106,17 @@ export function decodeHead(text: string): LogHead {
 }
 
 export function decodeSettings(text: string): Settings {
-  const settings: Settings = { ...DEFAULT_SETTINGS, ...(JSON.parse(text) as Partial<Settings>) };
+  const stored = JSON.parse(text) as Partial<Settings>;
+  const settings: Settings = { ...DEFAULT_SETTINGS, ...stored };
   check(
-    THEME_CHOICES.includes(settings.theme) &&
+    isText(stored.theme) &&
+      THEME_CHOICES.includes(settings.theme) &&
       SNOOZE_CHOICES.includes(settings.snoozeMinutes) &&
       WEEK_STARTS.includes(settings.weekStart) &&
       isColour(settings.defaultColour) &&
-      [settings.fullScreenDefault, settings.sound, settings.vibrate].every(isFlag),
+      [settings.fullScreenDefault, settings.sound, settings.vibrate, settings.onboardingDone].every(
+        isFlag,
+      ),
   );
   return settings;
 }

@@ -1,12 +1,21 @@
 import { newId } from '@Utils/newId';
 
 import { GENERATION_KEY, generationOf, REVISION_KEY, SCHEMA_KEY, STAGING_KEY } from './keys';
-import { ifPossible, type KeyValue, StorageError, writeTogether } from './keyValue';
+import {
+  committedView,
+  ifPossible,
+  type KeyValue,
+  type Reader,
+  removeKey,
+  rollBack,
+  StorageError,
+  writeTogether,
+} from './keyValue';
 
 export const SCHEMA_VERSION = 1;
 
 /** Refuses a store that a newer release wrote, and marks a new one as ours. */
-export function currentGeneration(store: KeyValue, keys: readonly string[]): number {
+export function checkSchema(store: KeyValue): void {
   const schema = store.getString(SCHEMA_KEY);
   if (Number(schema) > SCHEMA_VERSION) {
     throw new Error(
@@ -14,7 +23,9 @@ export function currentGeneration(store: KeyValue, keys: readonly string[]): num
     );
   }
   if (schema === undefined) ifPossible(() => store.set(SCHEMA_KEY, String(SCHEMA_VERSION)));
+}
 
+export function currentGeneration(store: Reader, keys: readonly string[]): number {
   const pointer = generationOf(store.getString(GENERATION_KEY) ?? '');
   if (Number.isInteger(pointer)) return pointer;
   // With no pointer, the oldest copy is the only one known to be complete.
@@ -27,34 +38,49 @@ function removeOthers(store: KeyValue, keys: readonly string[], kept: number): v
     const generation = generationOf(key);
     return generation !== kept && Number.isInteger(generation);
   });
-  if (leftovers.length > 0) store.remove(STAGING_KEY);
-  for (const key of leftovers) store.remove(key);
+  if (leftovers.length > 0) removeKey(store, STAGING_KEY);
+  for (const key of leftovers) removeKey(store, key);
 }
 
 export const dropOtherGenerations = (store: KeyValue, keys: readonly string[], kept: number) =>
   ifPossible(() => removeOthers(store, keys, kept));
 
-/** Has `fill` write a new copy beside the one in use, then makes it current in one step. */
+class InterruptedError extends Error {
+  constructor() {
+    super('The app was used in another tab meanwhile, so nothing was changed here. Try again.');
+  }
+}
+
+/**
+ * Has `fill` write a new copy beside the one in use, then makes it current in one step. After each
+ * pause `fill` must call `resume`, which throws if another browser tab has swept the copy away.
+ */
 export async function switchGeneration(
   store: KeyValue,
   current: number,
-  fill: (next: number) => Promise<void>,
+  fill: (next: number, resume: () => void) => Promise<void>,
 ): Promise<void> {
   const token = newId();
+  const resume = () => {
+    if (store.getString(STAGING_KEY) !== token) throw new InterruptedError();
+  };
   try {
+    rollBack(store);
+    // In a store with no records yet, a half-written copy would otherwise pass for the oldest.
+    store.set(GENERATION_KEY, String(current));
     removeOthers(store, store.getAllKeys(), current);
     store.set(STAGING_KEY, token);
-    await fill(current + 1);
-    // A browser tab that opened meanwhile has swept the half-written copy away.
-    if (store.getString(STAGING_KEY) !== token) throw new Error('the app opened in another tab');
+    await fill(current + 1, resume);
+    resume();
     writeTogether(store, [
       [STAGING_KEY, null],
       [GENERATION_KEY, String(current + 1)],
       [REVISION_KEY, token],
     ]);
   } catch (cause) {
-    // The pointer may have moved before the failure, so the copy stays if a rollback is owed.
-    if (currentGeneration(store, [`${current}/`]) === current) {
+    // The next copy now belongs to the other tab, which may already have made it current.
+    if (cause instanceof InterruptedError) throw cause;
+    if (committedView(store).getString(STAGING_KEY) === token) {
       dropOtherGenerations(store, store.getAllKeys(), current);
     }
     throw cause instanceof StorageError ? cause : new StorageError(cause);

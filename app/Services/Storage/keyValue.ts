@@ -2,14 +2,14 @@ import type { MMKV } from 'react-native-mmkv';
 
 import { messageOf } from '@Utils/text';
 
+import { ROLLBACK_KEY, unreadableKey } from './keys';
+
 export type KeyValue = Pick<MMKV, 'getString' | 'set' | 'remove' | 'getAllKeys' | 'trim'>;
+
+export type Reader = Pick<KeyValue, 'getString' | 'getAllKeys'>;
 
 /** A null value removes the key. */
 export type Write = readonly [key: string, value: string | null];
-
-const ROLLBACK_KEY = 'rollback';
-const SPARE_KEY = 'spare';
-const SPARE = ' '.repeat(32_768);
 
 export class StorageError extends Error {
   constructor(cause: unknown) {
@@ -17,14 +17,21 @@ export class StorageError extends Error {
     super(
       isFull
         ? 'Storage is full, so nothing was changed. Delete some tasks to make room.'
-        : `Storage could not be written, so nothing was changed: ${messageOf(cause)}`,
+        : `Storage could not be written, so nothing was changed. The device may be full. (${messageOf(cause)})`,
     );
+  }
+}
+
+/** MMKV answers false both when the key was not there and when it could not be removed. */
+export function removeKey(store: KeyValue, key: string): void {
+  if (!store.remove(key) && store.getString(key) !== undefined) {
+    throw new Error(`Failed to remove key "${key}"`);
   }
 }
 
 function apply(store: KeyValue, writes: readonly Write[]): void {
   for (const [key, value] of writes) {
-    if (value === null) store.remove(key);
+    if (value === null) removeKey(store, key);
     else store.set(key, value);
   }
 }
@@ -38,33 +45,68 @@ export function ifPossible(work: () => void): void {
   }
 }
 
+/** Moves a record that cannot be read to a key that nothing overwrites. */
+export function setAside(store: KeyValue, key: string, text: string): void {
+  store.set(unreadableKey(key), text);
+  removeKey(store, key);
+}
+
+const isWrite = (write: unknown) =>
+  Array.isArray(write) &&
+  typeof write[0] === 'string' &&
+  (write[1] === null || typeof write[1] === 'string');
+
+/** Null when the record cannot be read. */
+function oldValuesIn(record: string): Write[] | null {
+  try {
+    const writes: unknown = JSON.parse(record);
+    return Array.isArray(writes) && writes.every(isWrite) ? (writes as Write[]) : null;
+  } catch {
+    return null;
+  }
+}
+
 /** Takes back a change that was cut short. */
 export function rollBack(store: KeyValue): void {
-  const unfinished = store.getString(ROLLBACK_KEY);
-  if (unfinished === undefined) return;
+  const record = store.getString(ROLLBACK_KEY);
+  if (record === undefined) return;
+  const oldValues = oldValuesIn(record);
+  if (!oldValues) return setAside(store, ROLLBACK_KEY, record);
   // Last write first, so that the store never needs more room than it has already had.
-  apply(store, (JSON.parse(unfinished) as Write[]).reverse());
-  store.remove(ROLLBACK_KEY);
+  apply(store, oldValues.reverse());
+  removeKey(store, ROLLBACK_KEY);
+}
+
+/** The store without the half of a change that it is too broken, for now, to take back. */
+export function committedView(store: KeyValue): Reader {
+  const record = store.getString(ROLLBACK_KEY);
+  if (record === undefined) return store;
+  const oldValues = new Map(oldValuesIn(record));
+  return {
+    getString: (key) =>
+      oldValues.has(key) ? (oldValues.get(key) ?? undefined) : store.getString(key),
+    getAllKeys: () =>
+      [...new Set([...store.getAllKeys(), ...oldValues.keys()])].filter(
+        (key) => oldValues.get(key) !== null,
+      ),
+  };
 }
 
 /** All or nothing, even if the process dies: the old values are on record until the last write. */
 export function writeTogether(store: KeyValue, writes: readonly Write[]): void {
   try {
     rollBack(store);
-    const before = writes.map(([key]): Write => [key, store.getString(key) ?? null]);
+    const before: Write[] = [];
+    // A value that stays the same needs no room in the record, which lets a full store undo.
+    const differing = writes.filter(([key, value]) => {
+      const old = store.getString(key) ?? null;
+      return old !== value && before.push([key, old]);
+    });
     store.set(ROLLBACK_KEY, JSON.stringify(before));
-    apply(store, writes);
-    store.remove(ROLLBACK_KEY);
+    apply(store, differing);
+    removeKey(store, ROLLBACK_KEY);
   } catch (cause) {
     ifPossible(() => rollBack(store));
     throw new StorageError(cause);
   }
 }
-
-/** Sets room aside, because even a deletion has to write before it frees anything. */
-export function keepSpareRoom(store: KeyValue): void {
-  if (store.getString(SPARE_KEY) === undefined) ifPossible(() => store.set(SPARE_KEY, SPARE));
-}
-
-export const releaseSpareRoom = (store: KeyValue): void =>
-  ifPossible(() => store.remove(SPARE_KEY));
