@@ -34,27 +34,27 @@ export const taskFrom = (record: TaskRecord, usable: (id: string) => string, zon
   timezone: record.timezone,
   colour: record.colour,
   repeat: record.repeat,
-  repeatUntil: record.repeat === 'none' ? null : (record.repeatUntil ?? null),
+  repeatUntil: record.repeat === 'none' ? null : record.repeatUntil,
   anchorDay: record.anchorDay ?? null,
   fullScreen: record.fullScreen,
   activeFrom: record.activeFrom ?? wallInRange(record.createdAt, zone),
   createdAt: record.createdAt,
   updatedAt: record.updatedAt,
-  deletedAt: record.deletedAt ?? null,
+  deletedAt: record.deletedAt,
 });
 
 /** The status decides: a time left over from another status would ring or count by mistake. */
 export function stateFrom(record: StateRecord, taskId: string): OccurrenceState {
   const { status } = record;
-  const snoozedUntil = status === 'snoozed' ? (record.snoozedUntil ?? null) : null;
+  const snoozedUntil = status === 'snoozed' ? record.snoozedUntil : null;
   return {
     id: record.id,
     taskId,
     occurrenceAt: record.occurrenceAt,
     status: status === 'snoozed' && snoozedUntil === null ? 'pending' : status,
     snoozedUntil,
-    completedAt: status === 'done' ? (record.completedAt ?? null) : null,
+    completedAt: status === 'done' ? record.completedAt : null,
     overrideTitle: record.overrideTitle || null,
-    overrideAt: record.overrideAt ?? null,
+    overrideAt: record.overrideAt,
   };
 }

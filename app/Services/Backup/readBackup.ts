@@ -14,20 +14,21 @@ const NOT_A_BACKUP = 'This file is not a Personal Planner Reminders backup';
 
 function parseJson(text: string): unknown {
   const damagedAt = text.indexOf(DAMAGED_CHARACTER);
-  // Trimming also takes off a byte-order mark.
-  const json = text.trim();
-  if (json === '') throw new Error('This file is empty.');
-  if (damagedAt < 0 && !json.startsWith('{')) throw new Error(`${NOT_A_BACKUP}.`);
   if (damagedAt >= 0) {
     const line = text.slice(0, damagedAt).split('\n').length;
     throw new Error(
       `Line ${line} of this file is not UTF-8 text. If it is a backup, save it as UTF-8 and try again.`,
     );
   }
+  // Trimming also takes off a byte-order mark.
+  const json = text.trim();
+  if (json === '') throw new Error('This file is empty.');
+  if (!json.startsWith('{')) throw new Error(`${NOT_A_BACKUP}, which is JSON that starts with {.`);
   try {
     return JSON.parse(json);
   } catch (error) {
-    throw new Error(`This file is cut short or is not valid JSON (${messageOf(error)}).`);
+    const detail = messageOf(error).replace(/\s+/g, ' ');
+    throw new Error(`This file is cut short or is not valid JSON (${detail}).`);
   }
 }
 

@@ -15,20 +15,39 @@ import { dayFrom, FILE_YEARS, instantFrom, wallFrom } from './fileTimes';
 
 // Each message says what is wanted, and completes "<field> must be …".
 
-/** Text that `read` turns into a value, or into null when it is not what is `wanted`. */
-const textRead = <Value>(wanted: string, read: (text: string) => Value | null) =>
-  z.transform((input: unknown, payload): Value => {
-    const value = typeof input === 'string' ? read(input) : null;
-    if (value !== null) return value;
-    payload.issues.push({ code: 'custom', message: wanted, input });
-    return z.NEVER;
-  });
+/** A kind of text: `read` gives its value, or null when it is not what is `wanted`. */
+interface TextKind<Value> {
+  wanted: string;
+  read: (text: string) => Value | null;
+}
 
-const trimmedText = (wanted: string, least: number, most: number) =>
-  textRead(wanted, (text) => {
+function valueOf<Value>(
+  kind: TextKind<Value>,
+  input: unknown,
+  payload: z.core.ParsePayload,
+): Value {
+  const value = typeof input === 'string' ? kind.read(input) : null;
+  if (value !== null) return value;
+  payload.issues.push({ code: 'custom', message: kind.wanted, input });
+  return z.NEVER;
+}
+
+const required = <Value>(kind: TextKind<Value>) =>
+  z.transform((input: unknown, payload) => valueOf(kind, input, payload));
+
+/** Null when null or left out. One step rather than `z.nullish`'s three, as most fields are null. */
+const optional = <Value>(kind: TextKind<Value>) =>
+  z.transform((input: unknown, payload) =>
+    input === null || input === undefined ? null : valueOf(kind, input, payload),
+  );
+
+const trimmedText = (least: 0 | 1, most: number): TextKind<string> => ({
+  wanted: `text of ${least === 0 ? 'up' : least} to ${most} characters`,
+  read(text) {
     const trimmed = text.trim();
     return trimmed.length < least || isLongerThan(trimmed, most) ? null : trimmed;
-  });
+  },
+});
 
 const oneOf = <const Choice extends string | number>(choices: readonly Choice[]) =>
   z.literal(choices, `one of ${choices.join(', ')}`);
@@ -38,18 +57,18 @@ function colourFrom(text: string): string | null {
   return (text.length === 4 ? text.replace(/\w/g, '$&$&') : text).toUpperCase();
 }
 
-const id = textRead('text that is not empty', (text) => text || null);
+const ID = { wanted: 'text that is not empty', read: (text: string) => text || null };
+const COLOUR = { wanted: 'a hex colour such as #FD4E43', read: colourFrom };
+const DAY = { wanted: `a real date from ${FILE_YEARS}, written as 2027-01-31`, read: dayFrom };
+const WALL_TIME = {
+  wanted: `a real date and time from ${FILE_YEARS} with no zone, written as 2027-01-31T09:00`,
+  read: wallFrom,
+};
+const INSTANT = {
+  wanted: `a real date and time from ${FILE_YEARS} with its zone, written as 2027-01-31T09:00:00Z`,
+  read: instantFrom,
+};
 const flag = z.boolean('true or false');
-const colour = textRead('a hex colour such as #FD4E43', colourFrom);
-const day = textRead(`a real date from ${FILE_YEARS}, written as 2027-01-31`, dayFrom);
-const wallTime = textRead(
-  `a real date and time from ${FILE_YEARS} with no zone, written as 2027-01-31T09:00`,
-  wallFrom,
-);
-const instant = textRead(
-  `a real date and time from ${FILE_YEARS} with its zone, written as 2027-01-31T09:00:00Z`,
-  instantFrom,
-);
 
 const RECORD = 'a record in { }';
 const LIST = 'a list in [ ]';
@@ -58,20 +77,20 @@ const DAY_OF_MONTH = 'a day of the month from 1 to 31';
 export const taskSchema = z
   .object(
     {
-      id,
-      title: trimmedText(`text of 1 to ${TITLE_LIMIT} characters`, 1, TITLE_LIMIT),
-      notes: z.nullish(trimmedText(`text of up to ${NOTES_LIMIT} characters`, 0, NOTES_LIMIT)),
-      startAt: wallTime,
+      id: required(ID),
+      title: required(trimmedText(1, TITLE_LIMIT)),
+      notes: optional(trimmedText(0, NOTES_LIMIT)),
+      startAt: required(WALL_TIME),
       timezone: z.string('text such as Europe/London'),
-      colour,
+      colour: required(COLOUR),
       repeat: oneOf(REPEATS),
-      repeatUntil: z.nullish(day),
+      repeatUntil: optional(DAY),
       fullScreen: flag,
-      createdAt: instant,
-      updatedAt: instant,
-      deletedAt: z.nullish(instant),
-      activeFrom: z.nullish(wallTime),
-      seriesId: z.nullish(id),
+      createdAt: required(INSTANT),
+      updatedAt: required(INSTANT),
+      deletedAt: optional(INSTANT),
+      activeFrom: optional(WALL_TIME),
+      seriesId: optional(ID),
       anchorDay: z.nullish(
         z.int(DAY_OF_MONTH).check(z.gte(1, DAY_OF_MONTH), z.lte(31, DAY_OF_MONTH)),
       ),
@@ -95,16 +114,14 @@ export const taskSchema = z
 
 export const stateSchema = z.object(
   {
-    id,
-    taskId: id,
-    occurrenceAt: wallTime,
+    id: required(ID),
+    taskId: required(ID),
+    occurrenceAt: required(WALL_TIME),
     status: oneOf(STORED_STATUSES),
-    snoozedUntil: z.nullish(instant),
-    completedAt: z.nullish(instant),
-    overrideTitle: z.nullish(
-      trimmedText(`text of up to ${TITLE_LIMIT} characters`, 0, TITLE_LIMIT),
-    ),
-    overrideAt: z.nullish(wallTime),
+    snoozedUntil: optional(INSTANT),
+    completedAt: optional(INSTANT),
+    overrideTitle: optional(trimmedText(0, TITLE_LIMIT)),
+    overrideAt: optional(WALL_TIME),
   },
   RECORD,
 );
@@ -113,7 +130,7 @@ export const settingsSchema = z.object(
   {
     theme: oneOf(THEME_CHOICES),
     snoozeMinutes: oneOf(SNOOZE_CHOICES),
-    defaultColour: colour,
+    defaultColour: required(COLOUR),
     weekStart: oneOf(WEEK_STARTS),
     fullScreenDefault: flag,
     sound: flag,
