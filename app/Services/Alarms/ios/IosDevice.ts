@@ -105,11 +105,12 @@ export class IosDevice implements AlarmDevice {
   schedule(alarm: Alarm): Promise<string | null> {
     return this.inTurn(async () => {
       const key = ringKey(alarm);
-      const { scheduled, armed } = this.queue;
+      const { scheduled } = this.queue;
       const isFull = !scheduled.has(key) && scheduled.size >= ALARM_LIMIT;
       if (isFull || !(await this.permissionState()).canRing) return null;
       scheduled.set(key, alarm);
-      if (!armed.has(key) || !this.isInReserve(alarm)) await this.fill();
+      const isArmedOrRung = this.ledger.dueAt(this.queue.slotFor(alarm)) !== undefined;
+      if (!isArmedOrRung || !this.isInReserve(alarm)) await this.fill();
       return key;
     });
   }

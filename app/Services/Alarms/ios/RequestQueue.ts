@@ -17,9 +17,18 @@ import type { Alarm, Reserve } from '@Types/alarms';
 import type { Clock } from '@Types/time';
 
 import { findAlarm, fireAtOf } from '../reserveAlarms';
-import { lookOf, OPEN_APP_ID, requestOpenApp, requestRing, slotFrom, slotOf } from './requests';
+import {
+  lookOf,
+  OPEN_APP_ID,
+  requestMore,
+  requestOpenApp,
+  requestRing,
+  slotFrom,
+  slotOf,
+} from './requests';
+import { ReserveIndex } from './ReserveIndex';
 import { ledgerKey, type RingLedger } from './RingLedger';
-import { planSlots, type Slot } from './slots';
+import { planSlots, type Slot, type Standing, type Timed } from './slots';
 
 /** A pending request this near its time is on its way, and touching it could lose or double it. */
 const IN_FLIGHT_MS = { before: 2000, after: MS_PER_MINUTE };
@@ -45,10 +54,8 @@ export function unsavedAnswers(presses: IosPress[]): Map<string, Slot | null> {
  * after a launch a task's requests stand until its reserve has been handed over again.
  */
 export class RequestQueue {
-  readonly reserves = new Map<string, Reserve>();
+  readonly reserves = new ReserveIndex();
   readonly scheduled = new Map<string, Alarm>();
-  /** The keys of the rings that had a slot after the last `fill`. */
-  armed = new Set<string>();
 
   private readonly heard = new Set<string>();
 
@@ -65,7 +72,7 @@ export class RequestQueue {
     const stamps = new Map<string, string>();
     const pending = slotsOf(await getAllScheduledNotificationsAsync());
     for (const { taskId } of [...pending, ...(await deliveredSlots())]) stamps.set(taskId, '');
-    for (const { taskId, stamp } of this.reserves.values()) stamps.set(taskId, stamp);
+    for (const { taskId, stamp } of this.reserves.all()) stamps.set(taskId, stamp);
     return Object.fromEntries(stamps);
   }
 
@@ -74,7 +81,7 @@ export class RequestQueue {
       this.heard.add(taskId);
       this.reserves.delete(taskId);
     }
-    for (const reserve of reserves) this.reserves.set(reserve.taskId, reserve);
+    for (const reserve of reserves) this.reserves.set(reserve);
     this.scheduled.forEach((alarm, key) => {
       const isOver = !findAlarm(this.reserves.get(alarm.taskId), alarm);
       if (taskIds.has(alarm.taskId) && isOver) this.scheduled.delete(key);
@@ -84,7 +91,6 @@ export class RequestQueue {
   async clear(): Promise<void> {
     this.reserves.clear();
     this.scheduled.clear();
-    this.armed.clear();
     this.ledger.prune(Infinity);
     await cancelAllScheduledNotificationsAsync();
     await dismissAllNotificationsAsync();
@@ -106,15 +112,19 @@ export class RequestQueue {
     for (const slot of delivered) {
       ledger.note(slot, Math.min(ledger.dueAt(slot) ?? Infinity, now.instant));
     }
-    const isOwed = (slot: Slot) => {
+    const standingOf = (slot: Slot): Standing => {
       const answer = answers.get(refKey(slot));
-      if (answer !== undefined && answer?.snoozedUntil !== slot.snoozedUntil) return false;
-      const dueAt = ledger.dueAt(slot) ?? Infinity;
-      return pendingKeys.has(ledgerKey(slot)) || dueAt > now.instant + IN_FLIGHT_MS.before;
+      if (answer !== undefined && answer?.snoozedUntil !== slot.snoozedUntil) return 'answered';
+      if (pendingKeys.has(ledgerKey(slot))) return 'pending';
+      const dueAt = ledger.dueAt(slot);
+      if (dueAt === undefined) return 'unarmed';
+      // A request follows the phone to another zone, so it rang at whichever time came first.
+      const rangBy = Math.min(dueAt, fireAtOf(slot, now.zone));
+      return rangBy > now.instant + IN_FLIGHT_MS.before ? 'unarmed' : 'rung';
     };
     const scheduled = [...this.scheduled.values()].map((alarm) => this.slotFor(alarm));
     const loose = [...scheduled, ...snoozes, ...unheard];
-    const { ahead, overdue, askToOpenAt } = planSlots(this.reserves.values(), loose, isOwed, now);
+    const { ahead, overdue, askToOpenAt } = planSlots(this.reserves, loose, standingOf, now);
     const wanted = new Set([...ahead, ...overdue].map(({ id }) => id));
 
     // The ledger is struck before and noted after, so that a death between never loses a ring.
@@ -122,8 +132,15 @@ export class RequestQueue {
       ledger.strike(slot);
       await cancelScheduledNotificationAsync(ringKey(slot));
     }
-    this.armed = new Set();
     if (!canRing) return;
+
+    // These go first, because one that was skipped still holds one of the system's 64 places.
+    const late = overdue.filter(
+      ({ id, fireAt, slot }) =>
+        this.heard.has(slot.taskId) &&
+        (!looks.has(id) || now.instant - fireAt > IN_FLIGHT_MS.after),
+    );
+    await this.postLate(late, sound);
 
     for (const { id, fireAt, slot } of ahead) {
       const isSettled = !this.heard.has(slot.taskId) || fireAt - now.instant < IN_FLIGHT_MS.before;
@@ -131,20 +148,22 @@ export class RequestQueue {
         looks.has(id) && (isSettled || looks.get(id) === lookOf(slot, sound, now.zone));
       if (!stands) await requestRing(slot, sound, this.clock.now());
       ledger.note(slot, fireAt);
-      this.armed.add(id);
-    }
-    const late = overdue.filter(
-      ({ id, fireAt }) => !looks.has(id) || now.instant - fireAt > IN_FLIGHT_MS.after,
-    );
-    for (const [index, { slot }] of late.entries()) {
-      const fromEnd = late.length - index;
-      if (fromEnd > VISIBLE_ALERT_LIMIT) await cancelScheduledNotificationAsync(ringKey(slot));
-      else await requestRing(slot, fromEnd === 1 ? sound : 'quiet', now);
-      ledger.note(slot, now.instant);
     }
 
     if (askToOpenAt !== null) await requestOpenApp(askToOpenAt, sound, this.clock.now());
     else if (unheard.length === 0) await cancelScheduledNotificationAsync(OPEN_APP_ID);
     await dismissNotificationAsync(OPEN_APP_ID);
+  }
+
+  /** The latest 20 with one sound between them, and a summary for the rest. */
+  private async postLate(late: Timed[], sound: boolean): Promise<void> {
+    const now = this.clock.now();
+    const hiddenCount = late.length - VISIBLE_ALERT_LIMIT;
+    if (hiddenCount > 0) await requestMore(hiddenCount);
+    for (const [index, { id, slot }] of late.entries()) {
+      if (index < hiddenCount) await cancelScheduledNotificationAsync(id);
+      else await requestRing(slot, index === late.length - 1 ? sound : 'quiet', now);
+      this.ledger.note(slot, now.instant);
+    }
   }
 }

@@ -11,6 +11,7 @@ import { ringKey } from '@Planner/alarmChoice';
 import { MS_PER_MINUTE } from '@Planner/time';
 import { toWall } from '@Planner/zone';
 import type { Instant, Moment, WallTime, Zone } from '@Types/time';
+import { counted } from '@Utils/text';
 
 import { fireAtOf } from '../reserveAlarms';
 import type { Slot } from './slots';
@@ -39,7 +40,7 @@ export const slotFrom = (payload: string, snoozedUntil: Instant | null): Slot =>
   snoozedUntil,
 });
 
-/** Undefined for the request that asks the person to open the app. */
+/** Undefined for a request that stands for no one alarm. */
 export function slotOf({ identifier, content }: NotificationRequest): Slot | undefined {
   const payload = content.data?.payload;
   const snooze = identifier.slice(identifier.lastIndexOf('|') + 1);
@@ -113,4 +114,16 @@ export const requestOpenApp = (at: Instant, sound: boolean, now: Moment): Promis
       interruptionLevel: 'timeSensitive',
     },
     trigger: triggerFor(at, at % MS_PER_MINUTE === 0, now),
+  });
+
+export const requestMore = (count: number): Promise<string> =>
+  scheduleNotificationAsync({
+    identifier: 'more',
+    content: {
+      title: counted(count, 'more reminder'),
+      body: 'Open the app to see them all.',
+      sound: false,
+      interruptionLevel: 'passive',
+    },
+    trigger: null,
   });

@@ -8,13 +8,17 @@ import { compareText, insertSorted, type Order } from '@Utils/sorted';
 
 import { alarmsFrom, CATCH_UP_MS, fireAtOf } from '../reserveAlarms';
 import { TEST_TASK_ID } from '../testAlarm';
+import type { ReserveIndex } from './ReserveIndex';
 
 /** An alarm as a notification carries it. */
 export interface Slot extends Alarm {
   seriesId: string;
 }
 
-interface Timed {
+/** `answered` is by a press that the app has yet to save. */
+export type Standing = 'pending' | 'unarmed' | 'answered' | 'rung';
+
+export interface Timed {
   id: string;
   fireAt: Instant;
   slot: Slot;
@@ -33,9 +37,9 @@ const earliestFirst: Order<Timed> = (a, b) => a.fireAt - b.fireAt || compareText
 
 /** Chooses, from the reserves and the `loose` alarms, which of those still owed get a slot. */
 export function planSlots(
-  reserves: Iterable<Reserve>,
+  reserves: ReserveIndex,
   loose: Slot[],
-  isOwed: (slot: Slot) => boolean,
+  standingOf: (slot: Slot) => Standing,
   now: Moment,
 ): SlotPlan {
   const earliest: Timed[] = [];
@@ -43,38 +47,47 @@ export function planSlots(
   const overdue: Timed[] = [];
   const seen = new Set<string>();
   const since = now.instant - CATCH_UP_MS;
+  const horizon = () => earliest[ALARM_LIMIT]?.fireAt ?? Infinity;
   let dryAt = Infinity;
 
-  /** Returns true once the alarm is too late for a slot. */
-  const consider = (alarm: Alarm, seriesId: string, quietUntil: Instant): boolean => {
-    const fireAt = fireAtOf(alarm, now.zone);
-    const isTest = alarm.taskId === TEST_TASK_ID;
-    if (!isTest && fireAt > (earliest[ALARM_LIMIT]?.fireAt ?? Infinity)) return true;
-    const timed = { id: ringKey(alarm), fireAt, slot: { ...alarm, seriesId } };
-    if (seen.has(timed.id) || !isOwed(timed.slot)) return false;
+  /** Returns when the alarm is due, or Infinity if it will never need a slot. */
+  const consider = (slot: Slot, quietUntil: Instant): Instant => {
+    const fireAt = fireAtOf(slot, now.zone);
+    const standing = standingOf(slot);
+    // A pending request was still to come when it was made, whatever a flight has done since.
+    const isQuiet = standing === 'unarmed' && fireAt <= Math.min(quietUntil, now.instant);
+    if (standing === 'rung' || isQuiet || fireAt < since) return Infinity;
+    const timed = { id: ringKey(slot), fireAt, slot };
+    if (standing === 'answered' || seen.has(timed.id)) return fireAt;
     seen.add(timed.id);
     if (fireAt <= now.instant) {
-      if (fireAt >= since && fireAt > quietUntil) overdue.push(timed);
-    } else if (isTest) {
+      overdue.push(timed);
+    } else if (slot.taskId === TEST_TASK_ID) {
       tests.push(timed);
     } else {
       insertSorted(earliest, timed, earliestFirst);
       earliest.length = Math.min(earliest.length, ALARM_LIMIT + 1);
     }
-    return false;
+    return fireAt;
   };
 
-  for (const reserve of reserves) {
-    const { seriesId, quietUntil, times, runsDry } = reserve;
-    alarmsFrom(reserve, since, now.zone, (alarm) => consider(alarm, seriesId, quietUntil));
-    const last = times.at(-1);
-    if (runsDry && last !== undefined) {
-      dryAt = Math.min(dryAt, toInstant(last, now.zone) + MS_PER_MINUTE);
-    }
-  }
-  for (const slot of loose) consider(slot, slot.seriesId, -Infinity);
+  const visit = (reserve: Reserve): Instant => {
+    const { taskId, seriesId, quietUntil, times, runsDry } = reserve;
+    const last = runsDry ? times.at(-1) : undefined;
+    let notBefore = last === undefined ? Infinity : toInstant(last, now.zone) + MS_PER_MINUTE;
+    dryAt = Math.min(dryAt, notBefore);
+    alarmsFrom(reserve, since, now.zone, (alarm) => {
+      const dueAt = consider({ ...alarm, seriesId }, quietUntil);
+      notBefore = Math.min(notBefore, dueAt);
+      return dueAt > horizon() && dueAt < Infinity;
+    });
+    return taskId === TEST_TASK_ID ? -Infinity : notBefore;
+  };
 
-  const askAt = Math.min(dryAt, earliest[ALARM_LIMIT]?.fireAt ?? Infinity);
+  reserves.scan(now, horizon, visit);
+  for (const slot of loose) consider(slot, -Infinity);
+
+  const askAt = Math.min(dryAt, horizon());
   return {
     ahead: [...earliest.slice(0, ALARM_LIMIT), ...tests],
     overdue: overdue.sort(earliestFirst),
