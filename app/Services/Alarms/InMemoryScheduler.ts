@@ -122,6 +122,7 @@ export class InMemoryScheduler implements AlarmDevice {
   /** Steps before the work too, so that a change never swallows an alarm that is already due. */
   private run<Result>(work: (now: Moment) => Result): Result {
     const now = this.clock.now();
+    this.engine.follow(now);
     const step = () => (this.permission.canRing ? this.engine.step(now) : []);
     const posted = step();
     const result = work(now);

@@ -226,7 +226,7 @@ export class RingEngine {
   }
 
   /** Takes in a new day, a new zone or a clock that was set back. */
-  private follow(now: Moment): void {
+  follow(now: Moment): void {
     const { last } = this;
     this.last = now;
     const jumped = last && (last.zone.id !== now.zone.id || now.instant < last.instant);
