@@ -1,0 +1,190 @@
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { wall } from '../support/time';
+import { describeOn, openPhone } from './support/phoneWorld';
+
+jest.setTimeout(60_000);
+
+const at = (time) => Date.parse(`2027-03-01T${time}Z`);
+const voices = (notices) =>
+  notices.map(({ title, voice, tag }) => (voice ? `${title} ${voice}` : tag));
+
+/** The file of each task, with what tells a rewritten one apart. */
+function taskFiles({ folder }) {
+  const paths = readdirSync(join(folder, 'tasks')).map((name) => join(folder, 'tasks', name));
+  return new Map(paths.map((path) => [path, statSync(path, { bigint: true }).mtimeNs]));
+}
+
+async function withTea(fields) {
+  const world = await openPhone('android', '2027-03-01T07:00');
+  await world.add('Tea', '2027-03-01T08:00', fields);
+  await world.kill();
+  return world;
+}
+
+describeOn('android')("the Android module's Kotlin", () => {
+  test('holds one exact alarm and its backstop, and none when nothing is left', async () => {
+    const world = await withTea();
+    expect(world.phone.armed).toEqual({ exactAt: at('08:00'), backstopAt: at('08:00') });
+    await world.runTo('2027-03-01T09:00');
+    expect(world.phone.armed).toEqual({ exactAt: null, backstopAt: null });
+  });
+
+  test('with exact alarms withdrawn, the backstop rings late and the app is told', async () => {
+    const world = await withTea({ repeat: 'daily' });
+    world.phone.mayArmExactly = false;
+    await world.runTo('2027-03-02T09:00');
+    expect(world.rings.map((ring) => ring.wall - ring.dueAt)).toEqual([20, 20]);
+    await world.launch();
+    expect(world.state).toMatchObject({ permission: { exact: false }, armedCount: 2 });
+  });
+
+  test('a full-screen alarm rings for 75 s and leaves a silent notification', async () => {
+    const world = await withTea({ fullScreen: true, colour: '#FD4E43' });
+    await world.runTo(at('08:01:14'));
+    expect(await world.phone.tray()).toMatchObject([{ voice: 'ringing', colour: '#FD4E43' }]);
+    await world.runTo(at('08:01:15'));
+    expect(voices(await world.phone.tray())).toEqual(['Tea silent']);
+  });
+
+  test('a second alarm does not cut short one that is ringing', async () => {
+    const world = await withTea({ fullScreen: true });
+    await world.launch();
+    await world.add('Toast', '2027-03-01T08:01');
+    await world.kill();
+    await world.runTo('2027-03-01T08:01');
+    expect(voices(world.phone.posts)).toEqual(['Tea ringing', 'Toast once']);
+    expect(await world.phone.tray()).toHaveLength(2);
+  });
+
+  test('past 20 a summary stands for the rest, and an answer lets the next one in', async () => {
+    const world = await openPhone('android', '2027-03-01T07:00');
+    for (let n = 0; n < 60; n++) await world.add(`T${n}`, '2027-03-01T08:00');
+    await world.kill();
+    await world.runTo('2027-03-01T08:00');
+    const before = await world.phone.tray();
+    expect([before.length, before.at(-1)]).toEqual([21, { tag: 'more', count: 40 }]);
+    await world.press(before[0], 'done');
+    const after = await world.phone.tray();
+    expect([after.length, after.find(({ count }) => count).count]).toEqual([21, 39]);
+    expect(world.phone.soundCount).toBe(1);
+  });
+
+  test('a repeat that is always ignored does not pile up notifications', async () => {
+    const world = await withTea({ repeat: 'daily' });
+    await world.runTo('2027-03-20T09:00');
+    expect([world.rings.length, (await world.phone.tray()).length]).toEqual([20, 4]);
+  });
+
+  test('notifications that the system took down come back silently', async () => {
+    const world = await withTea();
+    await world.launch();
+    await world.runTo('2027-03-01T08:05');
+    await world.phone.call('swipe', (await world.phone.tray())[0].tag);
+    await world.phone.systemEvent();
+    expect(voices(await world.phone.tray())).toEqual(['Tea silent']);
+  });
+
+  test('vibration follows the setting with the app closed', async () => {
+    const world = await withTea();
+    await world.launch();
+    await world.planner.updateSettings({ vibrate: false });
+    await world.kill();
+    await world.runTo('2027-03-01T08:00');
+    expect(world.phone.posts).toMatchObject([{ sound: true, vibrate: false }]);
+  });
+
+  test('notifications allowed again with no broadcast are noticed by the backstop', async () => {
+    const world = await withTea();
+    await world.phone.allow(false);
+    await world.runTo('2027-03-01T10:00');
+    expect(world.rings).toEqual([]);
+    world.phone.canNotify = true;
+    await world.runTo('2027-03-01T11:30');
+    expect(voices(world.phone.posts)).toEqual(['Tea once']);
+  });
+
+  test.each([
+    ['alive', (world) => world.launch()],
+    ['dead', () => {}],
+  ])('a failed post is made again, aloud, with the process %s', async (_, prepare) => {
+    const world = await withTea();
+    await prepare(world);
+    world.phone.failing = 'post';
+    await world.runTo('2027-03-01T08:01');
+    world.phone.failing = null;
+    await world.runTo('2027-03-01T09:00');
+    expect(voices(world.phone.posts)).toEqual(['Tea once']);
+    await world.launch();
+    expect(world.state.permission.lastFailure).toEqual({ at: at('08:00'), message: 'Cannot post' });
+  });
+
+  test('a failure to arm reaches the app, whose next top-up arms', async () => {
+    const world = await openPhone('android', '2027-03-01T07:00');
+    world.phone.failing = 'arm';
+    await world.add('Tea', '2027-03-01T08:00');
+    expect(world.state.armingFails).toBe(true);
+    world.phone.failing = null;
+    expect(await world.planner.catchUp()).toBe(true);
+    expect(world.phone.armed.exactAt).toBe(at('08:00'));
+  });
+
+  test.each(['', 'not an alarm file', '\u0001\u0004\u007f\u007f\u007f\u007f'])(
+    'a damaged file stops no other task, and is replaced at launch (%#)',
+    async (damage) => {
+      const world = await withTea({ repeat: 'daily' });
+      const [path] = taskFiles(world.phone).keys();
+      await world.launch();
+      await world.add('Toast', '2027-03-01T08:30');
+      await world.kill();
+      writeFileSync(path, damage);
+      await world.runTo('2027-03-01T09:00');
+      expect(voices(world.phone.posts)).toEqual(['open-app', 'Toast once']);
+      await world.launch();
+      expect(world.rings.map(({ title }) => title)).toEqual(['Toast', 'Tea']);
+      expect(await world.phone.asksToOpen()).toBe(false);
+    },
+  );
+
+  test('a damaged file of no task is removed, and stops asking for the app', async () => {
+    const world = await withTea();
+    writeFileSync(join(world.phone.folder, 'tasks', 'stray_0'), 'damage');
+    await world.launch();
+    await world.kill();
+    await world.phone.systemEvent();
+    expect([taskFiles(world.phone).size, await world.phone.asksToOpen()]).toEqual([1, false]);
+  });
+
+  test('any text serves as an id or a title', async () => {
+    const world = await withTea();
+    await world.launch();
+    const { tasks, settings } = await world.planner.exportContents();
+    const odd = { ...tasks[0], id: '../a|b_1', seriesId: '../a|b_1', title: '薬 👨‍👩‍👧\n"' };
+    await world.planner.replaceAll({ tasks: [odd], states: [], settings });
+    await world.kill();
+    await world.runTo('2027-03-01T08:00');
+    await world.press(world.rings[0], 'done');
+    await world.launch();
+    expect(world.linesOn('2027-03-01')).toEqual([`2027-03-01T08:00 ${odd.title} done`]);
+  });
+
+  test.each([60, 1000])('a tick among %i tasks rewrites two files', async (count) => {
+    const world = await withTea();
+    await world.launch();
+    const { tasks, settings } = await world.planner.exportContents();
+    const many = Array.from({ length: count }, (_, n) => ({
+      ...tasks[0],
+      id: `t${n}`,
+      seriesId: `t${n}`,
+      startAt: wall('2027-03-01T08:00') + n,
+    }));
+    await world.planner.replaceAll({ tasks: many, states: [], settings });
+    const before = taskFiles(world.phone);
+    await world.planner.markDone(world.refAt('2027-03-01T08:00'));
+    const after = taskFiles(world.phone);
+    const differing = (a, b) => [...a].filter(([path, time]) => b.get(path) !== time);
+    // Its own goes, and the task that takes its place among the 50 is written.
+    expect([differing(before, after).length, differing(after, before).length]).toEqual([2, 1]);
+  });
+});

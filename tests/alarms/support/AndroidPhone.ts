@@ -1,0 +1,135 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { AndroidDevice } from '@Services/Alarms/AndroidDevice';
+
+import { callJvm } from './jvm';
+
+/** How late the stand-in delivers an inexact alarm. */
+export const INEXACT_DELAY_MS = 20 * 60_000;
+
+const folders = [];
+afterAll(() => folders.forEach((folder) => rmSync(folder, { recursive: true })));
+
+const refOf = ({ taskId, occurrenceAt }) => ({ taskId, occurrenceAt });
+
+/** The real AndroidDevice over the module's real Kotlin decisions and files, on the JVM. */
+export class AndroidPhone {
+  folder = mkdtempSync(join(process.env.ALARM_FILES ?? tmpdir(), 'alarms-'));
+  canNotify = true;
+  mayArmExactly = true;
+  /** `arm` or `post`: the call to Android that throws. */
+  failing = null;
+  armed = { exactAt: null, backstopAt: null };
+  /** Every notification posted, in order. */
+  posts = [];
+  listeners = null;
+  calls = new Set();
+
+  constructor(clock, onRing) {
+    Object.assign(this, { clock, onRing });
+    folders.push(this.folder);
+  }
+
+  get soundCount() {
+    return this.posts.filter(({ voice, sound }) => sound && voice && voice !== 'silent').length;
+  }
+
+  call(name, ...values) {
+    const { folder, canNotify, failing } = this;
+    const { instant, zone } = this.clock;
+    const conditions = { folder, canNotify, failing, instant, zoneId: zone.id };
+    const reply = callJvm({ ...conditions, name, arguments: values }).then(
+      ({ value, error, exactAt, backstopAt, posts, rings, changed }) => {
+        this.calls.delete(reply);
+        this.armed = { exactAt, backstopAt };
+        this.posts.push(...posts);
+        rings.forEach(this.onRing);
+        if (changed) this.listeners?.forEach((listener) => listener());
+        if (error) throw new Error(error);
+        return value;
+      },
+    );
+    this.calls.add(reply);
+    return reply;
+  }
+
+  /** What PlannerAlarmsModule.kt does: all but these two go straight to the station. */
+  startProcess() {
+    const listeners = (this.listeners = new Set());
+    const own = {
+      addListener(_, listener) {
+        listeners.add(listener);
+        return { remove: () => listeners.delete(listener) };
+      },
+      health: async () => ({
+        canRing: this.canNotify,
+        exact: this.mayArmExactly,
+        lastFailure: await this.call('lastFailure'),
+      }),
+    };
+    const native = new Proxy(own, { get: (_, name) => own[name] ?? this.call.bind(this, name) });
+    const permission = { state: async () => (this.canNotify ? 'granted' : 'denied') };
+    return new AndroidDevice(native, permission, this.clock);
+  }
+
+  endProcess() {
+    this.listeners = null;
+    return this.call('endProcess');
+  }
+
+  /** With the app closed, each broadcast gets a new process that knows only the files. */
+  async receive(name, ...values) {
+    await this.call(name, ...values).catch(() => {});
+    if (!this.listeners) await this.endProcess();
+  }
+
+  wakeAt() {
+    const { exactAt, backstopAt } = this.armed;
+    if (exactAt !== null && this.mayArmExactly) {
+      return Math.min(exactAt, (backstopAt ?? Infinity) + INEXACT_DELAY_MS);
+    }
+    return backstopAt === null ? null : backstopAt + INEXACT_DELAY_MS;
+  }
+
+  wake = () => this.receive('catchUp');
+  systemEvent = () => this.receive('recheck');
+  powerOff = () => this.call('powerOff');
+
+  allow(canNotify) {
+    this.canNotify = canNotify;
+    return this.systemEvent();
+  }
+
+  press = (alert, action) => this.receive('answer', refOf(alert), action);
+
+  async swipe(alert) {
+    await this.call('swipe', `alert|${alert.taskId}|${alert.occurrenceAt}`);
+    await this.receive('dismiss', refOf(alert));
+  }
+
+  tray = () => this.call('tray');
+
+  /** Also checks that the notifications stand for exactly these alerts. */
+  async shown() {
+    const [alerts, tray] = await Promise.all([this.call('alerts'), this.tray()]);
+    const visible = tray.filter(({ voice }) => voice);
+    const hiddenCount = tray.find(({ tag }) => tag === 'more')?.count ?? 0;
+    if (this.canNotify && alerts.length <= 20) {
+      const titles = (list) => list.map(({ title }) => title).sort();
+      expect([titles(visible), hiddenCount]).toEqual([titles(alerts), 0]);
+    }
+    return alerts;
+  }
+
+  onScreen = async () => (await this.call('alerts')).filter(({ takesScreen }) => takesScreen);
+  asksToOpen = async () => (await this.tray()).some(({ tag }) => tag === 'open-app');
+
+  async settle() {
+    do {
+      await Promise.allSettled(this.calls);
+      await new Promise(setImmediate);
+    } while (this.calls.size > 0);
+  }
+}

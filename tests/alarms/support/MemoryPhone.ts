@@ -1,0 +1,45 @@
+import { GRANTED, InMemoryScheduler } from '@Services/Alarms/InMemoryScheduler';
+
+/** The in-memory scheduler as a phone: its engine outlives the app's process. */
+export class MemoryPhone {
+  soundCount = 0;
+
+  constructor(clock, onRing) {
+    this.clock = clock;
+    this.onStep = (posted) => {
+      posted.forEach(onRing);
+      if (posted.length > 0 && this.device.preferences.sound) this.soundCount += 1;
+    };
+    this.device = new InMemoryScheduler(clock, undefined, this.onStep);
+  }
+
+  startProcess = () => this.device;
+
+  endProcess() {
+    const { engine, permission, preferences } = this.device;
+    this.device = new InMemoryScheduler(this.clock, engine, this.onStep);
+    Object.assign(this.device, { permission, preferences });
+  }
+
+  wakeAt = () => (this.device.permission.canRing ? this.device.engine.wakeAt : null);
+  wake = () => this.call(this.device.catchUp());
+  systemEvent = this.wake;
+  powerOff() {}
+
+  allow(canRing) {
+    this.device.permission = canRing ? GRANTED : { ...GRANTED, notifications: 'denied', canRing };
+    return this.wake();
+  }
+
+  press = (alert, action) => this.call(this.device.answer(alert, action));
+  swipe = (alert) => this.device.dismiss(alert);
+  shown = () => [...this.device.engine.shown.values()];
+  onScreen = () => this.shown().filter(({ takesScreen }) => takesScreen);
+  asksToOpen = () => this.device.engine.asksToOpen;
+  settle = () => new Promise(setImmediate);
+
+  /** The call waits for the app, which may die or fail meanwhile; a phone does not. */
+  call(work) {
+    work.catch(() => {});
+  }
+}
