@@ -1,0 +1,101 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import ts from 'typescript';
+
+const ROOT = join(__dirname, '../..');
+const MODULE = 'modules/planner-alarms';
+const KOTLIN = `${MODULE}/android/src/main/java/app/personalplanner/alarms`;
+
+const read = (path) => readFileSync(join(ROOT, path), 'utf8');
+const found = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
+
+const types = ts.createSourceFile(
+  'types.ts',
+  read(`${MODULE}/src/types.ts`),
+  ts.ScriptTarget.Latest,
+  true,
+);
+
+const methodsOf = (...names) =>
+  types.statements
+    .filter(({ name }) => names.includes(name?.text))
+    .flatMap(({ members }) => [...members]);
+
+/** "async cancel/1": whether it returns a promise, its name and how many arguments it takes. */
+const signature = (isAsync, name, count) => `${isAsync ? 'async ' : ''}${name}/${count}`;
+
+function nativeSignatures(source) {
+  const definitions =
+    /(Async)?Function(?:<.*?>)?\("(\w+)"\) \{(?: ?\(?((?:\w+: .*?)?)\)? (?:->|in\n))?/g;
+  return [...source.matchAll(definitions)].map(([, isAsync, name, parameters = '']) =>
+    signature(isAsync, name, found(parameters, /(\w+): /g).length),
+  );
+}
+
+describe.each([
+  ['AndroidAlarms', `${KOTLIN}/PlannerAlarmsModule.kt`],
+  ['IosAlarms', `${MODULE}/ios/PlannerAlarmsModule.swift`],
+])('%s and its native definition', (name, path) => {
+  const source = read(path);
+  const methods = methodsOf('CommonAlarms', name);
+  const listen = methods.find((method) => method.name.text === 'addListener');
+
+  test('agree on the module', () => {
+    expect(found(source, /Name\("(\w+)"\)/g)).toEqual(
+      found(read(`${MODULE}/index.ts`), /requireNativeModule<.*>\('(\w+)'\)/g),
+    );
+  });
+
+  test('agree on every function', () => {
+    const declared = methods
+      .filter((method) => method !== listen)
+      .map(({ name, type, parameters }) =>
+        signature(type.getText().startsWith('Promise'), name.text, parameters.length),
+      );
+    expect(nativeSignatures(source).sort()).toEqual(declared.sort());
+  });
+
+  test('agree on the event', () => {
+    const event = listen.parameters[0].type.literal.text;
+    expect(found(source, /Events\("(\w+)"\)/g)).toEqual([event]);
+    expect(found(source, /sendEvent\("(\w+)"/g)).toEqual([event]);
+  });
+});
+
+const alarmTypes = read('app/Types/alarms.ts');
+
+test('Android reports every field of the permission state', () => {
+  const [state] = found(alarmTypes, /interface PermissionState \{(.*?)\n\}/gs);
+  expect(['notifications', ...found(read(`${KOTLIN}/Health.kt`), /"(\w+)" to /g)]).toEqual(
+    found(state, /^ {2}(\w+):/gm),
+  );
+});
+
+test("Android knows every system page, and the battery's is the app's own", () => {
+  const [pages] = found(alarmTypes, /type SystemPage = (.*);/g);
+  expect([...found(read(`${KOTLIN}/Health.kt`), /page == "(\w+)"/g), 'battery']).toEqual(
+    found(pages, /'(\w+)'/g),
+  );
+});
+
+test('Swift journals the buttons that the app registers, with the fields that it reads', () => {
+  expect(found(read(`${MODULE}/ios/AlarmResponder.swift`), /"(\w+)": "\1"/g).sort()).toEqual(
+    found(read('app/Services/Alarms/ios/requests.ts'), /identifier: '(\w+)', buttonTitle/g).sort(),
+  );
+  expect(found(read(`${MODULE}/ios/PressJournal.swift`), /"(\w+)": /g)).toEqual(
+    methodsOf('IosPress').map(({ name }) => name.text),
+  );
+});
+
+test('every Android resource that the Kotlin names exists, and none is unused', () => {
+  const filesIn = (folder) => readdirSync(join(ROOT, folder)).filter((name) => name.includes('.'));
+  const kotlin = filesIn(KOTLIN).map((name) => read(`${KOTLIN}/${name}`));
+  const resources = `${MODULE}/android/src/main/res`;
+  const texts = read(`${resources}/values/strings.xml`).matchAll(/<(\w+) name="(\w+)"/g);
+  const defined = [
+    ...[...texts].map(([, kind, name]) => `${kind}.${name}`),
+    ...filesIn(`${resources}/drawable`).map((name) => `drawable.${name.replace('.xml', '')}`),
+  ];
+  expect(new Set(found(kotlin.join(), /\bR\.(\w+\.\w+)/g))).toEqual(new Set(defined));
+});

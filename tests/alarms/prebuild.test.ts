@@ -1,0 +1,204 @@
+import { execFile } from 'node:child_process';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+import { AndroidConfig } from 'expo/config-plugins';
+
+const ROOT = join(__dirname, '../..');
+const MODULE = 'modules/planner-alarms/android/src/main';
+const PACKAGE = 'app.personalplanner.alarms';
+
+const copy = mkdtempSync(join(tmpdir(), 'prebuild-'));
+const read = (path) => readFileSync(join(copy, path), 'utf8');
+const short = (name) => name.replace(/^(android|app\.personalplanner)\.(permission|alarms)\./, '');
+const nameOf = ({ $ }) => short($['android:name']);
+
+async function run(script, ...options) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const command = [join(ROOT, 'node_modules', script), ...options];
+  return (await promisify(execFile)(process.execPath, command, { cwd: copy, env })).stdout;
+}
+
+const autolink = async (...options) =>
+  JSON.parse(await run('expo/bin/autolinking', ...options, '--json'));
+
+const manifestIn = async (folder) =>
+  (await AndroidConfig.Manifest.readAndroidManifestAsync(join(folder, 'AndroidManifest.xml')))
+    .manifest;
+
+let linked, main, own, libraries;
+
+beforeAll(async () => {
+  for (const name of ['app.json', 'package.json', 'assets', 'modules', 'plugins']) {
+    cpSync(join(ROOT, name), join(copy, name), { recursive: true });
+  }
+  symlinkSync(join(ROOT, 'node_modules'), join(copy, 'node_modules'), 'junction');
+  const [android, apple, community] = await Promise.all([
+    autolink('resolve', '--platform', 'android'),
+    autolink('resolve', '--platform', 'apple'),
+    autolink('react-native-config', '--platform', 'android'),
+  ]);
+  await run('expo/bin/cli', 'prebuild', '--no-install');
+  linked = { android: android.modules, apple: apple.modules };
+  main = await manifestIn(join(copy, 'android/app/src/main'));
+  own = await manifestIn(join(copy, MODULE));
+  const folders = [
+    ...android.modules.flatMap(({ projects = [] }) => projects),
+    ...Object.values(community.dependencies).map(({ platforms }) => platforms.android),
+  ].map(({ sourceDir }) => join(sourceDir, 'src/main'));
+  libraries = await Promise.all(
+    folders.filter((folder) => existsSync(join(folder, 'AndroidManifest.xml'))).map(manifestIn),
+  );
+}, 120_000);
+
+afterAll(() => rmSync(copy, { recursive: true }));
+
+/** Merges as Android's build does: libraries, then the app, then the build type. */
+async function permissionsOf(buildType) {
+  const top = await manifestIn(join(copy, 'android/app/src', buildType));
+  const names = new Set();
+  for (const each of [...libraries, main, top].flatMap((m) => m?.['uses-permission'] ?? [])) {
+    if (each.$['tools:node'] === 'remove') names.delete(nameOf(each));
+    else names.add(nameOf(each));
+  }
+  return [...names].sort();
+}
+
+describe('Android permissions', () => {
+  test('a release build asks only for what alarms need', async () => {
+    expect(await permissionsOf('release')).toEqual([
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'USE_EXACT_ALARM',
+      'USE_FULL_SCREEN_INTENT',
+      'VIBRATE',
+    ]);
+  });
+
+  test('a development build can reach Metro', async () => {
+    expect(await permissionsOf('debug')).toContain('INTERNET');
+  });
+
+  test("push is removed, since Firebase's own manifest would add it", () => {
+    const removed = main['uses-permission'].filter(({ $ }) => $['tools:node'] === 'remove');
+    expect(removed.map(nameOf)).toContain('com.google.android.c2dm.permission.RECEIVE');
+  });
+
+  test('the exact-alarm permission that a person can withdraw ends at API 32', () => {
+    const limited = own['uses-permission'].filter(({ $ }) => $['android:maxSdkVersion']);
+    expect(limited.map((each) => [nameOf(each), each.$['android:maxSdkVersion']])).toEqual([
+      ['SCHEDULE_EXACT_ALARM', '32'],
+    ]);
+  });
+});
+
+describe('Android components', () => {
+  const components = () => [...own.application[0].receiver, ...own.application[0].activity];
+  const component = (name) => components().find((each) => nameOf(each) === name);
+
+  test('every receiver and activity in the Kotlin is declared, and none is exported', () => {
+    const folder = `${MODULE}/java/${PACKAGE.replaceAll('.', '/')}`;
+    const classes = readdirSync(join(copy, folder))
+      .filter((name) => name.endsWith('.kt'))
+      .flatMap((name) => [
+        ...read(`${folder}/${name}`).matchAll(/^class (\w+) : \w*(?:Receiver|Activity)\(/gm),
+      ])
+      .map(([, name]) => [name, 'false']);
+    const declared = components().map((each) => [nameOf(each), each.$['android:exported']]);
+    expect(declared.sort()).toEqual(classes.sort());
+  });
+
+  test('a reboot, an update, a new clock or zone, and a returned permission are all heard', () => {
+    expect(component('SystemEventReceiver')['intent-filter'][0].action.map(nameOf)).toEqual([
+      'android.intent.action.BOOT_COMPLETED',
+      'android.intent.action.MY_PACKAGE_REPLACED',
+      'android.intent.action.TIME_SET',
+      'android.intent.action.TIMEZONE_CHANGED',
+      'android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED',
+      'android.app.action.APP_BLOCK_STATE_CHANGED',
+      'android.app.action.NOTIFICATION_CHANNEL_BLOCK_STATE_CHANGED',
+    ]);
+  });
+
+  test('only the alarm activity shows over the lock, in a task of its own', () => {
+    const activities = [main, ...libraries].flatMap((m) => m?.application?.[0].activity ?? []);
+    const overLock = activities.filter(({ $ }) => $['android:showWhenLocked']);
+    expect(activities.map(nameOf)).toContain('.MainActivity');
+    expect(overLock.map(nameOf)).toEqual(['AlarmActivity']);
+    expect(overLock[0].$).toMatchObject({
+      'android:excludeFromRecents': 'true',
+      'android:launchMode': 'singleInstance',
+      'android:taskAffinity': '',
+      'android:turnScreenOn': 'true',
+    });
+    expect(
+      read('android/app/src/main/java/app/personalplanner/reminders/MainActivity.kt'),
+    ).not.toMatch(/when_?locked/i);
+  });
+
+  test('nothing is backed up or moved to another phone', () => {
+    const { $ } = main.application[0];
+    expect($['android:allowBackup']).toBe('false');
+    const rules = read(`${MODULE}/res/${$['android:dataExtractionRules'].slice(1)}.xml`);
+    expect(rules).not.toContain('<include');
+    for (const route of ['cloud-backup', 'device-transfer']) {
+      expect(rules.split(route)[1]).toMatch(/exclude domain="root".*exclude domain="file"/s);
+    }
+  });
+
+  test('the lowest Android version has java.time', () => {
+    expect(read('android/gradle.properties')).toMatch(/^android.minSdkVersion=26$/m);
+  });
+});
+
+describe('iOS', () => {
+  test('is entitled to time-sensitive notifications and not to push', () => {
+    expect(read('ios/Planner/Planner.entitlements').match(/(?<=<key>).*(?=<\/key>)/g)).toEqual([
+      'com.apple.developer.usernotifications.time-sensitive',
+    ]);
+    expect(read('ios/Planner/Info.plist')).not.toContain('remote-notification');
+  });
+
+  test('may run the background top-up', () => {
+    expect(read('ios/Planner/Info.plist')).toMatch(
+      /BGTaskSchedulerPermittedIdentifiers.*<string>processing</s,
+    );
+  });
+
+  test('keeps the folder in which MMKV stores out of iCloud', () => {
+    const mmkv = read('node_modules/react-native-mmkv/ios/HybridMMKVPlatformContext.swift');
+    expect(mmkv).toMatch(/documentDirectory.*"mmkv"/s);
+    expect(read('modules/planner-alarms/ios/PlannerAlarmsSubscriber.swift')).toMatch(
+      /createOutsideBackup\(URL.documentsDirectory.appendingPathComponent\("mmkv"\)\).*isExcludedFromBackup = true/s,
+    );
+  });
+});
+
+describe('autolinking finds the module', () => {
+  const ours = (modules) => modules.find(({ packageName }) => packageName === 'planner-alarms');
+
+  test('on Android', () => {
+    expect(ours(linked.android).projects).toMatchObject([
+      { modules: [{ classifier: `${PACKAGE}.PlannerAlarmsModule` }] },
+    ]);
+  });
+
+  test('on iOS', () => {
+    expect(ours(linked.apple)).toMatchObject({
+      pods: [{ podName: 'PlannerAlarms' }],
+      modules: [{ class: 'PlannerAlarmsModule' }],
+      appDelegateSubscribers: ['PlannerAlarmsSubscriber'],
+    });
+  });
+});
