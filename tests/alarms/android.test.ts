@@ -1,7 +1,6 @@
 import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { wall } from '../support/time';
 import { describeOn, openPhone } from './support/phoneWorld';
 
 jest.setTimeout(60_000);
@@ -172,14 +171,7 @@ describeOn('android')("the Android module's Kotlin", () => {
   test.each([60, 1000])('a tick among %i tasks rewrites two files', async (count) => {
     const world = await withTea();
     await world.launch();
-    const { tasks, settings } = await world.planner.exportContents();
-    const many = Array.from({ length: count }, (_, n) => ({
-      ...tasks[0],
-      id: `t${n}`,
-      seriesId: `t${n}`,
-      startAt: wall('2027-03-01T08:00') + n,
-    }));
-    await world.planner.replaceAll({ tasks: many, states: [], settings });
+    await world.multiply(count);
     const before = taskFiles(world.phone);
     await world.planner.markDone(world.refAt('2027-03-01T08:00'));
     const after = taskFiles(world.phone);

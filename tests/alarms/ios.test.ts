@@ -6,14 +6,7 @@ const pending = ({ phone }) => [...phone.centre.pending.values()];
 async function withMany(count, fields) {
   const world = await openPhone('ios', '2027-03-01T07:00');
   await world.add('Tea', '2027-03-01T08:00', fields);
-  const { tasks, settings } = await world.planner.exportContents();
-  const many = Array.from({ length: count }, (_, n) => ({
-    ...tasks[0],
-    id: `t${n}`,
-    seriesId: `t${n}`,
-    startAt: wall('2027-03-01T08:00') + n,
-  }));
-  await world.planner.replaceAll({ tasks: many, states: [], settings });
+  await world.multiply(count);
   return world;
 }
 

@@ -128,6 +128,18 @@ export async function openPhone(platform, start, { hasReserve = true } = {}) {
       clock.instant = instantOf(time);
       return settled(phone.systemEvent());
     },
+
+    /** Replaces the one task with `count` of it, a minute apart. */
+    async multiply(count) {
+      const { tasks, settings } = await world.planner.exportContents();
+      const copies = Array.from({ length: count }, (_, n) => ({
+        ...tasks[0],
+        id: `t${n}`,
+        seriesId: `t${n}`,
+        startAt: tasks[0].startAt + n,
+      }));
+      await world.planner.replaceAll({ tasks: copies, states: [], settings });
+    },
     press: (alert, action) => settled(phone.press(alert, action)),
   });
   await world.launch();
