@@ -1,5 +1,5 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { Day, Month, WallTime } from '@Types/time';
 
@@ -9,7 +9,6 @@ export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 86_400_000;
 
 const MEAN_DAYS_PER_MONTH = 30.436875;
-const EPOCH = new UTCDateMini(0);
 
 export const dayOf = (time: WallTime): Day => Math.floor(time / MINUTES_PER_DAY);
 
@@ -31,7 +30,9 @@ const monthStarts = new Map<Month, Day>();
 export function firstDayOf(month: Month): Day {
   let first = monthStarts.get(month);
   if (first === undefined) {
-    first = addMonths(EPOCH, month).getTime() / MS_PER_DAY;
+    // From noon to noon in mid-month, the count of days is the same in every zone.
+    const origin = new Date(1970, 0, 15, 12);
+    first = differenceInCalendarDays(addMonths(origin, month), origin);
     monthStarts.set(month, first);
   }
   return first;
