@@ -18,3 +18,10 @@ export const swatchOf = (colour: string) => SWATCHES.find((swatch) => swatch.col
 
 /** An imported colour that is not a swatch goes by its hex code. */
 export const colourName = (colour: string): string => swatchOf(colour)?.name ?? colour;
+
+const rankOf = (colour: string) => {
+  const index = SWATCHES.findIndex((swatch) => swatch.colour === colour);
+  return index < 0 ? SWATCHES.length : index;
+};
+
+export const inSwatchOrder = (a: string, b: string): number => rankOf(a) - rankOf(b);

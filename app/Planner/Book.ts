@@ -14,6 +14,7 @@ export class Book {
   private readonly byId = new Map<string, TaskLog>();
   private readonly bySeries = new Groups<string, TaskLog>();
   private readonly oneOffsByPage = new Groups<PageNumber, TaskLog>();
+  private readonly byColour = new Groups<string, TaskLog>();
   private readonly repeats = new Set<TaskLog>();
   private readonly openOneOffs = new Set<TaskLog>();
 
@@ -48,6 +49,10 @@ export class Book {
     return [...this.repeats, ...oneOffs];
   }
 
+  coloursInUse(): string[] {
+    return [...this.byColour.entries()].map(([colour]) => colour);
+  }
+
   /** The parts of a series, earliest first. */
   series(seriesId: string): TaskLog[] {
     return [...this.bySeries.get(seriesId)].sort((a, b) => a.task.startAt - b.task.startAt);
@@ -60,6 +65,7 @@ export class Book {
     if (deletedAt !== null) return;
     this.byId.set(id, log);
     this.bySeries.add(seriesId, log);
+    this.byColour.add(log.task.colour, log);
     if (repeat !== 'none') {
       this.repeats.add(log);
       return;
@@ -73,8 +79,13 @@ export class Book {
     if (!log) return;
     this.byId.delete(taskId);
     this.bySeries.delete(log.task.seriesId, log);
+    this.byColour.delete(log.task.colour, log);
     if (this.repeats.delete(log)) return;
     this.openOneOffs.delete(log);
     for (const page of pagesReached(log)) this.oneOffsByPage.delete(page, log);
   }
 }
+
+/** No colours means no filter. */
+export const inColours = (logs: TaskLog[], colours: readonly string[]): TaskLog[] =>
+  colours.length === 0 ? logs : logs.filter((log) => colours.includes(log.task.colour));

@@ -4,14 +4,14 @@ import type { Moment, WallTime } from '@Types/time';
 import { stateWith, writeState } from './answers';
 import type { Book } from './Book';
 import { type Occurrence, refOf, titleOf } from './occurrences';
+import { anchorDayOf } from './repeats';
 import { blankState, isAnswered } from './states';
-import { dayOf } from './time';
+import { dayOf, dayOfMonth } from './time';
 
 export const newTask = (draft: TaskDraft, id: string, now: Moment): Task => ({
   ...draft,
   id,
   seriesId: id,
-  anchorDay: null,
   timezone: now.zone.id,
   activeFrom: now.wall,
   createdAt: now.instant,
@@ -21,6 +21,12 @@ export const newTask = (draft: TaskDraft, id: string, now: Moment): Task => ({
 
 /** Whether editing or deleting it must ask how far the change reaches. */
 export const isRepeating = (task: Task): boolean => task.repeat !== 'none';
+
+/** The 31st, for a monthly occurrence that February has clamped to the 28th. */
+function anchorDayShown({ task, dueAt, occurrenceAt }: Occurrence): number | null {
+  if (task.repeat !== 'monthly' || dayOf(dueAt) !== dayOf(occurrenceAt)) return null;
+  return anchorDayOf(task) > dayOfMonth(dayOf(dueAt)) ? anchorDayOf(task) : null;
+}
 
 /** The editor's starting point. A split series ends where its last part does. */
 export function draftOf(book: Book, occurrence: Occurrence): TaskDraft {
@@ -34,6 +40,7 @@ export function draftOf(book: Book, occurrence: Occurrence): TaskDraft {
     colour,
     repeat,
     repeatUntil: repeat === 'none' ? null : seriesEnd,
+    anchorDay: anchorDayShown(occurrence),
     fullScreen,
   };
 }
@@ -64,7 +71,6 @@ export function editOneOff(occurrence: Occurrence, draft: TaskDraft, now: Moment
   const task: Task = {
     ...occurrence.task,
     ...draft,
-    anchorDay: null,
     // Turning it into a repeat must not invent misses for the days since.
     activeFrom: draft.repeat === 'none' ? occurrence.task.activeFrom : now.wall,
     updatedAt: now.instant,

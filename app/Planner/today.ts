@@ -2,6 +2,7 @@ import { UPCOMING_DAYS } from '@Constants/limits';
 import type { Day, Moment } from '@Types/time';
 import { insertSorted } from '@Utils/sorted';
 
+import type { Book } from './Book';
 import { byDueTime, type Occurrence, occurrencesByDay, statusOf } from './occurrences';
 import { backlogOf, displacedOf, tickedBetween } from './openOccurrences';
 import type { TaskLog } from './TaskLog';
@@ -21,7 +22,11 @@ export interface Agenda {
   upcoming: Occurrence[][];
 }
 
-/** `logs` must hold every unfinished task, and every task near today and the week ahead. */
+/** The tasks that can be on the agenda. Finished one-offs of other weeks are not among them. */
+export const agendaTasks = (book: Book, now: Moment): TaskLog[] => [
+  ...new Set([...book.unfinished(), ...book.near(now.day, now.day + UPCOMING_DAYS)]),
+];
+
 export function agendaOf(logs: readonly TaskLog[], now: Moment): Agenda {
   const [dueToday = [], ...upcoming] = occurrencesByDay(logs, now.day, 1 + UPCOMING_DAYS);
   const today = dueToday.filter((occurrence) => {

@@ -10,12 +10,13 @@ export const LAST_DAY: Day = firstDayOf(monthIn(LAST_YEAR + 1, 0)) - 1;
 
 export type DraftProblems = Partial<Record<'title' | 'notes' | 'startAt' | 'repeatUntil', string>>;
 
-/** Trims the text, and drops an end date that nothing repeats to. */
+/** Trims the text, and drops what the chosen repeat has no use for. */
 export const tidyDraft = (draft: TaskDraft): TaskDraft => ({
   ...draft,
   title: draft.title.trim(),
   notes: draft.notes?.trim() || null,
   repeatUntil: draft.repeat === 'none' ? null : draft.repeatUntil,
+  anchorDay: draft.repeat === 'monthly' ? draft.anchorDay : null,
 });
 
 export function titleProblem(title: string): string | undefined {

@@ -20,7 +20,7 @@ export interface Timing {
 }
 
 /** What a person fills in. */
-export interface TaskDraft extends Omit<Timing, 'anchorDay'> {
+export interface TaskDraft extends Timing {
   title: string;
   notes: string | null;
   /** `#RRGGBB` in upper case. */
@@ -28,7 +28,7 @@ export interface TaskDraft extends Omit<Timing, 'anchorDay'> {
   fullScreen: boolean;
 }
 
-export interface Task extends TaskDraft, Timing {
+export interface Task extends TaskDraft {
   id: string;
   /** Shared by the parts of a repeat that "all future occurrences" has split. */
   seriesId: string;

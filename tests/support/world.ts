@@ -39,6 +39,7 @@ export const draft = (title, startAt, fields = {}) => ({
   startAt: wall(startAt),
   colour: DEFAULT_COLOUR,
   repeat: 'none',
+  anchorDay: null,
   fullScreen: false,
   ...fields,
   repeatUntil: fields.repeatUntil ? day(fields.repeatUntil) : null,

@@ -1,0 +1,97 @@
+import type { Timing } from '@Types/records';
+import type { Day, Instant, Moment, WallTime } from '@Types/time';
+import { capitalised, counted } from '@Utils/text';
+
+import type { Formats } from './formats';
+import { effectiveAt, type Occurrence, statusOf } from './occurrences';
+import { anchorDayOf } from './repeats';
+import { dayOf, MINUTES_PER_DAY, monthOf, MS_PER_MINUTE, yearOf } from './time';
+import { toWall } from './zone';
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+const SHORTEST_MONTH = 28;
+
+/** "7 Jan", with the year when it is not this one. */
+export const dateWords = (day: Day, today: Day, formats: Formats): string =>
+  yearOf(monthOf(day)) === yearOf(monthOf(today)) ? formats.date(day) : formats.dateWithYear(day);
+
+/** "Thu 7 Jan" */
+export const shortDayWords = (day: Day, today: Day, formats: Formats): string =>
+  `${formats.shortWeekday(day)} ${dateWords(day, today, formats)}`;
+
+/** "Thursday, 7 Jan" */
+export const longDayWords = (day: Day, today: Day, formats: Formats): string =>
+  `${formats.weekday(day)}, ${dateWords(day, today, formats)}`;
+
+/** "tomorrow", or "Sat 9 Jan" */
+export const nearDayWords = (day: Day, today: Day, formats: Formats): string =>
+  NEAR_DAYS[day - today] ?? shortDayWords(day, today, formats);
+
+/** "09:00" on `knownDay`, and otherwise "tomorrow 09:00". */
+export function timeWords(time: WallTime, knownDay: Day, today: Day, formats: Formats): string {
+  const clock = formats.time(time);
+  return dayOf(time) === knownDay ? clock : `${nearDayWords(dayOf(time), today, formats)} ${clock}`;
+}
+
+/** "25 min", "4 h 10 min", "8 days" */
+function lengthWords(minutes: number, days: number): string {
+  if (minutes >= 2 * MINUTES_PER_DAY) return counted(days, 'day');
+  if (minutes < 60) return `${minutes} min`;
+  const hours = `${Math.floor(minutes / 60)} h`;
+  return minutes % 60 === 0 || minutes > MINUTES_PER_DAY ? hours : `${hours} ${minutes % 60} min`;
+}
+
+/** "in 4 h 10 min", "now", "25 min ago" */
+export function countdownWords(at: Instant, now: Moment): string {
+  const minutes = Math.ceil((at - now.instant) / MS_PER_MINUTE);
+  const days = Math.abs(dayOf(toWall(at, now.zone)) - now.day);
+  if (minutes === 0) return 'now';
+  return minutes > 0 ? `in ${lengthWords(minutes, days)}` : `${lengthWords(-minutes, days)} ago`;
+}
+
+/** "tomorrow at 09:00, in 22 h 40 min" */
+export function ringWords(at: Instant, now: Moment, formats: Formats): string {
+  const time = toWall(at, now.zone);
+  const day = dayOf(time);
+  const when = NEAR_DAYS[day - now.day] ?? `on ${shortDayWords(day, now.day, formats)}`;
+  return `${when} at ${formats.time(time)}, ${countdownWords(at, now)}`;
+}
+
+export function statusWords(occurrence: Occurrence, now: Moment, formats: Formats): string {
+  const at = effectiveAt(occurrence, now.zone);
+  const completedAt = occurrence.state?.completedAt ?? null;
+  const clock = (instant: Instant, knownDay: Day) =>
+    timeWords(toWall(instant, now.zone), knownDay, now.day, formats);
+  switch (statusOf(occurrence, now)) {
+    case 'upcoming':
+      return countdownWords(at, now);
+    case 'snoozed':
+      return `Snoozed until ${clock(at, now.day)}`;
+    case 'overdue':
+      return now.instant - at < MS_PER_MINUTE ? 'Due now' : `Overdue, ${countdownWords(at, now)}`;
+    case 'missed':
+      return 'Missed';
+    case 'done':
+      return completedAt === null ? 'Done' : `Done ${clock(completedAt, dayOf(occurrence.dueAt))}`;
+    case 'skipped':
+      return 'Skipped';
+    case 'inactive':
+      return 'Before it was added';
+  }
+}
+
+function ordinal(date: number): string {
+  const isTeen = date >= 11 && date <= 13;
+  return `${date}${(!isTeen && ['th', 'st', 'nd', 'rd'][date % 10]) || 'th'}`;
+}
+
+/** "On the 31st, or the month's last day" */
+export function repeatWords(timing: Timing, formats: Formats): string {
+  if (timing.repeat === 'none') return 'Once';
+  if (timing.repeat === 'daily') return 'Every day';
+  if (timing.repeat === 'weekly') {
+    return `Every ${capitalised(formats.weekday(dayOf(timing.startAt)))}`;
+  }
+  const date = anchorDayOf(timing);
+  return `On the ${ordinal(date)}${date > SHORTEST_MONTH ? ", or the month's last day" : ' of each month'}`;
+}
