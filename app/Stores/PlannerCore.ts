@@ -117,8 +117,11 @@ export class PlannerCore {
     this.store.setState({ lastFailure });
   }
 
+  /** Screens count in minutes, so they are disturbed once a minute. */
   tick(): void {
-    this.store.setState({ now: this.clock.now() });
+    const now = this.clock.now();
+    const shown = this.store.getState().now;
+    if (now.wall !== shown.wall || now.zone !== shown.zone) this.store.setState({ now });
   }
 
   publish(): void {
