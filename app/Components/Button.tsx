@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import { RADIUS } from '@Constants/theme';
+import { useTheme } from '@Hooks/useTheme';
+
+import { Tap, type TapProps } from './Tap';
+import { Words } from './Words';
+
+interface Props extends TapProps {
+  label: string;
+  kind?: 'primary' | 'plain' | 'danger';
+  /** A task's colours, in place of those of `kind`. */
+  colours?: { fill: string; onFill: string };
+}
+
+export function Button({ label, kind = 'primary', colours, style, ...rest }: Props) {
+  const theme = useTheme();
+  const { fill, onFill } =
+    colours ??
+    {
+      primary: { fill: theme.accent, onFill: theme.white },
+      plain: { fill: theme.card, onFill: theme.text },
+      danger: { fill: theme.alertFill, onFill: theme.white },
+    }[kind];
+  return (
+    <Tap style={[styles.button, { backgroundColor: fill }, style]} {...rest}>
+      <Words strong centred colour={onFill}>
+        {label}
+      </Words>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS, paddingHorizontal: 16, paddingVertical: 12 },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ThemeColour } from '@Constants/theme';
+
+import { useCardStyles } from './Card';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import { Tap, type TapProps } from './Tap';
+import { Words } from './Words';
+
+interface Props extends TapProps {
+  icon?: IconName;
+  label: string;
+  detail?: string;
+  tone?: ThemeColour;
+  /** In place of the chevron. */
+  after?: ReactNode;
+}
+
+/** A rounded row with an icon, a label and a chevron. */
+export function LinkRow({ icon, label, detail, tone, after, style, ...rest }: Props) {
+  return (
+    <Tap style={[useCardStyles().line, style]} {...rest}>
+      {icon && <Icon name={icon} tone={tone} />}
+      <View style={layout.fill}>
+        <Words tone={tone}>{label}</Words>
+        {detail !== undefined && (
+          <Words size="small" tone={tone ?? 'muted'}>
+            {detail}
+          </Words>
+        )}
+      </View>
+      {after ?? <Icon name="chevron-forward" size={20} tone={tone} />}
+    </Tap>
+  );
+}

@@ -1,0 +1,33 @@
+import { isRepeating } from '@Planner/edits';
+import { type Occurrence, refOf, titleOf } from '@Planner/occurrences';
+import type { DeleteScope } from '@Planner/plans';
+import { planner } from '@Stores/planner';
+
+import { ask } from '../Questions';
+import { attempt } from '../Toasts/toast';
+
+const REPEAT_SCOPES: [DeleteScope, string][] = [
+  ['occurrence', 'This occurrence'],
+  ['future', 'All future occurrences'],
+  ['task', 'Whole task and its history'],
+];
+
+export const deleteNow = (occurrence: Occurrence, scope: DeleteScope = 'task'): boolean =>
+  attempt(() => planner().remove(refOf(occurrence), scope));
+
+/** Asks first; for a repeat, also how far the deletion reaches. */
+export function askToDelete(occurrence: Occurrence, onDeleted?: () => void): void {
+  const repeats = isRepeating(occurrence.task);
+  const scopes: typeof REPEAT_SCOPES = repeats ? REPEAT_SCOPES : [['task', 'Delete task']];
+  ask({
+    title: `Delete “${titleOf(occurrence)}”?`,
+    detail: repeats
+      ? 'It repeats. Days before today keep their history, unless you delete the whole task.'
+      : 'It will not ring.',
+    answers: scopes.map(([scope, label]) => ({
+      label,
+      kind: scope === 'task' ? 'danger' : 'plain',
+      onPress: () => deleteNow(occurrence, scope) && onDeleted?.(),
+    })),
+  });
+}

@@ -1,0 +1,108 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FRAME_WIDTH, GUTTER, PILL } from '@Constants/theme';
+import { isRinging, usePlanner } from '@Hooks/usePlanner';
+import { themedStyles } from '@Hooks/useTheme';
+
+import { layout } from './layout';
+import { Words } from './Words';
+
+interface Props {
+  title: string;
+  /** Absent while the sheet must stay. */
+  onClose?: () => void;
+  children: ReactNode;
+}
+
+const OPENING = { duration: 200 };
+
+// The library's own parts call themselves sliders to a screen reader.
+const UNSPOKEN = { accessible: null, accessibilityRole: null, accessibilityLabel: null };
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      {...UNSPOKEN}
+      accessibilityHint={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
+}
+
+function Ground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().ground]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+/** A bottom sheet, open for as long as it is rendered. It steps aside while an alarm rings. */
+export function Sheet({ title, onClose, children }: Props) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  if (usePlanner(isRinging)) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose?.()}
+    >
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <GestureHandlerRootView style={styles.frame}>
+          <BottomSheet
+            {...UNSPOKEN}
+            topInset={top}
+            animationConfigs={OPENING}
+            enablePanDownToClose={onClose !== undefined}
+            onClose={onClose}
+            backdropComponent={onClose && Backdrop}
+            backgroundComponent={Ground}
+            handleComponent={Handle}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: bottom + GUTTER }]}>
+                <Words role="heading" size="title" strong>
+                  {title}
+                </Words>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  frame: { flex: 1, width: '100%', maxWidth: FRAME_WIDTH + 20, alignSelf: 'center' },
+  ground: {
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: theme.background,
+    boxShadow: `0 0 24px ${theme.shadow}`,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    margin: 10,
+    alignSelf: 'center',
+    borderRadius: PILL,
+    backgroundColor: theme.line,
+  },
+  content: { gap: 10, paddingHorizontal: 16, paddingTop: 4 },
+}));

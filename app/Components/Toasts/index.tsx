@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GAP, GUTTER, RADIUS, TAB_BAR_ROOM, THEMES, TOUCH } from '@Constants/theme';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
+import { isRinging, usePlanner } from '@Hooks/usePlanner';
+import { themedStyles } from '@Hooks/useTheme';
+import { planner } from '@Stores/planner';
+
+import { Icon, type IconName } from '../Icon';
+import { layout } from '../layout';
+import { useFadeIn } from '../motion';
+import { Tap } from '../Tap';
+import { Words } from '../Words';
+import { attempt, type ToastKind } from './toast';
+
+/** A toast is dark in both themes. */
+const { dark } = THEMES;
+const ICONS: Record<ToastKind, IconName> = {
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+function Toast({ text, before, after }: { text: string; before?: ReactNode; after?: ReactNode }) {
+  const styles = useStyles();
+  useAnnouncement(text);
+  return (
+    <Animated.View role="alert" style={[styles.toast, !after && styles.untouchable, useFadeIn()]}>
+      {before}
+      <Words size="small" tone="white" numberOfLines={after ? 2 : undefined} style={styles.text}>
+        {text}
+      </Words>
+      {after}
+    </Animated.View>
+  );
+}
+
+function Flash({ message }: MessageComponentProps) {
+  const kind = message.type as ToastKind;
+  return <Toast text={message.message} before={<Icon name={ICONS[kind]} colour={dark[kind]} />} />;
+}
+
+/** Messages, above an Undo that no message can push away. */
+export function Toasts() {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const undoable = usePlanner((state) => state.undoable);
+  const isHidden = usePlanner(isRinging);
+  const [first] = undoable;
+  return (
+    <View style={[styles.toasts, { bottom: bottom + TAB_BAR_ROOM }, isHidden && styles.hidden]}>
+      <View>
+        <FlashMessage position="bottom" animated={false} MessageComponent={Flash} />
+      </View>
+      {first !== undefined && (
+        <Toast
+          text={
+            undoable.length === 1 ? first : `${undoable.at(-1)} and ${undoable.length - 1} more`
+          }
+          after={
+            <Tap style={layout.centre} onPress={() => attempt(planner().undo)}>
+              <Words strong colour={dark.accentText}>
+                Undo
+              </Words>
+            </Tap>
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  toasts: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+  toast: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginTop: GAP,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS,
+    backgroundColor: theme.toast,
+    boxShadow: `0 4px 16px ${theme.shadow}`,
+  },
+  untouchable: { pointerEvents: 'none' },
+  text: { flex: 1, marginVertical: 10 },
+}));

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+
+import type { Theme } from '@Constants/theme';
+import { useLook } from '@Stores/look';
+import { accentTints, type Tints, tintsOf } from '@Utils/tints';
+
+export const useTheme = (): Theme => useLook((look) => look.theme);
+
+export const useFormats = () => useLook((look) => look.formats);
+
+/** The shades of a task's colour, or of the accent when there is none. */
+export function useTints(colour?: string): Tints {
+  const theme = useTheme();
+  return colour ? tintsOf(colour, theme) : accentTints(theme);
+}
+
+/** A hook for styles that are built once per theme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles,
+): () => Styles {
+  const built: Partial<Record<Theme['name'], Styles>> = {};
+  return function useStyles() {
+    const theme = useTheme();
+    return (built[theme.name] ??= StyleSheet.create(build(theme)));
+  };
+}
