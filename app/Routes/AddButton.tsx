@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import { Icon } from '@Components/Icon';
+import { Tap } from '@Components/Tap';
+import { PILL } from '@Constants/theme';
+import { useStackNavigation } from '@Hooks/useStackNavigation';
+import { themedStyles } from '@Hooks/useTheme';
+import { useView } from '@Stores/view';
+import type { TabName } from '@Types/routes';
+
+import { circleSize } from './CurvedBar';
+
+export const ADD_BUTTON_SIZE = 60;
+
+/** The bar's centre: "+" in its notch, or on a tab with nothing to add, the notch closed. */
+export function AddButton({ tab }: { tab: TabName }) {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  if (tab !== 'Today' && tab !== 'Calendar') {
+    return (
+      <View style={[styles.slot, styles.behindTabs]}>
+        <View style={styles.closedNotch} />
+      </View>
+    );
+  }
+  const add = () =>
+    navigation.navigate('TaskEditor', {
+      day: tab === 'Calendar' ? useView.getState().calendarDay : null,
+    });
+  return (
+    <View style={styles.slot}>
+      <Tap aria-label="Add task" onPress={add} style={styles.button}>
+        <Icon name="add" size={34} tone="white" />
+      </Tap>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => {
+  const notch = circleSize(ADD_BUTTON_SIZE);
+  const size = Math.min(notch, ADD_BUTTON_SIZE);
+  return {
+    slot: { width: notch + 8, alignItems: 'center' },
+    behindTabs: { zIndex: -1, pointerEvents: 'none' },
+    closedNotch: { width: notch * 2.2, height: '90%', backgroundColor: theme.tabBar },
+    button: {
+      width: size,
+      height: size,
+      marginTop: -size / 2 + 2,
+      alignItems: 'center',
+      borderRadius: PILL,
+      backgroundColor: theme.accent,
+      boxShadow: `0 0 16px ${theme.glow}`,
+    },
+  };
+});

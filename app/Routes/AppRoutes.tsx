@@ -1,0 +1,58 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { View } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { layout } from '@Components/layout';
+import { NotificationCards } from '@Components/NotificationCards';
+import { Questions } from '@Components/Questions';
+import { Toasts } from '@Components/Toasts';
+import { AdvancedSettingsScreen } from '@Screens/AdvancedSettings';
+import { AlarmScreen } from '@Screens/Alarm';
+import { TaskEditorScreen } from '@Screens/TaskEditor';
+import type { StackRoutes } from '@Types/routes';
+
+import { Stack, useNavigationTheme } from './Stack';
+import { Tabs } from './Tabs';
+import { useAlarmRoutes } from './useAlarmRoutes';
+
+const PAGE_TITLE = { formatter: () => 'Planner' };
+
+export function AppRoutes() {
+  const theme = useNavigationTheme();
+  const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [isReady, setReady] = useState(false);
+  useAlarmRoutes(navigation, isReady);
+
+  return (
+    <View style={layout.fill}>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <NotificationCards />
+      <NavigationContainer
+        ref={navigation}
+        theme={theme}
+        documentTitle={PAGE_TITLE}
+        onReady={() => {
+          setReady(true);
+          void BootSplash.hide({ fade: true });
+        }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+          <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+          <Stack.Screen name="TaskEditor" getComponent={() => TaskEditorScreen} />
+          <Stack.Screen name="AdvancedSettings" getComponent={() => AdvancedSettingsScreen} />
+          <Stack.Screen
+            name="Alarm"
+            getComponent={() => AlarmScreen}
+            options={{ animation: 'none', gestureEnabled: false }}
+          />
+        </Stack.Navigator>
+      </NavigationContainer>
+      <Toasts />
+      <Questions />
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import { Button } from '@Components/Button';
+import { Field } from '@Components/Field';
+import { LinkRow } from '@Components/LinkRow';
+import { Sheet } from '@Components/Sheet';
+import { attempt, toast } from '@Components/Toasts/toast';
+import { Words } from '@Components/Words';
+import { clearCachedBackups } from '@Services/Backup/backupFiles';
+import { planner } from '@Stores/planner';
+import { clearColourFilter } from '@Stores/view';
+
+const WORD = 'DELETE';
+
+async function eraseAll(): Promise<void> {
+  await planner().eraseAll();
+  clearCachedBackups();
+  clearColourFilter();
+  toast('All data deleted');
+}
+
+export function DeleteAllRow() {
+  /** Null while the sheet is closed. */
+  const [typed, setTyped] = useState<string | null>(null);
+  const close = () => setTyped(null);
+  return (
+    <>
+      <LinkRow
+        icon="trash-outline"
+        label="Delete all data"
+        tone="danger"
+        onPress={() => setTyped('')}
+      />
+      {typed !== null && (
+        <Sheet title="Delete all data?" onClose={close}>
+          <Words tone="muted">
+            Every task, its history, your settings and all alarms go for good. Type {WORD} to
+            confirm.
+          </Words>
+          <Field
+            label={`Type ${WORD} to confirm`}
+            placeholder={WORD}
+            value={typed}
+            onChangeText={setTyped}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <Button
+            label="Delete everything"
+            kind="danger"
+            disabled={typed.trim() !== WORD}
+            onPress={() => {
+              close();
+              attempt(eraseAll);
+            }}
+          />
+          <Button label="Cancel" kind="plain" onPress={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}

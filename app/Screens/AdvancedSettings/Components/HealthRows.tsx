@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { type Check, CHECKS, EXACT, NOTIFICATIONS } from '@Components/AlarmHealth/checks';
+import { CheckSheet } from '@Components/AlarmHealth/CheckSheet';
+import { Card } from '@Components/Card';
+import { LinkRow } from '@Components/LinkRow';
+import { attempt, toast } from '@Components/Toasts/toast';
+import { Words } from '@Components/Words';
+import { usePlanner } from '@Hooks/usePlanner';
+import { useFormats, useTheme } from '@Hooks/useTheme';
+import { ringWords, timeWords } from '@Planner/wording';
+import { toWall } from '@Planner/zone';
+import { TEST_DELAY_MS } from '@Services/Alarms/testAlarm';
+import { planner } from '@Stores/planner';
+import { counted } from '@Utils/text';
+
+const ALARMS_OFF = 'Nothing can ring until you allow notifications.';
+
+async function sendTest(): Promise<void> {
+  const { store, device, requestPermission } = planner();
+  if (!store.getState().permission?.canRing) await requestPermission();
+  if (!store.getState().permission?.canRing) return toast(ALARMS_OFF, 'warning');
+  await device.sendTest();
+  const hint = Platform.OS === 'web' ? '' : ' Lock the phone to try it there.';
+  toast(`A test alarm rings in ${TEST_DELAY_MS / 1000} seconds.${hint}`);
+}
+
+async function rescheduleAll(): Promise<void> {
+  const succeeded = await planner().rescheduleAll();
+  const { armedCount, permission, lastFailure } = planner().store.getState();
+  if (!succeeded) toast(`Alarms could not be armed: ${lastFailure?.message}`, 'danger');
+  else if (!permission?.canRing) toast(ALARMS_OFF, 'warning');
+  else toast(`${counted(armedCount, 'alarm')} armed`);
+}
+
+function Status() {
+  const formats = useFormats();
+  const { now, nextAlarm, lastFailure, permission } = usePlanner((state) => state);
+  const [failure] = [lastFailure, permission?.lastFailure ?? null]
+    .filter((each) => each !== null)
+    .sort((a, b) => b.at - a.at);
+  return (
+    <Card style={{ gap: 2 }}>
+      <Words>Next alarm</Words>
+      <Words size="small" tone="muted">
+        {nextAlarm
+          ? `${nextAlarm.alarm.title}, ${ringWords(nextAlarm.fireAt, now, formats)}`
+          : 'None armed'}
+      </Words>
+      <Words style={{ marginTop: 8 }}>Last failure</Words>
+      <Words size="small" tone={failure ? 'warning' : 'muted'}>
+        {failure
+          ? `${failure.message} (${timeWords(toWall(failure.at, now.zone), now.day, now.day, formats)})`
+          : 'None'}
+      </Words>
+    </Card>
+  );
+}
+
+export function HealthRows() {
+  const theme = useTheme();
+  const permission = usePlanner((state) => state.permission);
+  const [explained, explain] = useState<Check | null>(null);
+  if (!permission) return null;
+  // Where exact alarms need no permission, that is itself the answer to the check.
+  const checks = CHECKS.filter((check) => check === EXACT || check.passes(permission) !== null);
+  const isUnasked = permission.notifications === 'undetermined';
+  return (
+    <>
+      {checks.map((check) => {
+        const fails = check.passes(permission) === false;
+        const needsAttention = fails && !(check === NOTIFICATIONS && isUnasked);
+        return (
+          <LinkRow
+            key={check.page}
+            icon={check.icon}
+            label={check.name}
+            detail={needsAttention ? check.bad : fails ? 'Not asked yet' : check.good}
+            tone={needsAttention ? 'warning' : undefined}
+            style={needsAttention && { backgroundColor: theme.warningCard }}
+            onPress={() => {
+              attempt(planner().catchUp);
+              explain(check);
+            }}
+          />
+        );
+      })}
+      <Status />
+      <LinkRow icon="flask-outline" label="Send a test alarm" onPress={() => attempt(sendTest)} />
+      <LinkRow
+        icon="refresh"
+        label="Reschedule all alarms"
+        onPress={() => attempt(rescheduleAll)}
+      />
+      {explained && <CheckSheet check={explained} onClose={() => explain(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { ScrollView } from 'react-native';
+
+import { layout } from '@Components/layout';
+import { Page, useContentPadding } from '@Components/Page';
+import { PageBar } from '@Components/PageBar';
+import { ToggleRow } from '@Components/ToggleRow';
+import { Words } from '@Components/Words';
+import { changeSettings, useSettings } from '@Hooks/useSettings';
+
+import { DeleteAllRow } from './Components/DeleteAllRow';
+import { ExportRow } from './Components/ExportRow';
+import { HealthRows } from './Components/HealthRows';
+import { ImportRow } from './Components/ImportRow';
+import { UnreadableNote } from './Components/UnreadableNote';
+
+const Section = ({ name }: { name: string }) => (
+  <Words role="heading" aria-level={2} size="small" tone="muted" style={{ marginTop: 6 }}>
+    {name}
+  </Words>
+);
+
+export function AdvancedSettingsScreen() {
+  const settings = useSettings();
+  return (
+    <Page>
+      <PageBar title="Advanced settings" />
+      <ScrollView contentContainerStyle={[layout.stack, useContentPadding('tabs')]}>
+        <UnreadableNote />
+        <Section name="Alarms" />
+        <ToggleRow
+          icon="expand-outline"
+          label="Full-screen alerts by default"
+          value={settings.fullScreenDefault}
+          onChange={(fullScreenDefault) => changeSettings({ fullScreenDefault })}
+        />
+        <ToggleRow
+          icon="volume-high-outline"
+          label="Alarm sound"
+          value={settings.sound}
+          onChange={(sound) => changeSettings({ sound })}
+        />
+        <ToggleRow
+          icon="pulse-outline"
+          label="Vibration"
+          value={settings.vibrate}
+          onChange={(vibrate) => changeSettings({ vibrate })}
+        />
+        <Section name="Alarm health" />
+        <HealthRows />
+        <Section name="Your data" />
+        <ExportRow />
+        <ImportRow />
+        <DeleteAllRow />
+        <Words size="small" tone="muted">
+          Your tasks stay on this device. An exported file is not encrypted, so keep it somewhere
+          private.
+        </Words>
+      </ScrollView>
+    </Page>
+  );
+}

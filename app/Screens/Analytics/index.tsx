@@ -1,0 +1,89 @@
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@Components/EmptyState';
+import { Icon } from '@Components/Icon';
+import { layout } from '@Components/layout';
+import { type ListItem, OccurrenceList } from '@Components/Occurrences/OccurrenceList';
+import { Page } from '@Components/Page';
+import { Segments } from '@Components/Segments';
+import { Words } from '@Components/Words';
+import { useBook } from '@Hooks/useBook';
+import { usePlanner } from '@Hooks/usePlanner';
+import { useFormats } from '@Hooks/useTheme';
+import { analyticsOf } from '@Planner/analytics';
+import type { Book } from '@Planner/Book';
+import { byDueTime } from '@Planner/occurrences';
+import { longDayWords } from '@Planner/wording';
+import { useView } from '@Stores/view';
+import type { Day, Moment } from '@Types/time';
+
+import { ByColour } from './Components/ByColour';
+import { ByDay } from './Components/ByDay';
+import { Headlines } from './Components/Headlines';
+import { MostMissed } from './Components/MostMissed';
+
+const PERIODS = [7, 30] as const;
+
+export function AnalyticsScreen() {
+  const formats = useFormats();
+  const today = usePlanner((state) => state.now.day);
+  const periodDays = useView((view) => view.periodDays);
+  const analytics = useBook(
+    useCallback((book: Book, now: Moment) => analyticsOf(book, periodDays, now), [periodDays]),
+  );
+  const [chosenDay, chooseDay] = useState<Day | null>(null);
+  const chosen = analytics?.days.find(({ day }) => day === chosenDay);
+  const items = useMemo((): ListItem[] => {
+    if (!chosen) return [];
+    const rows = [...chosen.done, ...chosen.missed, ...chosen.open].sort(byDueTime);
+    return [{ heading: longDayWords(chosen.day, today, formats), count: rows.length }, ...rows];
+  }, [chosen, today, formats]);
+
+  return (
+    <Page>
+      <View style={[layout.spread, layout.gutters, styles.heading]}>
+        <Words role="heading" size="display">
+          Analytics
+        </Words>
+        <Segments
+          name="Period"
+          options={PERIODS}
+          labelOf={(days) => `${days} days`}
+          value={periodDays}
+          onChange={(days) => useView.setState({ periodDays: days })}
+        />
+      </View>
+      {analytics ? (
+        <OccurrenceList
+          items={items}
+          firstDay={chosen?.day ?? today}
+          header={
+            <View style={[layout.stack, styles.heading]}>
+              <Headlines analytics={analytics} />
+              <ByDay
+                analytics={analytics}
+                chosenDay={chosen?.day}
+                onChoose={(day) => chooseDay(day === chosenDay ? null : day)}
+              />
+            </View>
+          }
+          footer={
+            <View style={layout.stack}>
+              <ByColour colours={analytics.colours} />
+              <MostMissed series={analytics.mostMissed} />
+            </View>
+          }
+        />
+      ) : (
+        <EmptyState
+          picture={<Icon name="stats-chart" size={56} tone="accentText" />}
+          title="Complete a task to see stats"
+          hint="Your completion rate, streak and colours will show here."
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingBottom: 10 } });

@@ -1,0 +1,6 @@
+import { rateOf, type Tally } from '@Planner/analytics';
+
+export function rateWords(tally: Tally): string {
+  const rate = rateOf(tally);
+  return rate === null ? '—' : `${rate}%`;
+}

@@ -1,0 +1,113 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Dot } from '@Components/Dot';
+import { Tap } from '@Components/Tap';
+import { Words } from '@Components/Words';
+import { PILL } from '@Constants/theme';
+import { themedStyles, useFormats, useTheme } from '@Hooks/useTheme';
+import type { Occurrence } from '@Planner/occurrences';
+import { dayOfMonth } from '@Planner/time';
+import { dayText } from '@Planner/timeText';
+import type { Day } from '@Types/time';
+import { counted } from '@Utils/text';
+import { tintsOf } from '@Utils/tints';
+
+import { selectDay } from '../days';
+
+const DOT_LIMIT = 3;
+const DONE_MARK = '✓';
+
+const isDone = ({ state }: Occurrence) => state?.status === 'done';
+
+/** Plain values, so that a cell is drawn again only when it would look different. */
+export function marksOf(due: Occurrence[]) {
+  const dots = due
+    .slice(0, DOT_LIMIT)
+    .map((each) => each.task.colour + (isDone(each) ? DONE_MARK : ''))
+    .join(' ');
+  return { dots, count: due.length, doneCount: due.filter(isDone).length };
+}
+
+interface Props extends ReturnType<typeof marksOf> {
+  day: Day;
+  isToday: boolean;
+  isSelected: boolean;
+  isOutside: boolean;
+}
+
+export const DayCell = memo(function DayCell(props: Props) {
+  const { day, dots, count, doneCount, isToday, isSelected, isOutside } = props;
+  const theme = useTheme();
+  const styles = useStyles();
+  const formats = useFormats();
+  const spoken = [
+    `${formats.weekday(day)} ${formats.longDate(day)}`,
+    count > 0 ? counted(count, 'task') : 'no tasks',
+    doneCount > 0 && `${doneCount} done`,
+  ];
+  return (
+    <Tap
+      testID={`day-${dayText(day)}`}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-current={isToday ? 'date' : undefined}
+      selected={isSelected}
+      onPress={() => selectDay(day)}
+      style={styles.cell}
+    >
+      <View style={[styles.date, isToday && styles.today, isSelected && styles.selected]}>
+        <Words
+          strong={!isOutside}
+          maxScale={1.4}
+          tone={isSelected ? 'white' : isToday ? 'accentText' : isOutside ? 'muted' : 'text'}
+        >
+          {dayOfMonth(day)}
+        </Words>
+      </View>
+      <View style={styles.dots}>
+        {count > 0 &&
+          dots
+            .split(' ')
+            .map((dot, index) => (
+              <Dot
+                key={index}
+                size={7}
+                colour={tintsOf(dot.replace(DONE_MARK, ''), theme).dot}
+                dimmed={dot.endsWith(DONE_MARK)}
+              />
+            ))}
+        {count > DOT_LIMIT && (
+          <Words size="caption" tone="muted" maxScale={1} numberOfLines={1} style={styles.more}>
+            +{count - DOT_LIMIT}
+          </Words>
+        )}
+      </View>
+    </Tap>
+  );
+});
+
+const useStyles = themedStyles((theme) => ({
+  cell: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'flex-start', paddingTop: 2 },
+  date: {
+    minWidth: 36,
+    minHeight: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: PILL,
+    borderColor: theme.background,
+  },
+  today: { borderColor: theme.accentText },
+  selected: { backgroundColor: theme.accent },
+  dots: {
+    minHeight: 16,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: 2,
+    maxWidth: '100%',
+  },
+  more: { flexShrink: 0 },
+}));

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Words } from '@Components/Words';
+import { usePlanner } from '@Hooks/usePlanner';
+import { useFormats } from '@Hooks/useTheme';
+import type { CalendarPage } from '@Planner/calendar';
+import { monthOf } from '@Planner/time';
+import type { Day } from '@Types/time';
+
+import { useOccurrencesByDay } from '../days';
+import { DayCell, marksOf } from './DayCell';
+
+const WEEK = [0, 1, 2, 3, 4, 5, 6];
+
+export function Weekdays({ firstDay }: { firstDay: Day }) {
+  const formats = useFormats();
+  return (
+    <View aria-hidden style={[styles.week, styles.weekdays]}>
+      {WEEK.map((offset) => (
+        <Words
+          key={offset}
+          size="caption"
+          tone="muted"
+          centred
+          maxScale={1.3}
+          style={styles.weekday}
+        >
+          {formats.shortWeekday(firstDay + offset)}
+        </Words>
+      ))}
+    </View>
+  );
+}
+
+export function DayGrid({ firstDay, dayCount, selected }: CalendarPage & { selected: Day }) {
+  const today = usePlanner((state) => state.now.day);
+  const days = useOccurrencesByDay(firstDay, dayCount);
+  const marks = useMemo(() => days.map(marksOf), [days]);
+  const cells = marks.map((mark, offset) => {
+    const day = firstDay + offset;
+    return (
+      <DayCell
+        key={offset}
+        day={day}
+        {...mark}
+        isToday={day === today}
+        isSelected={day === selected}
+        isOutside={dayCount > WEEK.length && monthOf(day) !== monthOf(selected)}
+      />
+    );
+  });
+  return Array.from({ length: dayCount / WEEK.length }, (_, row) => (
+    <View key={row} style={styles.week}>
+      {cells.slice(row * WEEK.length, (row + 1) * WEEK.length)}
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row', paddingHorizontal: 2 },
+  weekdays: { paddingTop: 10, paddingBottom: 4 },
+  weekday: { flex: 1 },
+});

@@ -1,0 +1,109 @@
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { DragShield } from '@Components/DragShield';
+import { GUTTER } from '@Constants/theme';
+import { usePlanner } from '@Hooks/usePlanner';
+import { dayAfterPaging, pageAround, type Span } from '@Planner/calendar';
+import type { Day } from '@Types/time';
+
+import { DayGrid, Weekdays } from './DayGrid';
+
+const START_DISTANCE = 12;
+/** The share of the width past which a drag turns the page. */
+const TURNING_POINT = 0.2;
+/** A flick counts as the distance that it would cover in this time. */
+const FLICK_SECONDS = 0.1;
+/** How far off a page starts when an arrow or a jump brings it in. */
+const NUDGE = 0.2;
+const SETTLING = { duration: 180 };
+
+interface SlideProps {
+  /** How many pages from the one in the layout's flow. */
+  steps: number;
+  index: number;
+  position: SharedValue<number>;
+  children: ReactNode;
+}
+
+function Slide({ steps, index, position, children }: SlideProps) {
+  const shift = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${clamp(index - position.get(), -1, 1) * 100}%` }],
+  }));
+  return <Animated.View style={[steps !== 0 && styles.beside, shift]}>{children}</Animated.View>;
+}
+
+interface Props {
+  day: Day;
+  span: Span;
+  onTurn: (steps: number) => void;
+}
+
+/** The grid, which follows the finger. Its neighbours are drawn only during a drag. */
+export function Pager({ day, span, onTurn }: Props) {
+  const weekStart = usePlanner((state) => state.settings.weekStart);
+  const { index, firstDay } = pageAround(day, span, weekStart);
+  /** In pages, so that a page stays where it is when it becomes the current one. */
+  const position = useSharedValue(index);
+  const width = useSharedValue(1);
+  const [isDragging, setDragging] = useState(false);
+
+  useEffect(() => {
+    position.set(clamp(position.get(), index - NUDGE, index + NUDGE));
+    position.set(withTiming(index, SETTLING));
+  }, [index, position]);
+
+  const drag = useMemo(() => {
+    const settle = (steps: number) => {
+      setDragging(false);
+      if (steps !== 0) onTurn(steps);
+    };
+    return Gesture.Pan()
+      .activeOffsetX([-START_DISTANCE, START_DISTANCE])
+      .failOffsetY([-START_DISTANCE, START_DISTANCE])
+      .onStart(() => scheduleOnRN(setDragging, true))
+      .onUpdate(({ translationX }) => position.set(index - translationX / width.get()))
+      .onEnd(({ translationX, velocityX }, completed) => {
+        const share = -(translationX + velocityX * FLICK_SECONDS) / width.get();
+        const steps = completed && Math.abs(share) > TURNING_POINT ? Math.sign(share) : 0;
+        position.set(withTiming(index + steps, SETTLING, () => scheduleOnRN(settle, steps)));
+      });
+  }, [index, onTurn, position, width]);
+
+  return (
+    <GestureDetector gesture={drag} touchAction="pan-y">
+      <View
+        style={styles.pager}
+        onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
+      >
+        <Weekdays firstDay={firstDay} />
+        <View>
+          {(isDragging ? [-1, 0, 1] : [0]).map((steps) => {
+            const selected = dayAfterPaging(day, span, steps);
+            return (
+              <Slide key={steps} steps={steps} index={index + steps} position={position}>
+                <DayGrid {...pageAround(selected, span, weekStart)} selected={selected} />
+              </Slide>
+            );
+          })}
+        </View>
+        {isDragging && <DragShield />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Edge to edge, so that a day is as wide as the phone allows.
+  pager: { marginHorizontal: -GUTTER, overflow: 'hidden' },
+  beside: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

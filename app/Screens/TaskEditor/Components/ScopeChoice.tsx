@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Segments } from '@Components/Segments';
+import { Words } from '@Components/Words';
+import type { EditScope } from '@Planner/plans';
+
+const SCOPES = ['occurrence', 'future'] as const;
+const LABELS = { occurrence: 'This occurrence', future: 'All future occurrences' };
+const REASONS = {
+  occurrence: 'Only its title, date and time can change. The rest belongs to the series.',
+  future: 'Changes apply from this one on. Earlier ones stay as they were.',
+};
+
+interface Props {
+  scope: EditScope;
+  colour: string;
+  onChange: (scope: EditScope) => void;
+}
+
+export function ScopeChoice({ scope, colour, onChange }: Props) {
+  return (
+    <View style={styles.choice}>
+      <Segments
+        name="What to change"
+        options={SCOPES}
+        labelOf={(each) => LABELS[each]}
+        value={scope}
+        colour={colour}
+        onChange={onChange}
+      />
+      <Words size="small" tone="muted">
+        {REASONS[scope]}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { gap: 6 } });

@@ -1,0 +1,103 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@Components/Chip';
+import { layout } from '@Components/layout';
+import { Notice } from '@Components/Notice';
+import { Words } from '@Components/Words';
+import { GAP } from '@Constants/theme';
+import { usePlanner } from '@Hooks/usePlanner';
+import { useFormats } from '@Hooks/useTheme';
+import type { ByHand } from '@Planner/capture';
+import { comingWeekday, dayOf, minuteOfDay, MS_PER_MINUTE } from '@Planner/time';
+import { shortDayWords } from '@Planner/wording';
+import { toWall } from '@Planner/zone';
+import type { WallTime } from '@Types/time';
+
+import { PickerTile } from './PickerTile';
+
+const SATURDAY = 6;
+const MONDAY = 1;
+const SOON_MINUTES = 15;
+const USUAL_TIMES = [9, 12, 18, 20].map((hour) => hour * 60);
+
+interface Props {
+  startAt: WallTime;
+  colour: string;
+  problem: string | undefined;
+  onChange: (byHand: ByHand) => void;
+}
+
+export const WhenFields = memo(function WhenFields({ startAt, colour, problem, onChange }: Props) {
+  const formats = useFormats();
+  const now = usePlanner((state) => state.now);
+  const day = dayOf(startAt);
+  const soon = toWall(now.instant + SOON_MINUTES * MS_PER_MINUTE, now.zone);
+  // From the day after tomorrow, so that no two chips name the same day.
+  const comingDays = [SATURDAY, MONDAY].map((weekday) => comingWeekday(now.day + 2, weekday));
+  const days = [
+    { label: 'Today', date: now.day },
+    { label: 'Tomorrow', date: now.day + 1 },
+    ...comingDays.sort((a, b) => a - b).map((date) => ({ label: formats.weekday(date), date })),
+  ];
+
+  return (
+    <View>
+      <Words role="heading" aria-level={2} strong>
+        When
+      </Words>
+      <View role="group" aria-label="Usual days" style={layout.wrap}>
+        {days.map(({ label, date }) => (
+          <Chip
+            key={label}
+            label={label}
+            colour={colour}
+            selected={date === day}
+            onPress={() => onChange({ date })}
+          />
+        ))}
+      </View>
+      <View role="group" aria-label="Usual hours" style={layout.wrap}>
+        <Chip
+          label={`In ${SOON_MINUTES} min`}
+          colour={colour}
+          selected={startAt === soon}
+          onPress={() => onChange({ date: dayOf(soon), time: minuteOfDay(soon) })}
+        />
+        {USUAL_TIMES.map((time) => (
+          <Chip
+            key={time}
+            label={formats.hour(time)}
+            colour={colour}
+            selected={time === minuteOfDay(startAt)}
+            onPress={() => onChange({ time })}
+          />
+        ))}
+      </View>
+      <View style={styles.tiles}>
+        <PickerTile
+          mode="date"
+          label="Date"
+          text={shortDayWords(day, now.day, formats)}
+          value={startAt}
+          colour={colour}
+          onChange={(picked) => onChange({ date: dayOf(picked) })}
+        />
+        <PickerTile
+          mode="time"
+          label="Time"
+          text={formats.time(startAt)}
+          value={startAt}
+          colour={colour}
+          // The date beside it is kept too, so that a picker changes only what it shows.
+          onChange={(picked) => onChange({ date: day, time: minuteOfDay(picked) })}
+        />
+      </View>
+      {problem !== undefined && <Notice text={problem} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, marginVertical: 4 },
+});

@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ColourFilterButton } from '@Components/ColourFilter';
+import { Count } from '@Components/Count';
+import { layout } from '@Components/layout';
+import { Words } from '@Components/Words';
+import { useFormats } from '@Hooks/useTheme';
+import { longDayWords } from '@Planner/wording';
+import type { Day } from '@Types/time';
+
+import { ThemeSwitch } from './ThemeSwitch';
+
+interface Props {
+  day: Day;
+  toDo: number;
+  done: number;
+}
+
+export const TodayHeading = memo(function TodayHeading({ day, toDo, done }: Props) {
+  const formats = useFormats();
+  return (
+    <View style={[layout.gutters, styles.heading]}>
+      <View style={layout.tight}>
+        <Words size="heading" tone="muted" maxScale={1.4} style={styles.word}>
+          Today
+        </Words>
+        <ColourFilterButton />
+        <ThemeSwitch />
+      </View>
+      <View style={layout.spread}>
+        <Words role="heading" size="display" maxScale={1.4}>
+          {longDayWords(day, day, formats)}
+        </Words>
+        {toDo + done > 0 && (
+          <View style={layout.wrap}>
+            <Count value={toDo} label="to do" tone="accentText" />
+            <Count value={done} label="done" tone="success" />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: 8 },
+  word: { flex: 1, alignSelf: 'flex-end' },
+});

@@ -1,0 +1,55 @@
+import { useCallback, useMemo } from 'react';
+
+import { Banners } from '@Components/AlarmHealth/Banners';
+import { ColourFilter } from '@Components/ColourFilter';
+import { OccurrenceList } from '@Components/Occurrences/OccurrenceList';
+import { Page } from '@Components/Page';
+import { useBook } from '@Hooks/useBook';
+import { useFormats } from '@Hooks/useTheme';
+import { type Book, inColours } from '@Planner/Book';
+import { agendaOf, agendaTasks } from '@Planner/today';
+import { useView } from '@Stores/view';
+import type { Moment } from '@Types/time';
+
+import { agendaItems } from './agendaItems';
+import { BrowserNote } from './Components/BrowserNote';
+import { NothingDue } from './Components/NothingDue';
+import { TodayHeading } from './Components/TodayHeading';
+
+const HEADER = (
+  <>
+    <Banners />
+    <BrowserNote />
+  </>
+);
+
+export function TodayScreen() {
+  const formats = useFormats();
+  const colours = useView((view) => view.colours);
+  const agenda = useBook(
+    useCallback(
+      (book: Book, now: Moment) => agendaOf(inColours(agendaTasks(book, now), colours), now),
+      [colours],
+    ),
+  );
+  const items = useMemo(() => agendaItems(agenda, formats), [agenda, formats]);
+  const done = agenda.today.filter(({ state }) => state?.status === 'done').length;
+
+  return (
+    <Page>
+      <TodayHeading
+        day={agenda.day}
+        toDo={agenda.overdue.length + agenda.today.length - done}
+        done={done}
+      />
+      <ColourFilter />
+      <OccurrenceList
+        items={items}
+        firstDay={agenda.day}
+        lastDay={Infinity}
+        header={HEADER}
+        footer={items.length === 0 ? <NothingDue /> : null}
+      />
+    </Page>
+  );
+}
