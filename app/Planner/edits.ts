@@ -4,9 +4,9 @@ import type { Moment, WallTime } from '@Types/time';
 import { stateWith, writeState } from './answers';
 import type { Book } from './Book';
 import { type Occurrence, refOf, titleOf } from './occurrences';
-import { anchorDayOf } from './repeats';
+import { anchorDayOf, fittingAnchor } from './repeats';
 import { blankState, isAnswered } from './states';
-import { dayOf, dayOfMonth } from './time';
+import { dayOf } from './time';
 
 export const newTask = (draft: TaskDraft, id: string, now: Moment): Task => ({
   ...draft,
@@ -23,10 +23,8 @@ export const newTask = (draft: TaskDraft, id: string, now: Moment): Task => ({
 export const isRepeating = (task: Task): boolean => task.repeat !== 'none';
 
 /** The 31st, for a monthly occurrence that February has clamped to the 28th. */
-function anchorDayShown({ task, dueAt, occurrenceAt }: Occurrence): number | null {
-  if (task.repeat !== 'monthly' || dayOf(dueAt) !== dayOf(occurrenceAt)) return null;
-  return anchorDayOf(task) > dayOfMonth(dayOf(dueAt)) ? anchorDayOf(task) : null;
-}
+const anchorDayShown = ({ task, dueAt }: Occurrence): number | null =>
+  fittingAnchor({ ...task, startAt: dueAt, anchorDay: anchorDayOf(task) });
 
 /** The editor's starting point. A split series ends where its last part does. */
 export function draftOf(book: Book, occurrence: Occurrence): TaskDraft {

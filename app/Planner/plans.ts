@@ -3,8 +3,9 @@ import type { Moment } from '@Types/time';
 
 import { skippedState } from './answers';
 import type { Book } from './Book';
-import { editOneOff, editThisOccurrence, isRepeating, newTask } from './edits';
+import { draftOf, editOneOff, editThisOccurrence, isRepeating, newTask } from './edits';
 import { findOccurrence, type Occurrence } from './occurrences';
+import { sameTiming } from './repeats';
 import { deleteAllFuture, deleteSeries, editAllFuture } from './seriesEdits';
 import { type DraftProblems, draftProblems, tidyDraft } from './validation';
 
@@ -23,9 +24,18 @@ export function requireOccurrence(book: Book, ref: OccurrenceRef): Occurrence {
   return occurrence;
 }
 
-/** One occurrence may move past the end of its series, so the end date is not its concern. */
-export const problemsWith = (draft: TaskDraft, onlyThisOccurrence: boolean): DraftProblems =>
-  draftProblems(tidyDraft(onlyThisOccurrence ? { ...draft, repeatUntil: null } : draft));
+/**
+ * One occurrence may move past the end of its series, so the end date is checked only when the
+ * series' timing differs from `before`.
+ */
+export function problemsWith(
+  draft: TaskDraft,
+  before: TaskDraft | null,
+  onlyThisOccurrence: boolean,
+): DraftProblems {
+  const keepsSeries = onlyThisOccurrence || (before !== null && sameTiming(draft, before));
+  return draftProblems(tidyDraft(keepsSeries ? { ...draft, repeatUntil: null } : draft));
+}
 
 /** The records for saving `draft`: a new task, or an edit of `target`. Throws on a bad draft. */
 export function planSave(
@@ -38,7 +48,8 @@ export function planSave(
   const occurrence = target && requireOccurrence(book, target.ref);
   const repeats = occurrence !== null && isRepeating(occurrence.task);
   const onlyThis = repeats && target?.scope === 'occurrence';
-  const [problem] = Object.values(problemsWith(rawDraft, onlyThis));
+  const before = occurrence && draftOf(book, occurrence);
+  const [problem] = Object.values(problemsWith(rawDraft, before, onlyThis));
   if (problem) throw new Error(problem);
 
   const draft = tidyDraft(rawDraft);

@@ -16,6 +16,13 @@ const STEP = { none: 0, daily: MINUTES_PER_DAY, weekly: 7 * MINUTES_PER_DAY };
 export const anchorDayOf = (timing: Timing): number =>
   timing.anchorDay ?? dayOfMonth(dayOf(timing.startAt));
 
+/** `anchorDay` if `startAt` is a month's last day standing in for it, and otherwise null. */
+export function fittingAnchor({ startAt, repeat, anchorDay }: Timing): number | null {
+  const day = dayOf(startAt);
+  if (repeat !== 'monthly' || !anchorDay || dayOfMonth(day + 1) !== 1) return null;
+  return anchorDay > dayOfMonth(day) ? anchorDay : null;
+}
+
 /** Occurrence number `index`, counted from 0 and worked out from the anchor alone. */
 export function nthTime(timing: Timing, index: number): WallTime {
   const { startAt, repeat } = timing;

@@ -3,6 +3,7 @@ import type { TaskDraft } from '@Types/records';
 import type { Day } from '@Types/time';
 import { isLongerThan } from '@Utils/text';
 
+import { fittingAnchor } from './repeats';
 import { dayOf, firstDayOf, monthIn } from './time';
 
 export const FIRST_DAY: Day = firstDayOf(monthIn(FIRST_YEAR, 0));
@@ -16,7 +17,7 @@ export const tidyDraft = (draft: TaskDraft): TaskDraft => ({
   title: draft.title.trim(),
   notes: draft.notes?.trim() || null,
   repeatUntil: draft.repeat === 'none' ? null : draft.repeatUntil,
-  anchorDay: draft.repeat === 'monthly' ? draft.anchorDay : null,
+  anchorDay: fittingAnchor(draft),
 });
 
 export function titleProblem(title: string): string | undefined {

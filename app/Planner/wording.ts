@@ -9,11 +9,15 @@ import { dayOf, MINUTES_PER_DAY, monthOf, MS_PER_MINUTE, yearOf } from './time';
 import { toWall } from './zone';
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+const RECENT_DAYS = 60;
 const SHORTEST_MONTH = 28;
 
-/** "7 Jan", with the year when it is not this one. */
-export const dateWords = (day: Day, today: Day, formats: Formats): string =>
-  yearOf(monthOf(day)) === yearOf(monthOf(today)) ? formats.date(day) : formats.dateWithYear(day);
+/** "7 Jan", with the year unless the day is in this one or has only just passed. */
+export function dateWords(day: Day, today: Day, formats: Formats): string {
+  const isRecent = day <= today && day > today - RECENT_DAYS;
+  const isPlain = isRecent || yearOf(monthOf(day)) === yearOf(monthOf(today));
+  return isPlain ? formats.date(day) : formats.dateWithYear(day);
+}
 
 /** "Thu 7 Jan" */
 export const shortDayWords = (day: Day, today: Day, formats: Formats): string =>
@@ -33,20 +37,15 @@ export function timeWords(time: WallTime, knownDay: Day, today: Day, formats: Fo
   return dayOf(time) === knownDay ? clock : `${nearDayWords(dayOf(time), today, formats)} ${clock}`;
 }
 
-/** "25 min", "4 h 10 min", "8 days" */
-function lengthWords(minutes: number, days: number): string {
-  if (minutes >= 2 * MINUTES_PER_DAY) return counted(days, 'day');
-  if (minutes < 60) return `${minutes} min`;
-  const hours = `${Math.floor(minutes / 60)} h`;
+/** "in 25 min", "in 4 h 10 min", "in 8 days" */
+function countdownWords(at: Instant, now: Moment): string {
+  const minutes = Math.max(Math.ceil((at - now.instant) / MS_PER_MINUTE), 1);
+  if (minutes < 60) return `in ${minutes} min`;
+  if (minutes >= 2 * MINUTES_PER_DAY) {
+    return `in ${counted(dayOf(toWall(at, now.zone)) - now.day, 'day')}`;
+  }
+  const hours = `in ${Math.floor(minutes / 60)} h`;
   return minutes % 60 === 0 || minutes > MINUTES_PER_DAY ? hours : `${hours} ${minutes % 60} min`;
-}
-
-/** "in 4 h 10 min", "now", "25 min ago" */
-export function countdownWords(at: Instant, now: Moment): string {
-  const minutes = Math.ceil((at - now.instant) / MS_PER_MINUTE);
-  const days = Math.abs(dayOf(toWall(at, now.zone)) - now.day);
-  if (minutes === 0) return 'now';
-  return minutes > 0 ? `in ${lengthWords(minutes, days)}` : `${lengthWords(-minutes, days)} ago`;
 }
 
 /** "tomorrow at 09:00, in 22 h 40 min" */
@@ -55,6 +54,11 @@ export function ringWords(at: Instant, now: Moment, formats: Formats): string {
   const day = dayOf(time);
   const when = NEAR_DAYS[day - now.day] ?? `on ${shortDayWords(day, now.day, formats)}`;
   return `${when} at ${formats.time(time)}, ${countdownWords(at, now)}`;
+}
+
+function latenessWords(minutes: number): string {
+  if (minutes === 0) return 'Due now';
+  return `${minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h`} overdue`;
 }
 
 export function statusWords(occurrence: Occurrence, now: Moment, formats: Formats): string {
@@ -68,7 +72,7 @@ export function statusWords(occurrence: Occurrence, now: Moment, formats: Format
     case 'snoozed':
       return `Snoozed until ${clock(at, now.day)}`;
     case 'overdue':
-      return now.instant - at < MS_PER_MINUTE ? 'Due now' : `Overdue, ${countdownWords(at, now)}`;
+      return latenessWords(Math.floor((now.instant - at) / MS_PER_MINUTE));
     case 'missed':
       return 'Missed';
     case 'done':
