@@ -8,12 +8,13 @@ import { Words } from './Words';
 
 interface Props extends TapProps {
   label: string;
+  size?: 'body' | 'title';
   kind?: 'primary' | 'plain' | 'danger';
   /** A task's colours, in place of those of `kind`. */
   colours?: { fill: string; onFill: string };
 }
 
-export function Button({ label, kind = 'primary', colours, style, ...rest }: Props) {
+export function Button({ label, size, kind = 'primary', colours, style, ...rest }: Props) {
   const theme = useTheme();
   const { fill, onFill } =
     colours ??
@@ -24,7 +25,7 @@ export function Button({ label, kind = 'primary', colours, style, ...rest }: Pro
     }[kind];
   return (
     <Tap style={[styles.button, { backgroundColor: fill }, style]} {...rest}>
-      <Words strong centred colour={onFill}>
+      <Words size={size} strong centred colour={onFill}>
         {label}
       </Words>
     </Tap>

@@ -11,6 +11,7 @@ export function Dot({ colour, size = 10, hollow, dimmed }: Props) {
   const paint = hollow ? { borderWidth: 2, borderColor: colour } : { backgroundColor: colour };
   return (
     <View
+      testID="dot"
       style={{
         width: size,
         height: size,

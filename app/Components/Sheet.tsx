@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,11 +48,16 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
-/** A bottom sheet, open for as long as it is rendered. It steps aside while an alarm rings. */
+/** A bottom sheet, open for as long as it is rendered. A full-screen alarm closes it. */
 export function Sheet({ title, onClose, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  if (usePlanner(isRinging)) return null;
+  const ringing = usePlanner(isRinging);
+  // Closed rather than hidden: on Android, a sheet that came back could show over the lock screen.
+  useEffect(() => {
+    if (ringing) onClose?.();
+  }, [ringing, onClose]);
+  if (ringing) return null;
   return (
     <Modal
       transparent

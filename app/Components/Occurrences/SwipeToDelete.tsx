@@ -6,8 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { RADIUS } from '@Constants/theme';
 import { themedStyles } from '@Hooks/useTheme';
+import { ignoreClickAfterDrag } from '@Services/Display/dragClicks';
 
-import { DragShield } from '../DragShield';
 import { Icon } from '../Icon';
 import { useFadeIn } from '../motion';
 
@@ -30,7 +30,10 @@ export function SwipeToDelete({
       Gesture.Pan()
         .activeOffsetX(-START_DISTANCE)
         .failOffsetY([-START_DISTANCE, START_DISTANCE])
-        .onStart(() => scheduleOnRN(setSwiping, true))
+        .onStart(() => {
+          scheduleOnRN(ignoreClickAfterDrag);
+          scheduleOnRN(setSwiping, true);
+        })
         .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
         .onEnd(({ translationX }, completed) => {
           if (completed && translationX < -DELETE_DISTANCE) scheduleOnRN(onDelete);
@@ -49,7 +52,6 @@ export function SwipeToDelete({
           </Animated.View>
         )}
         <Animated.View style={shift}>{children}</Animated.View>
-        {isSwiping && <DragShield />}
       </Animated.View>
     </GestureDetector>
   );

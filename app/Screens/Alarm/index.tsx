@@ -81,18 +81,21 @@ export function AlarmScreen() {
           </Words>
         </View>
         <Button
+          size="title"
           label="Done"
           colours={{ fill: onFill, onFill: onFill === theme.ink ? theme.white : theme.ink }}
           onPress={() => answer('done')}
           style={styles.button}
         />
         <Button
+          size="title"
           label={`Snooze ${snoozeMinutes} min`}
           colours={outlined}
           onPress={() => answer('snooze')}
           style={[styles.button, { borderWidth: 2, borderColor: onFill }]}
         />
         <Button
+          size="title"
           label="Open"
           colours={outlined}
           onPress={() => answer('open')}

@@ -25,9 +25,8 @@ export interface FormFields {
   fullScreen: boolean;
 }
 
-function startingFields(subject: EditorSubject, edited: Occurrence | undefined): FormFields {
-  const { book, settings } = planner().store.getState();
-  const source = edited ? draftOf(book, edited) : 'copyOf' in subject ? subject.copyOf : null;
+function startingFields(source: TaskDraft | null): FormFields {
+  const { settings } = planner().store.getState();
   return {
     text: source?.title ?? '',
     keptInTitle: [],
@@ -50,7 +49,10 @@ export type TaskForm = ReturnType<typeof useTaskForm>;
 export function useTaskForm(subject: EditorSubject, edited: Occurrence | undefined) {
   const now = usePlanner((state) => state.now);
   const { dateOrder } = useFormats();
-  const [start] = useState(() => startingFields(subject, edited));
+  const [before] = useState(() =>
+    edited ? draftOf(planner().store.getState().book, edited) : null,
+  );
+  const [start] = useState(() => startingFields('copyOf' in subject ? subject.copyOf : before));
   const [entered, setEntered] = useState(start);
   const [scope, setScope] = useState<EditScope>('occurrence');
 
@@ -92,7 +94,7 @@ export function useTaskForm(subject: EditorSubject, edited: Occurrence | undefin
     draft,
     scope,
     onlyThis,
-    problems: problemsWith(draft, onlyThis),
+    problems: problemsWith(draft, before, onlyThis),
     hasChanges: JSON.stringify(entered) !== JSON.stringify(start),
     set,
     setByHand,

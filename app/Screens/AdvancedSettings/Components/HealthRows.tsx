@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { type Check, CHECKS, EXACT, NOTIFICATIONS } from '@Components/AlarmHealth/checks';
@@ -62,6 +62,7 @@ export function HealthRows() {
   const theme = useTheme();
   const permission = usePlanner((state) => state.permission);
   const [explained, explain] = useState<Check | null>(null);
+  useEffect(() => void planner().catchUp(), [explained]);
   if (!permission) return null;
   // Where exact alarms need no permission, that is itself the answer to the check.
   const checks = CHECKS.filter((check) => check === EXACT || check.passes(permission) !== null);
@@ -79,10 +80,7 @@ export function HealthRows() {
             detail={needsAttention ? check.bad : fails ? 'Not asked yet' : check.good}
             tone={needsAttention ? 'warning' : undefined}
             style={needsAttention && { backgroundColor: theme.warningCard }}
-            onPress={() => {
-              attempt(planner().catchUp);
-              explain(check);
-            }}
+            onPress={() => explain(check)}
           />
         );
       })}

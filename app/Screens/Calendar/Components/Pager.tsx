@@ -10,10 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DragShield } from '@Components/DragShield';
-import { GUTTER } from '@Constants/theme';
+import { GAP, GUTTER } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
 import { dayAfterPaging, pageAround, type Span } from '@Planner/calendar';
+import { ignoreClickAfterDrag } from '@Services/Display/dragClicks';
 import type { Day } from '@Types/time';
 
 import { DayGrid, Weekdays } from './DayGrid';
@@ -70,7 +70,10 @@ export function Pager({ day, span, onTurn }: Props) {
     return Gesture.Pan()
       .activeOffsetX([-START_DISTANCE, START_DISTANCE])
       .failOffsetY([-START_DISTANCE, START_DISTANCE])
-      .onStart(() => scheduleOnRN(setDragging, true))
+      .onStart(() => {
+        scheduleOnRN(ignoreClickAfterDrag);
+        scheduleOnRN(setDragging, true);
+      })
       .onUpdate(({ translationX }) => position.set(index - translationX / width.get()))
       .onEnd(({ translationX, velocityX }, completed) => {
         const share = -(translationX + velocityX * FLICK_SECONDS) / width.get();
@@ -96,7 +99,6 @@ export function Pager({ day, span, onTurn }: Props) {
             );
           })}
         </View>
-        {isDragging && <DragShield />}
       </View>
     </GestureDetector>
   );
@@ -104,6 +106,6 @@ export function Pager({ day, span, onTurn }: Props) {
 
 const styles = StyleSheet.create({
   // Edge to edge, so that a day is as wide as the phone allows.
-  pager: { marginHorizontal: -GUTTER, overflow: 'hidden' },
+  pager: { marginHorizontal: -GUTTER, marginBottom: GAP, overflow: 'hidden' },
   beside: { position: 'absolute', top: 0, left: 0, right: 0 },
 });
