@@ -5,11 +5,11 @@ const { Red, Orange, Gold, Green, Teal, Blue, Purple, Pink, Indigo } = COLOURS;
 
 /** Title, start, colour, days between, and the days on which it was not done. */
 const HABITS = [
-  ['Vitamins', '2026-10-26T08:00', Teal, 1, ['12-13', '12-25', '12-26']],
+  ['Vitamins', '2026-10-26T08:00', Teal, 1, []],
   ['Evening walk', '2026-10-26T19:00', Green, 1, ['12-09', '12-17', '12-18', '12-25', '12-31']],
-  ['Put the bins out', '2026-10-27T20:00', Orange, 7, ['12-29', '01-05']],
+  ['Put the bins out', '2026-10-27T20:00', Orange, 7, ['01-05']],
   ['Water the plants', '2026-10-31T10:00', Indigo, 7, []],
-  ['Swimming', '2026-10-29T07:00', Blue, 7, ['12-24', '12-31']],
+  ['Swimming', '2026-10-29T07:00', Blue, 7, []],
 ];
 
 const ONE_OFFS = [

@@ -1,0 +1,223 @@
+import { expect, test } from './support/app';
+import { backup, task } from './support/backups';
+
+/** Counts real clicks from now on. */
+async function tapCounter(page) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => (window.taps += 1), true);
+  });
+  return () => page.evaluate(() => window.taps);
+}
+
+test('check 1: from the empty state, a task for tomorrow lands under the next 7 days', async ({
+  app,
+}) => {
+  await app.open();
+  await expect(app.text('No tasks yet')).toBeVisible();
+  await app.add('Pay rent', async () => {
+    await app.field('Date').fill('2027-01-07');
+    await app.field('Time').fill('09:00');
+  });
+  await expect(app.text(/^Saved\. Rings tomorrow at 09:00, in 22 h/)).toBeVisible();
+  await expect(app.text('Next 7 days')).toBeVisible();
+  await expect(app.rows()).toHaveText([/Pay rent.*09:00.*in 22 h/]);
+  await app.expectArmed(['2027-01-07T09:00']);
+  await app.reload();
+  await expect(app.rows('Pay rent')).toBeVisible();
+});
+
+test('check 2: a blank title shows an inline error and saves nothing', async ({ app, page }) => {
+  await app.open();
+  await app.tap('Add task');
+  await app.title.fill('   ');
+  await app.tap('Save');
+  await expect(page.getByRole('alert')).toContainText('Title is required');
+  await expect(app.title).toBeFocused();
+  await app.reload();
+  await expect(app.text('No tasks yet')).toBeVisible();
+});
+
+test('typed capture takes 2 taps', async ({ app, page }) => {
+  await app.open();
+  const taps = await tapCounter(page);
+  await app.tap('Add task');
+  await expect(app.title).toBeFocused();
+  await page.keyboard.type('Pay rent tomorrow 9am');
+  await expect(app.text(/^“Pay rent” rings tomorrow at 09:00/)).toBeVisible();
+  await app.save();
+  expect(await taps()).toBe(2);
+  await expect(app.rows()).toHaveText([/^Pay rent09:00/]);
+  await app.expectArmed(['2027-01-07T09:00']);
+});
+
+test('capture by chips takes 4 taps', async ({ app, page }) => {
+  await app.open();
+  const taps = await tapCounter(page);
+  await app.tap('Add task');
+  await expect(app.title).toBeFocused();
+  await page.keyboard.type('Pay rent');
+  await app.tap('Tomorrow');
+  await app.tap('09:00');
+  await app.save();
+  expect(await taps()).toBe(4);
+  await app.expectArmed(['2027-01-07T09:00']);
+});
+
+test('the return key saves, and a double tap saves once', async ({ app }) => {
+  await app.open();
+  await app.tap('Add task');
+  await app.title.fill('Milk');
+  await app.title.press('Enter');
+  await expect(app.rows()).toHaveCount(1);
+  await app.tap('Add task');
+  await app.title.fill('Eggs');
+  await app.button('Save').evaluate((button) => [button.click(), button.click()]);
+  await expect(app.title).toBeHidden();
+  await app.expectArmed(['2027-01-06T11:00', '2027-01-06T11:00']);
+});
+
+test('Back asks before it drops typed text', async ({ app }) => {
+  await app.open();
+  await app.tap('Add task');
+  await app.title.fill('Half a thought');
+  await app.tap('Back');
+  await app.tap('Keep editing');
+  await expect(app.title).toHaveValue('Half a thought');
+  await app.tap('Back');
+  await app.tap('Discard');
+  await expect(app.text('No tasks yet')).toBeVisible();
+});
+
+test('a removed chip returns its words, and a field set by hand wins', async ({ app }) => {
+  await app.open();
+  await app.tap('Add task');
+  await app.title.fill('Plan trip tomorrow at 8pm');
+  await app.tap('Keep “tomorrow” as words');
+  await expect(app.text(/^“Plan trip tomorrow” rings today at 20:00/)).toBeVisible();
+  await app.tap('18:00');
+  await expect(app.text(/^“Plan trip tomorrow” rings today at 18:00/)).toBeVisible();
+  await expect(app.text('at 8pm (not used)')).toBeVisible();
+});
+
+test('a repeat that cannot be kept is said so, and nothing is read', async ({ app }) => {
+  await app.open();
+  await app.tap('Add task');
+  await app.title.fill('Bins every 2 weeks at 7pm');
+  await expect(app.text(/cannot repeat “every 2 weeks”/)).toBeVisible();
+  await expect(app.text(/^“Bins every 2 weeks at 7pm” rings today at 11:00/)).toBeVisible();
+});
+
+test('an existing title is never reinterpreted', async ({ app }) => {
+  await app.open();
+  await app.add('Call Jo');
+  await app.edit('Call Jo');
+  await app.title.fill('Call Jo about Friday at 9');
+  await app.save();
+  await expect(app.rows()).toHaveText([/^Call Jo about Friday at 911:00/]);
+});
+
+test('at 23:20 the next full hour is tomorrow', async ({ app }) => {
+  await app.open('2027-01-06T23:20');
+  await app.tap('Add task');
+  await expect(app.field('Date')).toHaveValue('2027-01-07');
+  await expect(app.field('Time')).toHaveValue('00:00');
+});
+
+test('a past time warns and saves; a repeat shows its first alarm instead', async ({ app }) => {
+  await app.open();
+  await app.tap('Add task');
+  await app.title.fill('Stretch');
+  await app.field('Time').fill('08:00');
+  await expect(app.text(/already past, no alarm/)).toBeVisible();
+  await app.tap('Daily');
+  await expect(app.text(/rings tomorrow at 08:00/)).toBeVisible();
+  await app.tap('None');
+  await app.save();
+  await expect(app.rows('Stretch')).toContainText('2 h overdue');
+  await app.expectArmed([]);
+});
+
+test('limits and the end date are checked beside their fields', async ({ app, page }) => {
+  await app.open();
+  await app.tap('Add task');
+  await app.title.fill('👨‍👩‍👧'.repeat(101));
+  await expect(app.text('101 / 100')).toBeVisible();
+  await expect(app.text('Title must be 100 characters or fewer')).toBeVisible();
+  await app.title.fill('👨‍👩‍👧'.repeat(100));
+  await page.getByRole('textbox', { name: 'Notes' }).fill('n'.repeat(1001));
+  await expect(app.text('Notes must be 1000 characters or fewer')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Notes' }).fill('<b>as typed</b>');
+  await app.tap('Weekly');
+  await app.tap('Add end date');
+  await app.field('End date').fill('2027-01-05');
+  await app.tap('Save');
+  await expect(app.text('End date must be on or after the start date')).toBeVisible();
+  await app.field('End date').fill('2027-01-06');
+  await app.save();
+  await app.expectArmed(['2027-01-06T11:00']);
+  await app.edit('👨‍👩‍👧');
+  await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('<b>as typed</b>');
+});
+
+test('"monthly on the 31st", typed in February, keeps the 31st', async ({ app }) => {
+  await app.open('2027-02-10T10:20');
+  await app.add('Invoice monthly on the 31st at 9am', () =>
+    expect(app.text("On the 31st, or the month's last day")).toBeVisible(),
+  );
+  await app.expectArmed(['2027-02-28T09:00', '2027-03-31T08:00']);
+});
+
+test('check 8: editing this occurrence changes only that week', async ({ app, page }) => {
+  await app.open();
+  await app.load(backup([task('Choir', '2027-01-07T18:00', { repeat: 'weekly' })]));
+  await app.edit('Choir');
+  await app.tap('This occurrence');
+  await expect(app.button('Daily')).toBeDisabled();
+  await expect(page.getByRole('switch', { name: 'Full-screen alert' })).toBeDisabled();
+  await app.field('Time').fill('19:30');
+  await app.save();
+  await app.expectArmed(['2027-01-07T19:30', '2027-01-14T18:00']);
+  await app.tab('calendar');
+  await app.day('2027-01-07').click();
+  await expect(app.rows()).toHaveText([/19:30/]);
+  await app.day('2027-01-14').click();
+  await expect(app.rows()).toHaveText([/18:00/]);
+});
+
+test('editing all future occurrences leaves the past as it was', async ({ app }) => {
+  await app.open();
+  await app.add('Tablet every day at 8pm');
+  await app.tick('Tablet');
+  await app.jumpTo('2027-01-07T07:00');
+  await app.edit('Tablet');
+  await app.tap('All future occurrences');
+  await app.field('Time').fill('08:30');
+  await app.save();
+  await app.expectArmed(['2027-01-07T08:30', '2027-01-08T08:30']);
+  await app.tab('calendar');
+  await app.day('2027-01-06').click();
+  await expect(app.rows()).toHaveText([/20:00.*Done/]);
+});
+
+test('Duplicate makes a twice-daily task', async ({ app }) => {
+  await app.open();
+  await app.add('Eye drops every day at noon');
+  await app.edit('Eye drops');
+  await app.tap('Duplicate');
+  await expect(app.text('New task')).toBeVisible();
+  await app.tap('20:00');
+  await app.save();
+  await app.expectArmed(['06T12', '06T20', '07T12', '07T20'].map((time) => `2027-01-${time}:00`));
+});
+
+test.describe('on an American phone', () => {
+  test.use({ locale: 'en-US', timezoneId: 'America/New_York' });
+  test('dates are month first and times have 12 hours', async ({ app }) => {
+    await app.open('2027-01-06T15:20');
+    await app.add('Vet 1/8 at 3pm');
+    await expect(app.text('Friday, Jan 8')).toBeVisible();
+    await expect(app.rows('Vet')).toContainText(/3:00\sPM/);
+    await app.expectArmed(['2027-01-08T20:00']);
+  });
+});
