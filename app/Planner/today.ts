@@ -3,7 +3,7 @@ import type { Day, Moment } from '@Types/time';
 import { insertSorted } from '@Utils/sorted';
 
 import type { Book } from './Book';
-import { byDueTime, type Occurrence, occurrencesByDay, statusOf } from './occurrences';
+import { byDueTime, type Occurrence, occurrencesByDay, type Status, statusOf } from './occurrences';
 import { backlogOf, displacedOf, tickedBetween } from './openOccurrences';
 import type { TaskLog } from './TaskLog';
 import { dayOf } from './time';
@@ -27,12 +27,15 @@ export const agendaTasks = (book: Book, now: Moment): TaskLog[] => [
   ...new Set([...book.unfinished(), ...book.near(now.day, now.day + UPCOMING_DAYS)]),
 ];
 
+const isListedOnItsDay = (status: Status) =>
+  status === 'upcoming' || status === 'snoozed' || status === 'done';
+
 export function agendaOf(logs: readonly TaskLog[], now: Moment): Agenda {
-  const [dueToday = [], ...upcoming] = occurrencesByDay(logs, now.day, 1 + UPCOMING_DAYS);
-  const today = dueToday.filter((occurrence) => {
-    const status = statusOf(occurrence, now);
-    return status === 'upcoming' || status === 'snoozed' || status === 'done';
-  });
+  const days = occurrencesByDay(logs, now.day, 1 + UPCOMING_DAYS);
+  // After a flight west, a snooze can run out before its occurrence's day has begun.
+  const [today = [], ...upcoming] = days.map((due, index) =>
+    due.filter((each) => (index > 0 && !each.state) || isListedOnItsDay(statusOf(each, now))),
+  );
   // An earlier day's occurrence is today's business while snoozed, and once ticked off today.
   for (const log of logs) {
     const carried = [
