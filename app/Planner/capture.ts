@@ -74,16 +74,16 @@ export function firstRingOf(
   edited: Occurrence | undefined,
   now: Moment,
 ): Instant | null {
-  let from: WallTime = now.wall + 1;
+  // Near a clock change, only the instant says whether a time has passed.
+  let from: WallTime = timeOn(now.day - 1);
   if (edited?.dueAt === draft.startAt) {
     const at = effectiveAt(edited, now.zone);
     if (!isAnswered(edited.state) && at > now.instant) return at;
     from = Math.max(from, edited.dueAt + 1);
   }
-  const time = firstTimeFrom(draft, from);
-  const at = time === null ? null : toInstant(time, now.zone);
-  if (time === null || (at as Instant) > now.instant) return at;
-  // In the hour that a clock change repeats, a time can be ahead on the clock and yet have passed.
-  const next = firstTimeFrom(draft, time + 1);
-  return next === null ? null : toInstant(next, now.zone);
+  let time = firstTimeFrom(draft, from);
+  while (time !== null && toInstant(time, now.zone) <= now.instant) {
+    time = firstTimeFrom(draft, time + 1);
+  }
+  return time === null ? null : toInstant(time, now.zone);
 }
