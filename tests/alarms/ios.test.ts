@@ -70,6 +70,30 @@ test('requests that iOS has lost are made again at launch', async () => {
   expect(world.rings).toHaveLength(3);
 });
 
+test('a snooze pressed in the middle of a top-up is not cancelled by it', async () => {
+  const world = await withMany(1);
+  await world.runTo('2027-03-01T08:00');
+  const { phone } = world;
+  const cancels = jest.spyOn(phone.centre, 'cancelScheduledNotificationAsync');
+  jest.spyOn(phone.centre, 'getAllScheduledNotificationsAsync').mockImplementationOnce(() => {
+    phone.press(phone.shown()[0], 'snooze');
+    return pending(world).map(({ request }) => request);
+  });
+  await world.planner.catchUp();
+  const [{ request }] = pending(world);
+  expect(request.identifier).toMatch(`|${Date.parse('2027-03-01T08:10Z')}`);
+  expect(cancels).not.toHaveBeenCalledWith(request.identifier);
+});
+
+test('should iOS keep a request in its first zone, a launch in the new one mends it', async () => {
+  const world = await withMany(1);
+  for (const entry of pending(world)) entry.instant = world.phone.centre.fireAtOf(entry);
+  await world.setZone('America/New_York');
+  await world.launch();
+  await world.runTo('2027-03-01T09:00');
+  expect(world.rings.map((ring) => ring.wall)).toEqual([wall('2027-03-01T08:00')]);
+});
+
 test('of many that are late, the last 20 are posted with one sound and a summary', async () => {
   const world = await withMany(65);
   await world.switchOff();

@@ -90,6 +90,7 @@ export class IosPhone {
   press(slot, action) {
     const request = this.centre.delivered.get(ringKey(slot));
     this.swipe(slot);
+    this.journal(action, payloadOf(slot));
     if (action === 'snooze' && request) {
       const { minutes, sound } = this.snooze;
       this.centre.scheduleNotificationAsync({
@@ -98,7 +99,6 @@ export class IosPhone {
         trigger: { type: 'timeInterval', seconds: minutes * 60 },
       });
     }
-    this.journal(action, payloadOf(slot));
   }
 
   swipe = (slot) => this.centre.delivered.delete(ringKey(slot));

@@ -179,7 +179,7 @@ export class IosDevice implements AlarmDevice {
 
   private async fill(): Promise<void> {
     const { canRing } = await this.permissionState();
-    await this.queue.fill(unsavedAnswers(await this.native.presses()), this.sound, canRing);
+    await this.queue.fill(() => this.native.presses(), this.sound, canRing);
   }
 
   private async shownFor(alert: OccurrenceRef): Promise<Slot[]> {

@@ -97,10 +97,16 @@ export class RequestQueue {
   }
 
   /** While `canRing` is false it still removes what is over, but adds nothing. */
-  async fill(answers: Map<string, Slot | null>, sound: boolean, canRing: boolean): Promise<void> {
+  async fill(
+    readPresses: () => Promise<IosPress[]>,
+    sound: boolean,
+    canRing: boolean,
+  ): Promise<void> {
     const { ledger } = this;
     const requests = await getAllScheduledNotificationsAsync();
     const delivered = await deliveredSlots();
+    // Read last: Swift journals a snooze before arming it, so a listed one is never a stranger.
+    const answers = unsavedAnswers(await readPresses());
     const now = this.clock.now();
     const pending = slotsOf(requests);
     const pendingKeys = new Set(pending.map(ledgerKey));

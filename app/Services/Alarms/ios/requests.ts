@@ -52,10 +52,14 @@ export function slotOf({ identifier, content }: NotificationRequest): Slot | und
 export const isQuiet = ({ content }: NotificationRequest): boolean =>
   'interruptionLevel' in content && content.interruptionLevel === 'passive';
 
-/** Differs when a pending request must be made again. */
+/**
+ * Differs when a pending request must be made again. That includes a new zone: expo-notifications
+ * attaches a calendar to the trigger, and Apple does not say that such a trigger follows the phone.
+ */
 export function lookOf(slot: Slot, sound: boolean, zone: Zone): string {
-  const triggerTime = slot.snoozedUntil === null ? toWall(fireAtOf(slot, zone), zone) : '';
-  return `${sound}|${triggerTime}|${payloadOf(slot)}`;
+  const trigger =
+    slot.snoozedUntil === null ? `${toWall(fireAtOf(slot, zone), zone)} ${zone.id}` : '';
+  return `${sound}|${trigger}|${payloadOf(slot)}`;
 }
 
 function timeText(time: WallTime): string {
@@ -68,7 +72,7 @@ function timeText(time: WallTime): string {
   }).format(time * MS_PER_MINUTE);
 }
 
-/** A calendar trigger with no zone follows the phone's; a countdown keeps a snooze its length. */
+/** A calendar trigger with no zone should follow the phone's; a countdown keeps a snooze its length. */
 function triggerFor(fireAt: Instant, isWallTime: boolean, now: Moment): NotificationTriggerInput {
   const wait = fireAt - now.instant;
   if (wait <= 0) return null;
