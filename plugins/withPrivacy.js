@@ -16,6 +16,29 @@ const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/ap
 </manifest>
 `;
 
+/** expo-notifications links ShortcutBadger, which asks for these. The app sets no badge. */
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+const withoutBadges = (config) =>
+  AndroidConfig.Permissions.withBlockedPermissions(config, BADGE_PERMISSIONS);
+
 const withOfflineRelease = (config) =>
   withDangerousMod(config, [
     'android',
@@ -44,4 +67,4 @@ const withoutPush = (config) =>
 
 /** List this plugin first in app.json: the first listed edits each file last. */
 module.exports = (config) =>
-  withPlugins(config, [withOfflineRelease, withoutExtraction, withoutPush]);
+  withPlugins(config, [withOfflineRelease, withoutBadges, withoutExtraction, withoutPush]);

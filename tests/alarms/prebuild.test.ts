@@ -17,6 +17,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 const ROOT = join(__dirname, '../..');
 const MODULE = 'modules/planner-alarms/android/src/main';
 const PACKAGE = 'app.personalplanner.alarms';
+const SOURCES = ['app.json', 'package.json', 'assets', 'modules', 'plugins', 'public'];
 
 const copy = mkdtempSync(join(tmpdir(), 'prebuild-'));
 const read = (path) => readFileSync(join(copy, path), 'utf8');
@@ -39,7 +40,7 @@ const manifestIn = async (folder) =>
 let linked, main, own, libraries;
 
 beforeAll(async () => {
-  for (const name of ['app.json', 'package.json', 'assets', 'modules', 'plugins']) {
+  for (const name of SOURCES) {
     cpSync(join(ROOT, name), join(copy, name), { recursive: true });
   }
   symlinkSync(join(ROOT, 'node_modules'), join(copy, 'node_modules'), 'junction');
@@ -74,6 +75,14 @@ async function permissionsOf(buildType) {
   return [...names].sort();
 }
 
+test('a phone build has its splash screen, and writes only to ignored folders', () => {
+  const filesIn = (root, folder) => readdirSync(join(root, folder), { recursive: true }).sort();
+  expect(read('android/app/src/main/res/values/styles.xml')).toContain('Theme.BootSplash');
+  expect(read('ios/Planner/AppDelegate.swift')).toContain('RNBootSplash.initWithStoryboard');
+  expect(read('public/index.html')).toBe(readFileSync(join(ROOT, 'public/index.html'), 'utf8'));
+  expect(filesIn(copy, 'assets')).toEqual(filesIn(ROOT, 'assets'));
+});
+
 describe('Android permissions', () => {
   test('a release build asks only for what alarms need', async () => {
     expect(await permissionsOf('release')).toEqual([
@@ -90,9 +99,11 @@ describe('Android permissions', () => {
     expect(await permissionsOf('debug')).toContain('INTERNET');
   });
 
-  test("push is removed, since Firebase's own manifest would add it", () => {
+  test('push and badges are removed, since libraries that Gradle fetches would add them', () => {
     const removed = main['uses-permission'].filter(({ $ }) => $['tools:node'] === 'remove');
-    expect(removed.map(nameOf)).toContain('com.google.android.c2dm.permission.RECEIVE');
+    expect(removed.map(nameOf)).toEqual(
+      expect.arrayContaining(['com.google.android.c2dm.permission.RECEIVE', 'READ_APP_BADGE']),
+    );
   });
 
   test('the exact-alarm permission that a person can withdraw ends at API 32', () => {
@@ -190,7 +201,10 @@ describe('autolinking finds the module', () => {
 
   test('on Android', () => {
     expect(ours(linked.android).projects).toMatchObject([
-      { modules: [{ classifier: `${PACKAGE}.PlannerAlarmsModule` }] },
+      {
+        modules: [{ classifier: `${PACKAGE}.PlannerAlarmsModule` }],
+        packages: [`${PACKAGE}.PlannerAlarmsPackage`],
+      },
     ]);
   });
 
