@@ -1,12 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 
 import { Button } from '@Components/Button';
 import { layout } from '@Components/layout';
 import { Sheet } from '@Components/Sheet';
 import { Tap } from '@Components/Tap';
-import { usePlanner } from '@Hooks/usePlanner';
+import { isRinging, usePlanner } from '@Hooks/usePlanner';
 import { useFormats, useTheme, useTints } from '@Hooks/useTheme';
 import { MS_PER_MINUTE } from '@Planner/time';
 
@@ -20,6 +20,13 @@ export function PickerTile(props: PickerTileProps) {
   const { is24Hour } = useFormats();
   const weekStart = usePlanner((state) => state.settings.weekStart);
   const [isOpen, setOpen] = useState(false);
+  const ringing = usePlanner(isRinging);
+
+  // Android's dialog is a window of its own, which would stay over the Alarm screen.
+  useEffect(() => {
+    if (ringing && Platform.OS === 'android')
+      DateTimePickerAndroid.dismiss(mode).catch(console.warn);
+  }, [ringing, mode]);
 
   // The picker works in UTC, where every wall-clock time exists once and no zone can go stale.
   const picker = {
