@@ -4,6 +4,7 @@ import {
   anyOf,
   BY,
   HOUR_WORD,
+  MONTH,
   NUMBER_WORD,
   numberNamed,
   TODAY,
@@ -123,10 +124,12 @@ const noonOrMidnight = rule(
 
 const ENDS_WITH_DAY = new RegExp(`\\b(?:${TODAY}|${TOMORROW}|${WEEKDAY})$`);
 const RANGE_END = `(\\d\\d?)(?:[:.](\\d\\d))? ?(${HALF_DAY})?`;
+/** "7pm until 1 March" */
+const NOT_A_DATE = `(?!\\d\\d? (?:of )?${MONTH}(?![a-z]))`;
 
 /** A reminder rings at the start of "2-4pm". */
 const range = rule(
-  `(from |at |between )?${RANGE_END}(?: ?- ?| (?:to|${UNTIL}) |(?<=between \\S+) and )${RANGE_END}${END}`,
+  `(from |at |between )?${RANGE_END}(?: ?- ?| (?:to|${UNTIL}) |(?<=between \\S+) and )${NOT_A_DATE}${RANGE_END}${END}`,
   (match) => {
     const [words, lead, hour = '', minute, halfDay, lastHour = '', lastMinute, lastHalfDay] = match;
     const last = timeNamed(lastHour, Number(lastMinute ?? 0), lastHalfDay);
