@@ -82,7 +82,7 @@ test('an ignored repeat has one overdue row, whose earlier ones can be skipped',
   await app.open();
   await app.load(backup([task('Drops', '2026-12-31T08:00', { repeat: 'daily' })]));
   await expect(app.rows('+6 earlier')).toHaveCount(1);
-  await app.tap(/^Skip 6 earlier/);
+  await app.tap(/Skip them/);
   await expect(app.rows('earlier')).toHaveCount(0);
   await app.tap('Undo');
   await expect(app.rows('+6 earlier')).toHaveCount(1);

@@ -12,6 +12,8 @@ import { Words } from './Words';
 interface Props extends TapProps {
   icon?: IconName;
   label: string;
+  /** Beside the label, or under it when there is no room. */
+  value?: ReactNode;
   detail?: string;
   tone?: ThemeColour;
   /** In place of the chevron. */
@@ -19,12 +21,15 @@ interface Props extends TapProps {
 }
 
 /** A rounded row with an icon, a label and a chevron. */
-export function LinkRow({ icon, label, detail, tone, after, style, ...rest }: Props) {
+export function LinkRow({ icon, label, value, detail, tone, after, style, ...rest }: Props) {
   return (
     <Tap style={[useCardStyles().line, style]} {...rest}>
       {icon && <Icon name={icon} tone={tone} />}
       <View style={layout.fill}>
-        <Words tone={tone}>{label}</Words>
+        <View style={layout.spread}>
+          <Words tone={tone}>{label}</Words>
+          {value}
+        </View>
         {detail !== undefined && (
           <Words size="small" tone={tone ?? 'muted'}>
             {detail}

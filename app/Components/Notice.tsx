@@ -12,7 +12,7 @@ export function Notice({ text, tone = 'danger' }: { text: string; tone?: 'danger
   return (
     <View role="alert" style={layout.row}>
       <Icon name="alert-circle" size={18} tone={tone} />
-      <Words size="small" tone={tone}>
+      <Words size="small" tone={tone} maxScale={1.5}>
         {text}
       </Words>
     </View>

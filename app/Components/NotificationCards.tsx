@@ -93,5 +93,5 @@ const useStyles = themedStyles((theme) => ({
   cards: { gap: GAP, padding: GUTTER },
   card: { paddingLeft: GUTTER, paddingBottom: GUTTER, borderWidth: 1, borderRadius: RADIUS },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, paddingRight: GUTTER },
-  button: { flexGrow: 1, flexBasis: 130 },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: 130 },
 }));

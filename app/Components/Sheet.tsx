@@ -71,6 +71,9 @@ export function Sheet({ title, onClose, children }: Props) {
           <BottomSheet
             {...UNSPOKEN}
             topInset={top}
+            // Room for over-dragging would let a browser scroll the sheet off its seat.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             animationConfigs={OPENING}
             enablePanDownToClose={onClose !== undefined}
             onClose={onClose}

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FRAME_WIDTH, THEMES } from '@Constants/theme';
+import { FRAME_WIDTH } from '@Constants/theme';
+import { useTheme } from '@Hooks/useTheme';
 import { AnalyticsScreen } from '@Screens/Analytics';
 import { CalendarScreen } from '@Screens/Calendar';
 import { SettingsScreen } from '@Screens/Settings';
@@ -14,8 +15,6 @@ import { CurvedBar, unscaled } from './CurvedBar';
 import { TabButton } from './TabButton';
 
 const BAR_HEIGHT = 64;
-/** The same in both themes. */
-const { tabBar } = THEMES.dark;
 
 /** A tab that is not showing is not mounted, so a change costs it nothing. */
 function WhileSelected({ name, children }: { name: string; children: ReactNode }) {
@@ -23,6 +22,7 @@ function WhileSelected({ name, children }: { name: string; children: ReactNode }
 }
 
 export function Tabs() {
+  const { tabBar, background } = useTheme();
   const window = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const width = Platform.OS === 'web' ? Math.min(window.width, FRAME_WIDTH) : window.width;
@@ -35,7 +35,7 @@ export function Tabs() {
       circleWidth={unscaled(ADD_BUTTON_SIZE)}
       bgColor={tabBar}
       borderTopLeftRight
-      shadowStyle={{ borderBottomWidth: bottom, borderColor: tabBar }}
+      shadowStyle={{ borderBottomWidth: bottom, borderColor: tabBar, backgroundColor: background }}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
         <WhileSelected name={route.name}>{children}</WhileSelected>

@@ -23,7 +23,7 @@ export const ListHeading = memo(function ListHeading({ heading, count, tone }: H
   }
   return (
     <View style={[layout.spread, styles.large]}>
-      <Words role="heading" aria-level={2} size="title" tone={tone}>
+      <Words role="heading" aria-level={2} size="title" maxScale={1.5} tone={tone}>
         {heading}
       </Words>
       <Words size="small" tone="muted">

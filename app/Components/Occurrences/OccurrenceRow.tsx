@@ -46,6 +46,7 @@ export const OccurrenceRow = memo(function OccurrenceRow(props: Props) {
   const title = titleOf(occurrence);
   const isDone = state?.status === 'done';
   const detail = isDone ? theme.muted : tints.text;
+  const skip = earlier === 1 ? 'Skip it' : 'Skip them';
   const repeat = isRepeating(task) ? `, repeats ${task.repeat}` : '';
 
   return (
@@ -103,13 +104,13 @@ export const OccurrenceRow = memo(function OccurrenceRow(props: Props) {
         </View>
         {earlier > 0 && (
           <Tap
-            aria-label={`Skip ${earlier} earlier of ${title}`}
+            aria-label={`+${earlier} earlier, ${skip}: ${title}`}
             onPress={() => attempt(() => planner().skipEarlier(ref))}
             style={[styles.earlier, { borderColor: theme.background }]}
           >
             <Words size="small">+{earlier} earlier</Words>
             <Words size="small" strong colour={tints.text}>
-              {earlier === 1 ? 'Skip it' : 'Skip them'}
+              {skip}
             </Words>
           </Tap>
         )}

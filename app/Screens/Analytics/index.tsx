@@ -79,7 +79,7 @@ export function AnalyticsScreen() {
         <EmptyState
           picture={<Icon name="stats-chart" size={56} tone="accentText" />}
           title="Complete a task to see stats"
-          hint="Your completion rate, streak and colours will show here."
+          hint="Your rate, streak and colours will show here."
         />
       )}
     </Page>

@@ -3,7 +3,6 @@ import { ScrollView, View } from 'react-native';
 
 import { Banners } from '@Components/AlarmHealth/Banners';
 import { Dot } from '@Components/Dot';
-import { Icon } from '@Components/Icon';
 import { layout } from '@Components/layout';
 import { LinkRow } from '@Components/LinkRow';
 import { Page, useContentPadding } from '@Components/Page';
@@ -51,13 +50,10 @@ export function SettingsScreen() {
             icon="color-palette-outline"
             label="Default colour"
             onPress={() => setChoosingColour(true)}
-            after={
+            value={
               <View style={layout.row}>
                 <Dot colour={settings.defaultColour} size={20} />
-                <Words tone="muted" maxScale={1.2}>
-                  {colourName(settings.defaultColour)}
-                </Words>
-                <Icon name="chevron-forward" size={20} />
+                <Words tone="muted">{colourName(settings.defaultColour)}</Words>
               </View>
             }
           />

@@ -64,14 +64,14 @@ export const DayCell = memo(function DayCell(props: Props) {
           {dayOfMonth(day)}
         </Words>
       </View>
-      <View style={styles.dots}>
+      <View aria-hidden style={styles.dots}>
         {count > 0 &&
           dots
             .split(' ')
             .map((dot, index) => (
               <Dot
                 key={index}
-                size={7}
+                size={6}
                 colour={tintsOf(dot.replace(DONE_MARK, ''), theme).dot}
                 dimmed={dot.endsWith(DONE_MARK)}
               />

@@ -33,8 +33,7 @@ export const WhenFields = memo(function WhenFields({ startAt, colour, problem, o
   const now = usePlanner((state) => state.now);
   const day = dayOf(startAt);
   const soon = toWall(now.instant + SOON_MINUTES * MS_PER_MINUTE, now.zone);
-  // From the day after tomorrow, so that no two chips name the same day.
-  const comingDays = [SATURDAY, MONDAY].map((weekday) => comingWeekday(now.day + 2, weekday));
+  const comingDays = [SATURDAY, MONDAY].map((weekday) => comingWeekday(now.day + 1, weekday));
   const days = [
     { label: 'Today', date: now.day },
     { label: 'Tomorrow', date: now.day + 1 },
