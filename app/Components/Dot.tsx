@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { styleCache } from './styleCache';
+
 interface Props {
   colour: string;
   size?: number;
@@ -7,18 +9,14 @@ interface Props {
   dimmed?: boolean;
 }
 
-export function Dot({ colour, size = 10, hollow, dimmed }: Props) {
-  const paint = hollow ? { borderWidth: 2, borderColor: colour } : { backgroundColor: colour };
-  return (
-    <View
-      testID="dot"
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        opacity: dimmed ? 0.4 : 1,
-        ...paint,
-      }}
-    />
-  );
-}
+const styleFor = styleCache((colour: string, size: number, hollow?: boolean, dimmed?: boolean) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  opacity: dimmed ? 0.4 : 1,
+  ...(hollow ? { borderWidth: 2, borderColor: colour } : { backgroundColor: colour }),
+}));
+
+export const Dot = ({ colour, size = 10, hollow, dimmed }: Props) => (
+  <View testID="dot" style={styleFor(colour, size, hollow, dimmed)} />
+);

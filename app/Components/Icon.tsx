@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import type { ThemeColour } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
@@ -15,7 +16,7 @@ interface Props {
 export const ICON_FONT = Ionicons.font;
 
 /** Always decoration: the control around it has the name. */
-export function Icon({ name, size = 22, tone = 'text', colour }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text', colour }: Props) {
   const theme = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colour ?? theme[tone]} />;
-}
+});

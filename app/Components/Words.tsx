@@ -1,8 +1,10 @@
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONTS, type ThemeColour, TYPE_SIZES } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
 import { fontSize } from '@Services/Display/fontSize';
+
+import { styleCache } from './styleCache';
 
 type Size = keyof typeof TYPE_SIZES;
 
@@ -22,24 +24,19 @@ export const textStyle = (size: Size, strong = false, maxScale?: number): TextSt
   fontSize: fontSize(TYPE_SIZES[size], maxScale),
 });
 
+const styleFor = styleCache(
+  (size: Size, color: string, strong?: boolean, centred?: boolean, maxScale?: number) => ({
+    ...textStyle(size, strong, maxScale),
+    color,
+    textAlign: centred ? 'center' : 'left',
+    flexShrink: 1,
+  }),
+);
+
 /** All text, in the app's typeface and scale. */
 export function Words(props: Props) {
   const { size = 'body', tone = 'text', colour, strong, centred, maxScale, style, ...rest } = props;
   const theme = useTheme();
-  return (
-    <Text
-      maxFontSizeMultiplier={maxScale}
-      style={[
-        centred ? styles.centred : styles.start,
-        { ...textStyle(size, strong, maxScale), color: colour ?? theme[tone] },
-        style,
-      ]}
-      {...rest}
-    />
-  );
+  const base = styleFor(size, colour ?? theme[tone], strong, centred, maxScale);
+  return <Text maxFontSizeMultiplier={maxScale} style={style ? [base, style] : base} {...rest} />;
 }
-
-const styles = StyleSheet.create({
-  start: { textAlign: 'left', flexShrink: 1 },
-  centred: { textAlign: 'center', flexShrink: 1 },
-});

@@ -1,9 +1,4 @@
-import { Platform } from 'react-native';
-import {
-  type CSSAnimationProperties,
-  LinearTransition,
-  useReducedMotion,
-} from 'react-native-reanimated';
+import { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
 const FADE_IN: CSSAnimationProperties = {
   animationName: { from: { opacity: 0 } },
@@ -11,6 +6,3 @@ const FADE_IN: CSSAnimationProperties = {
 };
 
 export const useFadeIn = () => (useReducedMotion() ? undefined : FADE_IN);
-
-/** Reanimated has no springs for layout in a browser. */
-export const REORDER = Platform.OS === 'web' ? undefined : LinearTransition.springify();

@@ -42,6 +42,8 @@ export const refOf = ({ task, occurrenceAt }: Occurrence): OccurrenceRef => ({
 
 export const titleOf = ({ task, state }: Occurrence): string => state?.overrideTitle ?? task.title;
 
+export const isDone = ({ state }: Occurrence): boolean => state?.status === 'done';
+
 /** When it rings: its snooze, else its moved time, else its original one. */
 export const effectiveAt = ({ state, dueAt }: Occurrence, zone: Zone): Instant =>
   state?.snoozedUntil ?? toInstant(dueAt, zone);

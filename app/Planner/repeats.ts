@@ -73,8 +73,12 @@ export function lastTimeBefore(timing: Timing, time: WallTime): WallTime | null 
   return count > 0 ? nthTime(timing, count - 1) : null;
 }
 
-export const occursAt = (timing: Timing, time: WallTime): boolean =>
-  firstTimeFrom(timing, time) === time;
+export function occursAt(timing: Timing, time: WallTime): boolean {
+  const { startAt, repeat, repeatUntil } = timing;
+  if (repeat === 'none' || repeat === 'monthly') return firstTimeFrom(timing, time) === time;
+  const isWithin = time >= startAt && (repeatUntil === null || time < timeOn(repeatUntil + 1));
+  return isWithin && (time - startAt) % STEP[repeat] === 0;
+}
 
 export const sameTiming = (a: Timing, b: Timing): boolean =>
   a.startAt === b.startAt &&

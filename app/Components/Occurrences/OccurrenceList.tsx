@@ -1,21 +1,20 @@
-import { type ReactElement, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { usePlanner } from '@Hooks/usePlanner';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useFormats } from '@Hooks/useTheme';
 import type { Occurrence } from '@Planner/occurrences';
-import { dayOf } from '@Planner/time';
+import { dayOf, timeOn } from '@Planner/time';
 import { statusWords, timeWords } from '@Planner/wording';
 import type { OccurrenceRef } from '@Types/records';
 import type { Day } from '@Types/time';
 import { capitalised } from '@Utils/text';
 
-import { REORDER } from '../motion';
 import { useContentPadding } from '../Page';
 import { type Heading, ListHeading } from './ListHeading';
 import { OccurrenceRow } from './OccurrenceRow';
+import { ReorderingList } from './ReorderingList';
 
 export type ListItem = Heading | (Occurrence & { earlier?: number });
 
@@ -24,17 +23,21 @@ interface Props {
   /** The days that the headings name. A row from any other day names its own. */
   firstDay: Day;
   lastDay?: Day;
+  /** About how far down the screen the first item is. */
+  top: number;
   header?: ReactElement;
   footer?: ReactElement | null;
   testID?: string;
 }
 
-const keyOf = (item: ListItem) =>
-  'heading' in item ? item.heading : `${item.task.id}@${item.occurrenceAt}`;
+/** The least that a row takes, with its margin. */
+const ROW_HEIGHT = 76;
+/** Sooner than a thumb can start to scroll. */
+const FILL_AFTER_MS = 200;
 
 /** The virtualised list of task cards that Today, Calendar and Analytics share. */
 export function OccurrenceList(props: Props) {
-  const { items, firstDay, lastDay = firstDay, header, footer, testID } = props;
+  const { items, firstDay, lastDay = firstDay, top, header, footer, testID } = props;
   const navigation = useStackNavigation();
   const formats = useFormats();
   const now = usePlanner((state) => state.now);
@@ -44,16 +47,30 @@ export function OccurrenceList(props: Props) {
     [navigation],
   );
 
+  // A new day draws the rows that are on the screen first, and the rest after.
+  const onScreen = Math.max(Math.ceil((useWindowDimensions().height - top) / ROW_HEIGHT), 2);
+  const [filledDay, setFilledDay] = useState<Day | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(setFilledDay, FILL_AFTER_MS, firstDay);
+    return () => clearTimeout(timer);
+  }, [firstDay]);
+
+  // Counted from the first day, so that a daily task keeps its row from one day to another.
+  const keyOf = useCallback(
+    (item: ListItem, index: number) => {
+      if ('heading' in item) return index === 0 ? 'first' : item.heading;
+      return `${item.task.id}@${item.occurrenceAt - timeOn(firstDay)}`;
+    },
+    [firstDay],
+  );
+
   const renderItem = useCallback(
     ({ item }: { item: ListItem }) => {
       if ('heading' in item) return <ListHeading {...item} />;
       const namedDay = Math.min(Math.max(dayOf(item.dueAt), firstDay), lastDay);
       return (
         <OccurrenceRow
-          task={item.task}
-          occurrenceAt={item.occurrenceAt}
-          state={item.state}
-          earlier={item.earlier ?? 0}
+          occurrence={item}
           time={capitalised(timeWords(item.dueAt, namedDay, now.day, formats))}
           status={statusWords(item, now, formats)}
           onOpen={open}
@@ -64,14 +81,13 @@ export function OccurrenceList(props: Props) {
   );
 
   return (
-    <Animated.FlatList
+    <ReorderingList
       testID={testID}
-      data={items}
+      data={filledDay === firstDay ? items : items.slice(0, onScreen)}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      itemLayoutAnimation={REORDER}
-      initialNumToRender={10}
-      maxToRenderPerBatch={6}
+      initialNumToRender={onScreen}
+      maxToRenderPerBatch={4}
       windowSize={3}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.grow, padding]}

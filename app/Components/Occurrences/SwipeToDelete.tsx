@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -45,14 +45,14 @@ export function SwipeToDelete({
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Animated.View style={[styles.row, useFadeIn()]}>
+      <View collapsable={false} style={styles.row}>
         {isSwiping && (
-          <Animated.View style={styles.behind}>
+          <View style={styles.behind}>
             <Icon name="trash" tone="white" />
-          </Animated.View>
+          </View>
         )}
-        <Animated.View style={shift}>{children}</Animated.View>
-      </Animated.View>
+        <Animated.View style={[shift, useFadeIn()]}>{children}</Animated.View>
+      </View>
     </GestureDetector>
   );
 }

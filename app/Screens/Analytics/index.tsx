@@ -58,6 +58,7 @@ export function AnalyticsScreen() {
         <OccurrenceList
           items={items}
           firstDay={chosen?.day ?? today}
+          top={480}
           header={
             <View style={[layout.stack, styles.heading]}>
               <Headlines analytics={analytics} />

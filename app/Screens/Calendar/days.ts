@@ -1,8 +1,10 @@
 import { useCallback } from 'react';
 
 import { useBook } from '@Hooks/useBook';
+import { usePlanner } from '@Hooks/usePlanner';
 import { type Book, inColours } from '@Planner/Book';
-import { occurrencesByDay } from '@Planner/occurrences';
+import { type CalendarPage, pageAround, type Span } from '@Planner/calendar';
+import { type Occurrence, occurrencesByDay } from '@Planner/occurrences';
 import { planner } from '@Stores/planner';
 import { useView } from '@Stores/view';
 import type { Day } from '@Types/time';
@@ -11,16 +13,22 @@ import type { Day } from '@Types/time';
 export const selectDay = (day: Day): void =>
   useView.setState({ calendarDay: day === planner().store.getState().now.day ? null : day });
 
-/** Each day's occurrences in the colours on show. */
-export function useOccurrencesByDay(firstDay: Day, dayCount: number) {
+export interface FilledPage extends CalendarPage {
+  /** Each day's occurrences, in the colours on show. */
+  days: Occurrence[][];
+}
+
+export function usePageAround(day: Day, span: Span): FilledPage {
   const colours = useView((view) => view.colours);
+  const weekStart = usePlanner((state) => state.settings.weekStart);
+  const { index, firstDay, dayCount } = pageAround(day, span, weekStart);
   return useBook(
     useCallback(
       (book: Book) => {
         const logs = inColours(book.near(firstDay, firstDay + dayCount - 1), colours);
-        return occurrencesByDay(logs, firstDay, dayCount);
+        return { index, firstDay, dayCount, days: occurrencesByDay(logs, firstDay, dayCount) };
       },
-      [firstDay, dayCount, colours],
+      [index, firstDay, dayCount, colours],
     ),
   );
 }

@@ -14,7 +14,7 @@ import { useView } from '@Stores/view';
 
 import { CalendarHeading } from './Components/CalendarHeading';
 import { Pager } from './Components/Pager';
-import { selectDay, useOccurrencesByDay } from './days';
+import { selectDay, usePageAround } from './days';
 
 export function CalendarScreen() {
   const navigation = useStackNavigation();
@@ -23,7 +23,8 @@ export function CalendarScreen() {
   const day = useView((view) => view.calendarDay) ?? today;
   const span = useView((view) => view.calendarSpan);
   const isFiltered = useView((view) => view.colours.length > 0);
-  const [due] = useOccurrencesByDay(day, 1);
+  const page = usePageAround(day, span);
+  const due = page.days[day - page.firstDay];
   const items = useMemo(
     () => [{ heading: longDayWords(day, today, formats), count: due?.length }, ...(due ?? [])],
     [day, today, formats, due],
@@ -41,7 +42,8 @@ export function CalendarScreen() {
         testID="day-list"
         items={items}
         firstDay={day}
-        header={<Pager key={span} day={day} span={span} onTurn={turn} />}
+        top={span === 'month' ? 400 : 190}
+        header={<Pager key={span} page={page} day={day} span={span} onTurn={turn} />}
         footer={
           items.length > 1 ? null : (
             <EmptyState

@@ -7,6 +7,7 @@ import { Page } from '@Components/Page';
 import { useBook } from '@Hooks/useBook';
 import { useFormats } from '@Hooks/useTheme';
 import { type Book, inColours } from '@Planner/Book';
+import { isDone } from '@Planner/occurrences';
 import { agendaOf, agendaTasks } from '@Planner/today';
 import { useView } from '@Stores/view';
 import type { Moment } from '@Types/time';
@@ -33,7 +34,7 @@ export function TodayScreen() {
     ),
   );
   const items = useMemo(() => agendaItems(agenda, formats), [agenda, formats]);
-  const done = agenda.today.filter(({ state }) => state?.status === 'done').length;
+  const done = agenda.today.filter(isDone).length;
 
   return (
     <Page>
@@ -47,6 +48,7 @@ export function TodayScreen() {
         items={items}
         firstDay={agenda.day}
         lastDay={Infinity}
+        top={100}
         header={HEADER}
         footer={items.length === 0 ? <NothingDue /> : null}
       />

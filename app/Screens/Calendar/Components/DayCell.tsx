@@ -6,7 +6,7 @@ import { Tap } from '@Components/Tap';
 import { Words } from '@Components/Words';
 import { PILL } from '@Constants/theme';
 import { themedStyles, useFormats, useTheme } from '@Hooks/useTheme';
-import type { Occurrence } from '@Planner/occurrences';
+import { isDone, type Occurrence } from '@Planner/occurrences';
 import { dayOfMonth } from '@Planner/time';
 import { dayText } from '@Planner/timeText';
 import type { Day } from '@Types/time';
@@ -17,8 +17,6 @@ import { selectDay } from '../days';
 
 const DOT_LIMIT = 3;
 const DONE_MARK = '✓';
-
-const isDone = ({ state }: Occurrence) => state?.status === 'done';
 
 /** Plain values, so that a cell is drawn again only when it would look different. */
 export function marksOf(due: Occurrence[]) {

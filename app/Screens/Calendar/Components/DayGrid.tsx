@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Words } from '@Components/Words';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
-import type { CalendarPage } from '@Planner/calendar';
 import { monthOf } from '@Planner/time';
 import type { Day } from '@Types/time';
 
-import { useOccurrencesByDay } from '../days';
+import type { FilledPage } from '../days';
 import { DayCell, marksOf } from './DayCell';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
@@ -33,9 +32,9 @@ export function Weekdays({ firstDay }: { firstDay: Day }) {
   );
 }
 
-export function DayGrid({ firstDay, dayCount, selected }: CalendarPage & { selected: Day }) {
+export function DayGrid({ page, selected }: { page: FilledPage; selected: Day }) {
+  const { firstDay, dayCount, days } = page;
   const today = usePlanner((state) => state.now.day);
-  const days = useOccurrencesByDay(firstDay, dayCount);
   const marks = useMemo(() => days.map(marksOf), [days]);
   const cells = marks.map((mark, offset) => {
     const day = firstDay + offset;

@@ -11,11 +11,11 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { GAP, GUTTER } from '@Constants/theme';
-import { usePlanner } from '@Hooks/usePlanner';
-import { dayAfterPaging, pageAround, type Span } from '@Planner/calendar';
+import { dayAfterPaging, type Span } from '@Planner/calendar';
 import { ignoreClickAfterDrag } from '@Services/Display/dragClicks';
 import type { Day } from '@Types/time';
 
+import { type FilledPage, usePageAround } from '../days';
 import { DayGrid, Weekdays } from './DayGrid';
 
 const START_DISTANCE = 12;
@@ -28,30 +28,33 @@ const NUDGE = 0.2;
 const SETTLING = { duration: 180 };
 
 interface SlideProps {
-  /** How many pages from the one in the layout's flow. */
-  steps: number;
+  isBeside?: boolean;
   index: number;
   position: SharedValue<number>;
   children: ReactNode;
 }
 
-function Slide({ steps, index, position, children }: SlideProps) {
+function Slide({ isBeside, index, position, children }: SlideProps) {
   const shift = useAnimatedStyle(() => ({
     transform: [{ translateX: `${clamp(index - position.get(), -1, 1) * 100}%` }],
   }));
-  return <Animated.View style={[steps !== 0 && styles.beside, shift]}>{children}</Animated.View>;
+  return <Animated.View style={[isBeside && styles.beside, shift]}>{children}</Animated.View>;
+}
+
+function Neighbour({ day, span }: { day: Day; span: Span }) {
+  return <DayGrid page={usePageAround(day, span)} selected={day} />;
 }
 
 interface Props {
+  page: FilledPage;
   day: Day;
   span: Span;
   onTurn: (steps: number) => void;
 }
 
 /** The grid, which follows the finger. Its neighbours are drawn only during a drag. */
-export function Pager({ day, span, onTurn }: Props) {
-  const weekStart = usePlanner((state) => state.settings.weekStart);
-  const { index, firstDay } = pageAround(day, span, weekStart);
+export function Pager({ page, day, span, onTurn }: Props) {
+  const { index, firstDay } = page;
   /** In pages, so that a page stays where it is when it becomes the current one. */
   const position = useSharedValue(index);
   const width = useSharedValue(1);
@@ -90,14 +93,15 @@ export function Pager({ day, span, onTurn }: Props) {
       >
         <Weekdays firstDay={firstDay} />
         <View>
-          {(isDragging ? [-1, 0, 1] : [0]).map((steps) => {
-            const selected = dayAfterPaging(day, span, steps);
-            return (
-              <Slide key={steps} steps={steps} index={index + steps} position={position}>
-                <DayGrid {...pageAround(selected, span, weekStart)} selected={selected} />
+          <Slide index={index} position={position}>
+            <DayGrid page={page} selected={day} />
+          </Slide>
+          {isDragging &&
+            [-1, 1].map((steps) => (
+              <Slide key={steps} isBeside index={index + steps} position={position}>
+                <Neighbour day={dayAfterPaging(day, span, steps)} span={span} />
               </Slide>
-            );
-          })}
+            ))}
         </View>
       </View>
     </GestureDetector>
