@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { styleCache } from './styleCache';
@@ -17,6 +18,6 @@ const styleFor = styleCache((colour: string, size: number, hollow?: boolean, dim
   ...(hollow ? { borderWidth: 2, borderColor: colour } : { backgroundColor: colour }),
 }));
 
-export const Dot = ({ colour, size = 10, hollow, dimmed }: Props) => (
-  <View testID="dot" style={styleFor(colour, size, hollow, dimmed)} />
-);
+export const Dot = memo(function Dot({ colour, size = 10, hollow, dimmed }: Props) {
+  return <View testID="dot" style={styleFor(colour, size, hollow, dimmed)} />;
+});

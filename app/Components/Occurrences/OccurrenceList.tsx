@@ -50,6 +50,7 @@ export function OccurrenceList(props: Props) {
   // A new day draws the rows that are on the screen first, and the rest after.
   const onScreen = Math.max(Math.ceil((useWindowDimensions().height - top) / ROW_HEIGHT), 2);
   const [filledDay, setFilledDay] = useState<Day | null>(null);
+  const [scrolledDay, setScrolledDay] = useState<Day | null>(null);
   useEffect(() => {
     const timer = setTimeout(setFilledDay, FILL_AFTER_MS, firstDay);
     return () => clearTimeout(timer);
@@ -88,7 +89,10 @@ export function OccurrenceList(props: Props) {
       renderItem={renderItem}
       initialNumToRender={onScreen}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      // Rows are kept ready further ahead once they are likely to be needed.
+      windowSize={scrolledDay === firstDay ? 5 : 2}
+      onScroll={() => setScrolledDay(firstDay)}
+      removeClippedSubviews={false}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.grow, padding]}
       ListHeaderComponent={header}

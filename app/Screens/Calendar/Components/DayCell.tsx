@@ -27,6 +27,31 @@ export function marksOf(due: Occurrence[]) {
   return { dots, count: due.length, doneCount: due.filter(isDone).length };
 }
 
+const Marks = memo(function Marks({ dots, more }: { dots: string; more: number }) {
+  const theme = useTheme();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.dots}>
+      {dots !== '' &&
+        dots
+          .split(' ')
+          .map((dot, index) => (
+            <Dot
+              key={index}
+              size={6}
+              colour={tintsOf(dot.replace(DONE_MARK, ''), theme).dot}
+              dimmed={dot.endsWith(DONE_MARK)}
+            />
+          ))}
+      {more > 0 && (
+        <Words size="caption" tone="muted" maxScale={1} numberOfLines={1} style={styles.more}>
+          +{more}
+        </Words>
+      )}
+    </View>
+  );
+});
+
 interface Props extends ReturnType<typeof marksOf> {
   day: Day;
   isToday: boolean;
@@ -36,7 +61,6 @@ interface Props extends ReturnType<typeof marksOf> {
 
 export const DayCell = memo(function DayCell(props: Props) {
   const { day, dots, count, doneCount, isToday, isSelected, isOutside } = props;
-  const theme = useTheme();
   const styles = useStyles();
   const formats = useFormats();
   const spoken = [
@@ -62,24 +86,7 @@ export const DayCell = memo(function DayCell(props: Props) {
           {dayOfMonth(day)}
         </Words>
       </View>
-      <View aria-hidden style={styles.dots}>
-        {count > 0 &&
-          dots
-            .split(' ')
-            .map((dot, index) => (
-              <Dot
-                key={index}
-                size={6}
-                colour={tintsOf(dot.replace(DONE_MARK, ''), theme).dot}
-                dimmed={dot.endsWith(DONE_MARK)}
-              />
-            ))}
-        {count > DOT_LIMIT && (
-          <Words size="caption" tone="muted" maxScale={1} numberOfLines={1} style={styles.more}>
-            +{count - DOT_LIMIT}
-          </Words>
-        )}
-      </View>
+      <Marks dots={dots} more={Math.max(count - DOT_LIMIT, 0)} />
     </Tap>
   );
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Words } from '@Components/Words';
@@ -12,7 +12,7 @@ import { DayCell, marksOf } from './DayCell';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
-export function Weekdays({ firstDay }: { firstDay: Day }) {
+export const Weekdays = memo(function Weekdays({ first }: { first: Day }) {
   const formats = useFormats();
   return (
     <View aria-hidden style={[styles.week, styles.weekdays]}>
@@ -25,12 +25,12 @@ export function Weekdays({ firstDay }: { firstDay: Day }) {
           maxScale={1.3}
           style={styles.weekday}
         >
-          {formats.shortWeekday(firstDay + offset)}
+          {formats.shortWeekday(first + offset)}
         </Words>
       ))}
     </View>
   );
-}
+});
 
 export function DayGrid({ page, selected }: { page: FilledPage; selected: Day }) {
   const { firstDay, dayCount, days } = page;

@@ -91,7 +91,7 @@ export function Pager({ page, day, span, onTurn }: Props) {
         style={styles.pager}
         onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
       >
-        <Weekdays firstDay={firstDay} />
+        <Weekdays first={firstDay % 7} />
         <View>
           <Slide index={index} position={position}>
             <DayGrid page={page} selected={day} />
