@@ -5,7 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,17 +13,19 @@ import { FRAME_WIDTH, GUTTER, PILL } from '@Constants/theme';
 import { isRinging, usePlanner } from '@Hooks/usePlanner';
 import { themedStyles } from '@Hooks/useTheme';
 
-import { layout } from './layout';
 import { Words } from './Words';
 
 interface Props {
   title: string;
   /** Absent while the sheet must stay. */
   onClose?: () => void;
+  /** For a sheet with a text field, which must stay above the keyboard. */
+  tall?: boolean;
   children: ReactNode;
 }
 
 const OPENING = { duration: 200 };
+const TALL = { snapPoints: ['85%'], enableDynamicSizing: false };
 
 // The library's own parts call themselves sliders to a screen reader.
 const UNSPOKEN = { accessible: null, accessibilityRole: null, accessibilityLabel: null };
@@ -49,7 +51,7 @@ function Handle() {
 }
 
 /** A bottom sheet, open for as long as it is rendered. A full-screen alarm closes it. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, onClose, tall, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const ringing = usePlanner(isRinging);
@@ -66,32 +68,32 @@ export function Sheet({ title, onClose, children }: Props) {
       aria-label={title}
       onRequestClose={() => onClose?.()}
     >
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <GestureHandlerRootView style={styles.frame}>
-          <BottomSheet
-            {...UNSPOKEN}
-            topInset={top}
-            // Room for over-dragging would let a browser scroll the sheet off its seat.
-            enableOverDrag={false}
-            overDragResistanceFactor={0}
-            animationConfigs={OPENING}
-            enablePanDownToClose={onClose !== undefined}
-            onClose={onClose}
-            backdropComponent={onClose && Backdrop}
-            backgroundComponent={Ground}
-            handleComponent={Handle}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: bottom + GUTTER }]}>
-                <Words role="heading" size="title" strong>
-                  {title}
-                </Words>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
+      <GestureHandlerRootView style={styles.frame}>
+        <BottomSheet
+          {...UNSPOKEN}
+          {...(tall && TALL)}
+          topInset={top}
+          enableContentPanningGesture={false}
+          // Room for over-dragging would let a browser scroll the sheet off its seat.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          animationConfigs={OPENING}
+          enablePanDownToClose={onClose !== undefined}
+          onClose={onClose}
+          backdropComponent={onClose && Backdrop}
+          backgroundComponent={Ground}
+          handleComponent={Handle}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: bottom + GUTTER }]}>
+              <Words role="heading" size="title" strong>
+                {title}
+              </Words>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

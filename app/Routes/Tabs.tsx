@@ -33,6 +33,8 @@ export function Tabs() {
       width={width}
       height={unscaled(BAR_HEIGHT)}
       circleWidth={unscaled(ADD_BUTTON_SIZE)}
+      // Keeps the closed notch above the page, which a flattened view would not.
+      style={{ zIndex: 0 }}
       bgColor={tabBar}
       borderTopLeftRight
       shadowStyle={{ borderBottomWidth: bottom, borderColor: tabBar, backgroundColor: background }}

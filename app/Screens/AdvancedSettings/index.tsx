@@ -24,7 +24,10 @@ export function AdvancedSettingsScreen() {
   return (
     <Page>
       <PageBar title="Advanced settings" />
-      <ScrollView contentContainerStyle={[layout.stack, useContentPadding('tabs')]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.stack, useContentPadding('tabs')]}
+      >
         <UnreadableNote />
         <Section name="Alarms" />
         <ToggleRow

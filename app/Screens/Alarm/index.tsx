@@ -3,10 +3,12 @@ import { useEffect, useState } from 'react';
 import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@Components/Button';
+import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { layout } from '@Components/layout';
+import { Notice } from '@Components/Notice';
 import { Page, useContentPadding } from '@Components/Page';
-import { attempt } from '@Components/Toasts/toast';
+import { attempt, toastFailure } from '@Components/Toasts/toast';
 import { Words } from '@Components/Words';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats, useTheme, useTints } from '@Hooks/useTheme';
@@ -14,6 +16,7 @@ import { dayOf } from '@Planner/time';
 import { longDayWords } from '@Planner/wording';
 import { planner } from '@Stores/planner';
 import type { AlarmAction, Alert } from '@Types/alarms';
+import { messageOf } from '@Utils/text';
 
 const silence = (alerts: Alert[]) =>
   Promise.all(alerts.map((alert) => planner().device.silence(alert)));
@@ -32,6 +35,8 @@ export function AlarmScreen() {
   const [total, setTotal] = useState(ringing.length);
   if (ringing.length > total) setTotal(ringing.length);
 
+  const [failure, setFailure] = useState<string | null>(null);
+
   useEffect(() => {
     // Back leaves each alarm as a notification: it is neither Done nor skip.
     const back = BackHandler.addEventListener('hardwareBackPress', () =>
@@ -41,11 +46,16 @@ export function AlarmScreen() {
   }, []);
 
   if (!alert) return null;
-  const answer = (action: AlarmAction['action']) =>
-    attempt(async () => {
+  const answer = async (action: AlarmAction['action']) => {
+    try {
       await planner().device.answer(alert, action);
       if (action === 'open') await silence(others);
-    });
+    } catch (error) {
+      // The screen may stay or go, and a toast shows only once it has gone.
+      setFailure(messageOf(error));
+      toastFailure(error);
+    }
+  };
   const outlined = { fill, onFill };
 
   return (
@@ -80,6 +90,11 @@ export function AlarmScreen() {
             {alert.title}
           </Words>
         </View>
+        {failure !== null && (
+          <Card>
+            <Notice text={failure} />
+          </Card>
+        )}
         <Button
           size="title"
           label="Done"

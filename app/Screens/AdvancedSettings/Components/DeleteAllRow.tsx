@@ -32,7 +32,7 @@ export function DeleteAllRow() {
         onPress={() => setTyped('')}
       />
       {typed !== null && (
-        <Sheet title="Delete all data?" onClose={close}>
+        <Sheet tall title="Delete all data?" onClose={close}>
           <Words tone="muted">
             Every task, its history, your settings and all alarms go for good. Type {WORD} to
             confirm.

@@ -40,7 +40,7 @@ export function CalendarHeading({ day, span, onTurn }: Props) {
           onPress={() => setJumping(true)}
           style={[layout.row, styles.month]}
         >
-          <Words size="display" maxScale={1.3} aria-live="polite">
+          <Words size="display" maxScale={1.3} aria-live="polite" accessibilityLiveRegion="polite">
             {formats.month(month)}
           </Words>
           <Icon name="chevron-down" size={18} tone="muted" />

@@ -30,7 +30,13 @@ export function MonthSheet({ month, onChoose, onClose }: Props) {
           disabled={year === FIRST_YEAR}
           onPress={() => setYear(year - 1)}
         />
-        <Words size="display" centred aria-live="polite" style={layout.fill}>
+        <Words
+          size="display"
+          centred
+          aria-live="polite"
+          accessibilityLiveRegion="polite"
+          style={layout.fill}
+        >
           {year}
         </Words>
         <IconButton

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
@@ -33,6 +34,7 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited?: O
   const leaveAfter = useLeaving(form.hasChanges);
   const tints = useTints(draft.colour);
   const padding = useContentPadding('nothing');
+  const homeBar = useSafeAreaInsets().bottom;
   const titleInput = useRef<TextInput>(null);
   const scroller = useRef<ScrollView>(null);
   const [hasTriedToSave, setTriedToSave] = useState(false);
@@ -56,7 +58,8 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited?: O
     );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+    // The keyboard covers the home bar, whose room the footer would otherwise keep.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={layout.fill}>
       <PageBar title={edited ? 'Edit task' : 'New task'} colour={tints.text}>
         {edited && (
           <>
