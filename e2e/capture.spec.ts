@@ -221,3 +221,27 @@ test.describe('on an American phone', () => {
     await app.expectArmed(['2027-01-08T20:00']);
   });
 });
+
+test('the phrase parser and zod run when first used, not at start-up', async ({ app, page }) => {
+  await page.coverage.startJSCoverage({ resetOnNavigation: false });
+  await app.open();
+  await app.tap('Add task');
+  const [bundle] = (await page.coverage.stopJSCoverage()).filter(({ url }) => url.endsWith('.js'));
+  // Each module is one function, which has run if anything in it has.
+  const hasRun = (words) => {
+    const at = bundle.source.indexOf(words);
+    const around = bundle.functions
+      .map(({ ranges: [whole] }) => whole)
+      .filter(
+        ({ startOffset, endOffset }) => startOffset > 0 && startOffset < at && at < endOffset,
+      );
+    expect(around).not.toEqual([]);
+    return around.some(({ count }) => count > 0);
+  };
+  expect(hasRun('Title is required')).toBe(true);
+  expect(['is not a time such as', 'ENMonthNameParser', '$ZodType'].map(hasRun)).toEqual([
+    false,
+    false,
+    false,
+  ]);
+});

@@ -9,7 +9,7 @@ import { dayOf, MS_PER_DAY } from './time';
 import { toInstant, toWall } from './zone';
 
 /** How many of the task's own times have passed. A clock change can make that one more or less. */
-export function countPassed(task: Task, now: Moment): number {
+function countPassed(task: Task, now: Moment): number {
   const count = countBefore(task, now.wall + 1);
   const hasPassed = (index: number) => toInstant(nthTime(task, index), now.zone) <= now.instant;
   const { zone, instant } = now;

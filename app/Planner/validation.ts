@@ -20,7 +20,7 @@ export const tidyDraft = (draft: TaskDraft): TaskDraft => ({
   anchorDay: fittingAnchor(draft),
 });
 
-export function titleProblem(title: string): string | undefined {
+function titleProblem(title: string): string | undefined {
   if (title.trim() === '') return 'Title is required';
   if (isLongerThan(title.trim(), TITLE_LIMIT)) {
     return `Title must be ${TITLE_LIMIT} characters or fewer`;
@@ -28,7 +28,7 @@ export function titleProblem(title: string): string | undefined {
   return undefined;
 }
 
-export const dayProblem = (day: Day): string | undefined =>
+const dayProblem = (day: Day): string | undefined =>
   day < FIRST_DAY || day > LAST_DAY
     ? `Date must be between ${FIRST_YEAR} and ${LAST_YEAR}`
     : undefined;

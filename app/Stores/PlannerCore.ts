@@ -19,9 +19,8 @@ export interface Surroundings {
 }
 
 export interface PlannerState {
-  /** Changed in place; `revision` rises each time. */
+  /** Changed in place; each change comes with a new `now`. */
   book: Book;
-  revision: number;
   settings: Settings;
   /** The one clock reading that every screen shares. */
   now: Moment;
@@ -56,7 +55,6 @@ export class PlannerCore {
     this.alarms = new AlarmTopUp(device, clock, this.repository, new AlarmRows(keyValue));
     this.store = createStore<PlannerState>(() => ({
       ...this.stored(),
-      revision: 0,
       permission: null,
       nextAlarm: null,
       armedCount: 0,
@@ -125,7 +123,7 @@ export class PlannerCore {
   }
 
   publish(): void {
-    this.store.setState(({ revision }) => ({ ...this.stored(), revision: revision + 1 }));
+    this.store.setState(this.stored());
   }
 
   private stored() {

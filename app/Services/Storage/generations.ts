@@ -12,7 +12,7 @@ import {
   writeTogether,
 } from './keyValue';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 /** Refuses a store that a newer release wrote, and marks a new one as ours. */
 export function checkSchema(store: KeyValue): void {
