@@ -43,7 +43,7 @@ const overflowingText = (page) =>
       .filter((text) => {
         const box = text.getBoundingClientRect();
         const holder = text.closest('button, [role=switch], body').getBoundingClientRect();
-        if (box.width === 0 || text.matches('input, textarea')) return false;
+        if (box.width <= 1 || text.matches('input, textarea')) return false;
         const spills = text.scrollWidth > text.clientWidth + 1;
         return spills || box.left < holder.left - 1 || box.right > holder.right + 1;
       })

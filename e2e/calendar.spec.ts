@@ -121,7 +121,7 @@ test('Week keeps the selected day, and the heading jumps to a month and year', a
   await expect(app.day('2027-01-21')).toHaveAttribute('aria-pressed', 'true');
   await app.tap(/jump to a month/);
   await app.tap('Next year');
-  await app.tap('February 2028');
+  await app.tap('Feb');
   await expect(app.day('2028-02-29')).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 
 import { Dot } from '@Components/Dot';
 import { Tap } from '@Components/Tap';
@@ -67,17 +67,25 @@ export const DayCell = memo(function DayCell(props: Props) {
     `${formats.weekday(day)} ${formats.longDate(day)}`,
     count > 0 ? counted(count, 'task') : 'no tasks',
     doneCount > 0 && `${doneCount} done`,
-  ];
+  ]
+    .filter(Boolean)
+    .join(', ');
+  // On the web a label must contain the text that it replaces, and "+2" is not worth speaking.
+  const speaksByText = Platform.OS === 'web' && count > DOT_LIMIT;
   return (
     <Tap
       testID={`day-${dayText(day)}`}
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={speaksByText ? undefined : spoken}
       aria-current={isToday ? 'date' : undefined}
       selected={isSelected}
       onPress={() => selectDay(day)}
       style={styles.cell}
     >
-      <View style={[styles.date, isToday && styles.today, isSelected && styles.selected]}>
+      {speaksByText && <Text style={styles.unseen}>{spoken}</Text>}
+      <View
+        aria-hidden
+        style={[styles.date, isToday && styles.today, isSelected && styles.selected]}
+      >
         <Words
           strong={!isOutside}
           maxScale={1.4}
@@ -114,5 +122,6 @@ const useStyles = themedStyles((theme) => ({
     columnGap: 2,
     maxWidth: '100%',
   },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   more: { flexShrink: 0 },
 }));

@@ -51,7 +51,6 @@ export function MonthSheet({ month, onChoose, onClose }: Props) {
           <Button
             key={each}
             label={formats.shortMonth(each)}
-            aria-label={formats.month(each)}
             kind={each === month ? 'primary' : 'plain'}
             selected={each === month}
             style={styles.month}
