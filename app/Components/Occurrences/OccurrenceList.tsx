@@ -32,6 +32,7 @@ interface Props {
 
 /** The least that a row takes, with its margin. */
 const ROW_HEIGHT = 76;
+const SHORT_LIST = 20;
 /** Sooner than a thumb can start to scroll. */
 const FILL_AFTER_MS = 200;
 
@@ -89,8 +90,8 @@ export function OccurrenceList(props: Props) {
       renderItem={renderItem}
       initialNumToRender={onScreen}
       maxToRenderPerBatch={4}
-      // Rows are kept ready further ahead once they are likely to be needed.
-      windowSize={scrolledDay === firstDay ? 5 : 2}
+      // A long list keeps rows ready further ahead only once it has been scrolled.
+      windowSize={scrolledDay === firstDay || items.length <= SHORT_LIST ? 5 : 1.3}
       onScroll={() => setScrolledDay(firstDay)}
       removeClippedSubviews={false}
       showsVerticalScrollIndicator={false}
