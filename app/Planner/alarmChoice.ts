@@ -5,7 +5,7 @@ import { compareText, insertSorted, type Order, removeSorted } from '@Utils/sort
 
 import type { Book } from './Book';
 import { effectiveAt, type Occurrence, titleOf } from './occurrences';
-import { comingUp } from './openOccurrences';
+import { comingUp, silentUntil } from './openOccurrences';
 import type { TaskLog } from './TaskLog';
 
 export interface WantedAlarm {
@@ -43,14 +43,19 @@ const earliestFirst: Order<WantedAlarm> = (a, b) => a.fireAt - b.fireAt || compa
 /** Each task's next 2 alarms in firing order, kept up one task at a time. */
 export class AlarmQueue {
   private readonly byTask = new Map<string, WantedAlarm[]>();
-  private readonly queue: WantedAlarm[];
+  private readonly queue: WantedAlarm[] = [];
+  /** The tasks that have not yet come near the front of the queue, soonest last. */
+  private readonly waiting: { taskId: string; until: Instant }[];
 
   constructor(
     private readonly book: Book,
     private asOf: Moment,
   ) {
-    for (const log of book.unfinished()) this.byTask.set(log.task.id, wantedFor(log, asOf));
-    this.queue = [...this.byTask.values()].flat().sort(earliestFirst);
+    this.waiting = book
+      .unfinished()
+      .map((log) => ({ taskId: log.task.id, until: silentUntil(log, asOf) }))
+      .filter(({ until }) => until < Infinity)
+      .sort((a, b) => b.until - a.until);
   }
 
   /** False once the book, the zone or a clock set back calls for a new queue. */
@@ -65,6 +70,11 @@ export class AlarmQueue {
     for (const taskId of changedTaskIds) this.renew(taskId);
     while (this.queue[0] && this.queue[0].fireAt <= now.instant) {
       this.renew(this.queue[0].alarm.taskId);
+    }
+    for (let next = this.waiting.at(-1); next; next = this.waiting.at(-1)) {
+      if (next.until > (this.queue[ALARM_LIMIT - 1]?.fireAt ?? Infinity)) break;
+      this.renew(next.taskId);
+      this.waiting.pop();
     }
     return this.queue.slice(0, ALARM_LIMIT);
   }

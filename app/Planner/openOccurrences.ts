@@ -1,5 +1,5 @@
 import type { OccurrenceState, Task } from '@Types/records';
-import type { Day, Moment, WallTime } from '@Types/time';
+import type { Day, Instant, Moment, WallTime } from '@Types/time';
 
 import { byDueTime, effectiveAt, type Occurrence, occurrenceOf } from './occurrences';
 import { countAll, countBefore, nthTime } from './repeats';
@@ -48,6 +48,13 @@ export function comingUp(log: TaskLog, now: Moment, limit: number): Occurrence[]
   const moved = ahead.filter(({ state }) => !state?.snoozedUntil);
   const snoozed = ahead.filter(({ state }) => state?.snoozedUntil);
   return [...inPlace, ...moved].sort(byDueTime).slice(0, limit).concat(snoozed);
+}
+
+/** A time before which the task cannot ring again, found without reading its history. */
+export function silentUntil({ task, displaced }: TaskLog, now: Moment): Instant {
+  if (displaced.length > 0) return now.instant;
+  const passed = countPassed(task, now);
+  return passed < countAll(task) ? toInstant(nthTime(task, passed), now.zone) : Infinity;
 }
 
 export interface Backlog {
