@@ -17,6 +17,7 @@ export class Book {
   private readonly byColour = new Groups<string, TaskLog>();
   private readonly repeats = new Set<TaskLog>();
   private readonly openOneOffs = new Set<TaskLog>();
+  private readonly seriesPut: string[] = [];
 
   constructor(logs: Iterable<TaskLog> = []) {
     for (const log of logs) this.put(log);
@@ -24,6 +25,15 @@ export class Book {
 
   get size(): number {
     return this.byId.size;
+  }
+
+  /** Grows with every change. */
+  get version(): number {
+    return this.seriesPut.length;
+  }
+
+  seriesChangedSince(version: number): Set<string> {
+    return new Set(this.seriesPut.slice(version));
   }
 
   get(taskId: string): TaskLog | undefined {
@@ -62,6 +72,7 @@ export class Book {
   put(log: TaskLog): void {
     const { id, seriesId, repeat, deletedAt } = log.task;
     this.remove(id);
+    this.seriesPut.push(seriesId);
     if (deletedAt !== null) return;
     this.byId.set(id, log);
     this.bySeries.add(seriesId, log);

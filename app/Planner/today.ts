@@ -1,9 +1,16 @@
 import { UPCOMING_DAYS } from '@Constants/limits';
-import type { Day, Moment } from '@Types/time';
+import type { Day, Instant, Moment } from '@Types/time';
 import { insertSorted } from '@Utils/sorted';
 
 import type { Book } from './Book';
-import { byDueTime, type Occurrence, occurrencesByDay, type Status, statusOf } from './occurrences';
+import {
+  byDueTime,
+  effectiveAt,
+  type Occurrence,
+  occurrencesByDay,
+  type Status,
+  statusOf,
+} from './occurrences';
 import { backlogOf, displacedOf, tickedBetween } from './openOccurrences';
 import type { TaskLog } from './TaskLog';
 import { dayOf } from './time';
@@ -20,6 +27,7 @@ export interface Agenda {
   today: Occurrence[];
   /** Tomorrow and the six days after. */
   upcoming: Occurrence[][];
+  noSnoozeEndsBefore: Instant;
 }
 
 /** The tasks that can be on the agenda. Finished one-offs of other weeks are not among them. */
@@ -36,17 +44,22 @@ export function agendaOf(logs: readonly TaskLog[], now: Moment): Agenda {
   const [today = [], ...upcoming] = days.map((due, index) =>
     due.filter((each) => (index > 0 && !each.state) || isListedOnItsDay(statusOf(each, now))),
   );
-  // An earlier day's occurrence is today's business while snoozed, and once ticked off today.
+  let noSnoozeEndsBefore = Infinity;
   for (const log of logs) {
+    const snoozed = displacedOf(log).filter((each) => statusOf(each, now) === 'snoozed');
+    for (const each of snoozed) {
+      noSnoozeEndsBefore = Math.min(noSnoozeEndsBefore, effectiveAt(each, now.zone));
+    }
+    // An earlier day's occurrence is today's business while snoozed, and once ticked off today.
     const carried = [
-      ...displacedOf(log).filter((each) => statusOf(each, now) === 'snoozed'),
+      ...snoozed,
       ...tickedBetween(log, now.day, now.day, now).map((tick) => tick.occurrence),
     ];
     for (const occurrence of carried) {
       if (dayOf(occurrence.dueAt) < now.day) insertSorted(today, occurrence, byDueTime);
     }
   }
-  return { day: now.day, overdue: overdueRows(logs, now), today, upcoming };
+  return { day: now.day, overdue: overdueRows(logs, now), today, upcoming, noSnoozeEndsBefore };
 }
 
 /** One row per series: its latest overdue occurrence. */

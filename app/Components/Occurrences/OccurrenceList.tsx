@@ -1,11 +1,12 @@
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { usePlanner } from '@Hooks/usePlanner';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useFormats } from '@Hooks/useTheme';
-import type { Occurrence } from '@Planner/occurrences';
-import { dayOf, timeOn } from '@Planner/time';
+import { type Occurrence, refOf } from '@Planner/occurrences';
+import { refKey } from '@Planner/states';
+import { dayOf } from '@Planner/time';
 import { statusWords, timeWords } from '@Planner/wording';
 import type { OccurrenceRef } from '@Types/records';
 import type { Day } from '@Types/time';
@@ -36,6 +37,22 @@ const SHORT_LIST = 20;
 /** Sooner than a thumb can start to scroll. */
 const FILL_AFTER_MS = 200;
 
+/** Keys in order of first appearance, so that a new day refills the rows that are already drawn. */
+function useRowKeys(firstDay: Day) {
+  const given = useRef({ firstDay, keys: new Map<string, string>() });
+  return useCallback(
+    (item: ListItem) => {
+      if (given.current.firstDay !== firstDay) given.current = { firstDay, keys: new Map() };
+      const { keys } = given.current;
+      const name = 'heading' in item ? item.heading : refKey(refOf(item));
+      const key = keys.get(name) ?? String(keys.size);
+      keys.set(name, key);
+      return key;
+    },
+    [firstDay],
+  );
+}
+
 /** The virtualised list of task cards that Today, Calendar and Analytics share. */
 export function OccurrenceList(props: Props) {
   const { items, firstDay, lastDay = firstDay, top, header, footer, testID } = props;
@@ -57,14 +74,7 @@ export function OccurrenceList(props: Props) {
     return () => clearTimeout(timer);
   }, [firstDay]);
 
-  // Counted from the first day, so that a daily task keeps its row from one day to another.
-  const keyOf = useCallback(
-    (item: ListItem, index: number) => {
-      if ('heading' in item) return index === 0 ? 'first' : item.heading;
-      return `${item.task.id}@${item.occurrenceAt - timeOn(firstDay)}`;
-    },
-    [firstDay],
-  );
+  const keyOf = useRowKeys(firstDay);
 
   const renderItem = useCallback(
     ({ item }: { item: ListItem }) => {

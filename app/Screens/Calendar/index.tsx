@@ -14,7 +14,7 @@ import { useView } from '@Stores/view';
 
 import { CalendarHeading } from './Components/CalendarHeading';
 import { Pager } from './Components/Pager';
-import { selectDay, usePageAround } from './days';
+import { selectDay, useNeighboursReady, usePages } from './days';
 
 export function CalendarScreen() {
   const navigation = useStackNavigation();
@@ -23,7 +23,9 @@ export function CalendarScreen() {
   const day = useView((view) => view.calendarDay) ?? today;
   const span = useView((view) => view.calendarSpan);
   const isFiltered = useView((view) => view.colours.length > 0);
-  const page = usePageAround(day, span);
+  const pageAt = usePages(span);
+  const page = pageAt(day);
+  useNeighboursReady(page, span, pageAt);
   const due = page.days[day - page.firstDay];
   const items = useMemo(
     () => [{ heading: longDayWords(day, today, formats), count: due?.length }, ...(due ?? [])],
@@ -43,7 +45,7 @@ export function CalendarScreen() {
         items={items}
         firstDay={day}
         top={span === 'month' ? 400 : 190}
-        header={<Pager key={span} page={page} day={day} span={span} onTurn={turn} />}
+        header={<Pager key={span} pageAt={pageAt} day={day} span={span} onTurn={turn} />}
         footer={
           items.length > 1 ? null : (
             <EmptyState

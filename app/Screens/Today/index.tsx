@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { Banners } from '@Components/AlarmHealth/Banners';
 import { ColourFilter } from '@Components/ColourFilter';
@@ -6,11 +6,9 @@ import { OccurrenceList } from '@Components/Occurrences/OccurrenceList';
 import { Page } from '@Components/Page';
 import { useBook } from '@Hooks/useBook';
 import { useFormats } from '@Hooks/useTheme';
-import { type Book, inColours } from '@Planner/Book';
 import { isDone } from '@Planner/occurrences';
-import { agendaOf, agendaTasks } from '@Planner/today';
+import { agendaReader } from '@Planner/readers';
 import { useView } from '@Stores/view';
-import type { Moment } from '@Types/time';
 
 import { agendaItems } from './agendaItems';
 import { BrowserNote } from './Components/BrowserNote';
@@ -27,12 +25,7 @@ const HEADER = (
 export function TodayScreen() {
   const formats = useFormats();
   const colours = useView((view) => view.colours);
-  const agenda = useBook(
-    useCallback(
-      (book: Book, now: Moment) => agendaOf(inColours(agendaTasks(book, now), colours), now),
-      [colours],
-    ),
-  );
+  const agenda = useBook(useMemo(() => agendaReader(colours), [colours]));
   const items = useMemo(() => agendaItems(agenda, formats), [agenda, formats]);
   const done = agenda.today.filter(isDone).length;
 

@@ -81,7 +81,11 @@ export const DayCell = memo(function DayCell(props: Props) {
       onPress={() => selectDay(day)}
       style={styles.cell}
     >
-      {speaksByText && <Text style={styles.unseen}>{spoken}</Text>}
+      {speaksByText && (
+        <Text numberOfLines={1} style={styles.unseen}>
+          {spoken}
+        </Text>
+      )}
       <View
         aria-hidden
         style={[styles.date, isToday && styles.today, isSelected && styles.selected]}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Words } from '@Components/Words';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
+import type { FilledPage } from '@Planner/readers';
 import { monthOf } from '@Planner/time';
 import type { Day } from '@Types/time';
 
-import type { FilledPage } from '../days';
 import { DayCell, marksOf } from './DayCell';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];

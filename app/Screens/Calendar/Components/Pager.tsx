@@ -15,7 +15,7 @@ import { dayAfterPaging, type Span } from '@Planner/calendar';
 import { ignoreClickAfterDrag } from '@Services/Display/dragClicks';
 import type { Day } from '@Types/time';
 
-import { type FilledPage, usePageAround } from '../days';
+import type { PageFinder } from '../days';
 import { DayGrid, Weekdays } from './DayGrid';
 
 const START_DISTANCE = 12;
@@ -41,20 +41,17 @@ function Slide({ isBeside, index, position, children }: SlideProps) {
   return <Animated.View style={[isBeside && styles.beside, shift]}>{children}</Animated.View>;
 }
 
-function Neighbour({ day, span }: { day: Day; span: Span }) {
-  return <DayGrid page={usePageAround(day, span)} selected={day} />;
-}
-
 interface Props {
-  page: FilledPage;
+  pageAt: PageFinder;
   day: Day;
   span: Span;
   onTurn: (steps: number) => void;
 }
 
 /** The grid, which follows the finger. Its neighbours are drawn only during a drag. */
-export function Pager({ page, day, span, onTurn }: Props) {
-  const { index, firstDay } = page;
+export function Pager({ pageAt, day, span, onTurn }: Props) {
+  const { index, firstDay } = pageAt(day);
+  const gridAround = (selected: Day) => <DayGrid page={pageAt(selected)} selected={selected} />;
   /** In pages, so that a page stays where it is when it becomes the current one. */
   const position = useSharedValue(index);
   const width = useSharedValue(1);
@@ -94,12 +91,12 @@ export function Pager({ page, day, span, onTurn }: Props) {
         <Weekdays first={firstDay % 7} />
         <View>
           <Slide index={index} position={position}>
-            <DayGrid page={page} selected={day} />
+            {gridAround(day)}
           </Slide>
           {isDragging &&
             [-1, 1].map((steps) => (
               <Slide key={steps} isBeside index={index + steps} position={position}>
-                <Neighbour day={dayAfterPaging(day, span, steps)} span={span} />
+                {gridAround(dayAfterPaging(day, span, steps))}
               </Slide>
             ))}
         </View>
