@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Platform, Text, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Dot } from '@Components/Dot';
 import { Tap } from '@Components/Tap';
@@ -70,24 +70,19 @@ export const DayCell = memo(function DayCell(props: Props) {
   ]
     .filter(Boolean)
     .join(', ');
-  // On the web a label must contain the text that it replaces, and "+2" is not worth speaking.
-  const speaksByText = Platform.OS === 'web' && count > DOT_LIMIT;
+  // On the web a button's own label must contain its text, and "+2" is not worth speaking.
+  const speaksByContent = Platform.OS === 'web' && count > DOT_LIMIT;
   return (
     <Tap
       testID={`day-${dayText(day)}`}
-      aria-label={speaksByText ? undefined : spoken}
+      aria-label={speaksByContent ? undefined : spoken}
       aria-current={isToday ? 'date' : undefined}
       selected={isSelected}
       onPress={() => selectDay(day)}
       style={styles.cell}
     >
-      {speaksByText && (
-        <Text numberOfLines={1} style={styles.unseen}>
-          {spoken}
-        </Text>
-      )}
       <View
-        aria-hidden
+        {...(speaksByContent ? { role: 'img', 'aria-label': spoken } : { 'aria-hidden': true })}
         style={[styles.date, isToday && styles.today, isSelected && styles.selected]}
       >
         <Words
@@ -126,6 +121,5 @@ const useStyles = themedStyles((theme) => ({
     columnGap: 2,
     maxWidth: '100%',
   },
-  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   more: { flexShrink: 0 },
 }));
