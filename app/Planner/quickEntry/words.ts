@@ -4,7 +4,7 @@ export const anyOf = (words: string): string => `(?:${words.trim().split(/\s+/).
 
 const WEEKDAY_STEMS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 export const FULL_WEEKDAY = anyOf(`sunday monday tuesday wednesday thursday friday saturday
-  wedn?sday wendsday wensday thurday thrusday tusday saterday`);
+  we[dn][den]{0,3}sday thurday thrusday tusday saterday`);
 export const WEEKDAY = `(?:${FULL_WEEKDAY}|${anyOf('sun mon tues? weds? thur?s? fri sat')}\\.?)`;
 
 /** 0 is Sunday. Two letters are enough, and survive the usual misspellings. */

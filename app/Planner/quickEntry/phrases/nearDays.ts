@@ -77,7 +77,7 @@ const unclearDay = rule(
 
 /** Names with a day or an hour in them. They mean nothing, and keep other rules off their words. */
 const nameWithDay = rule(
-  `${anyOf('black blue casual good cyber ash shrove palm easter maundy pancake mothering happy mrs?')} ${FULL_WEEKDAY}s?` +
+  `${anyOf('black blue casual good cyber ash shrove palm easter maundy pancake mothering happy freaky tgi mrs?')} ${FULL_WEEKDAY}s?` +
     `|sunday ${anyOf('roast school times papers? best league')}|usa today|high noon|1(?:-|[ -](?:to|on|2)[ -])1|[23] for [12]` +
     '|(?:(?:in|get|catch|avoid|enjoy|full) sun|get wed)(?! (?:at )?\\d)',
   () => found({}),

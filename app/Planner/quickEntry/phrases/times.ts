@@ -51,7 +51,10 @@ const withColon = rule(
   },
 );
 
-const MEASURING = /\b(?:bake|roast|oven|preheat|thermostat|heating|sell|priced?|valued?|wash)\b/;
+const PRICING = /\b(?:sell|bid|priced?|valued?)\b/;
+const MEASURING = new RegExp(
+  `\\b${anyOf('bake roast oven preheat thermostat heating wash')}\\b|${PRICING.source}`,
+);
 const MONEY = /\b(?:pay|rent|fees?|bill|owes?|transfer|give|send|lend|save|withdraw|costs?)\b/;
 
 // "at 5", "at five", "tomorrow 9"
@@ -73,7 +76,7 @@ const hourAndMinute = rule(
     const mayBeAmount =
       !hour.startsWith('0') && (at ? !mark && MEASURING.test(input) : MONEY.test(input));
     if (mayBeAmount || (!mark && minute % 5 !== 0)) return null;
-    if (at) return foundTime(time, 'closedOrPreceded');
+    if (at) return foundTime(time, PRICING.test(input) ? 'preceded' : 'closedOrPreceded');
     return foundTime(time, mark && minute % 15 === 0 ? 'neighbour' : 'preceded');
   },
 );
