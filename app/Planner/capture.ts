@@ -5,9 +5,9 @@ import { effectiveAt, type Occurrence } from './occurrences';
 import type { QuickEntry, QuickEntryField } from './quickEntry/types';
 import { firstTimeFrom } from './repeats';
 import { isAnswered } from './states';
-import { dayOf, minuteOfDay, nextFullHour, timeOn } from './time';
+import { dayOf, minuteOfDay, MS_PER_MINUTE, nextFullHour, timeOn } from './time';
 import { readDay, readMinute } from './timeText';
-import { toInstant } from './zone';
+import { toInstant, toWall } from './zone';
 
 const LAST_MINUTE = 1439;
 
@@ -34,6 +34,24 @@ export const byHandOf = ({ startAt, repeat, repeatUntil, anchorDay }: Timing): B
 export const isOverruled = (fields: QuickEntryField[], byHand: ByHand): boolean =>
   fields.length > 0 && fields.every((field) => byHand[field] !== undefined);
 
+/**
+ * What the clock reads when those minutes have gone by. A task cannot name the second pass of a
+ * doubled hour, and the first may be over already, so it gets the end of that hour.
+ */
+export function timeAfter(minutes: number, { instant, zone }: Moment): WallTime {
+  const then = instant + minutes * MS_PER_MINUTE;
+  const time = toWall(then, zone);
+  return then - toInstant(time, zone) < MS_PER_MINUTE ? time : nextFullHour(time);
+}
+
+function typedStart(typed: QuickEntry | null, now: Moment): [Day | null, number | null] {
+  if (typed?.minutesFromNow) {
+    const time = timeAfter(typed.minutesFromNow, now);
+    return [dayOf(time), minuteOfDay(time)];
+  }
+  return [typed?.date ? readDay(typed.date) : null, typed?.time ? readMinute(typed.time) : null];
+}
+
 function startOf(day: Day | null, minute: number | null, now: Moment): WallTime {
   const nextHour = nextFullHour(now.wall);
   if (minute !== null) {
@@ -56,8 +74,7 @@ export function timingOf(
   openedOn: Day | null,
   now: Moment,
 ): Timing {
-  const typedDay = typed?.date ? readDay(typed.date) : null;
-  const typedMinute = typed?.time ? readMinute(typed.time) : null;
+  const [typedDay, typedMinute] = typedStart(typed, now);
   const typedUntil = typed?.until ? readDay(typed.until) : null;
   const day = byHand.date ?? typedDay ?? (openedOn === now.day ? null : openedOn);
   return {

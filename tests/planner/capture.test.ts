@@ -30,6 +30,12 @@ describe("a new task's start", () => {
     [{ text: 'Gym at 18:00', openedOn: '2027-01-20' }, '2027-01-20T18:00'],
     [{ text: 'Gym tomorrow', openedOn: '2027-01-20' }, '2027-01-07T11:00'],
     [{ text: 'Gym tomorrow at 18:00', byHand: { date: day('2027-01-09') } }, '2027-01-09T18:00'],
+    [{ text: 'Pill in 8 hours' }, '2027-01-06T18:20'],
+    [{ text: 'Pill in 8 hours', byHand: { time: 1200 } }, '2027-01-06T20:00'],
+    // London's clocks go forward on 28 March and back on 31 October.
+    [{ now: '2027-03-27T22:00', text: 'Pill in 8 hours' }, '2027-03-28T07:00'],
+    [{ now: '2027-10-30T22:00', text: 'Pill in 8 hours' }, '2027-10-31T05:00'],
+    [{ now: '2027-10-31T01:50', text: 'Pill in 20 min' }, '2027-10-31T02:00'],
   ])('from %j is %s', (given, startAt) => {
     expect(wallText(timingFrom(given).startAt)).toBe(startAt);
   });

@@ -1,4 +1,4 @@
-import { dayOf } from '../time';
+import { dayOf, timeOn } from '../time';
 import { dayText, minuteText, readWall } from '../timeText';
 import { choose, meaningOf } from './choose';
 import { believable } from './context';
@@ -57,11 +57,13 @@ export function readQuickEntry(
       .filter(({ start, end }) => !read.some((phrase) => phrase.start < end && start < phrase.end))
       .map((span) => ({ ...span, fields: [] })),
   ].sort((a, b) => a.start - b.start);
+  const isCounted = means.time?.form === 'counted' && day !== null && minute !== null;
 
   return {
     title: titleWithout(typed, removed),
     date: day === null ? null : dayText(day),
     time: minute === null ? null : minuteText(minute),
+    minutesFromNow: isCounted ? timeOn(day, minute) - wall : null,
     repeat: !means.repeat || means.repeat === 'unsupported' ? 'none' : means.repeat,
     until: until === null ? null : dayText(until),
     unsupported: refused !== null,

@@ -18,6 +18,8 @@ export interface QuickEntry {
   title: string;
   date: string | null;
   time: string | null;
+  /** For "in 8 hours", which a clock change puts at another time than `date` and `time`. */
+  minutesFromNow: number | null;
   repeat: Repeat;
   until: string | null;
   /** The text asks for a repeat that the app cannot keep, so nothing was read. */

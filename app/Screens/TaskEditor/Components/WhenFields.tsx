@@ -8,10 +8,9 @@ import { Words } from '@Components/Words';
 import { GAP } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
-import type { ByHand } from '@Planner/capture';
-import { comingWeekday, dayOf, minuteOfDay, MS_PER_MINUTE } from '@Planner/time';
+import { type ByHand, timeAfter } from '@Planner/capture';
+import { comingWeekday, dayOf, minuteOfDay } from '@Planner/time';
 import { shortDayWords } from '@Planner/wording';
-import { toWall } from '@Planner/zone';
 import type { WallTime } from '@Types/time';
 
 import { PickerTile } from './PickerTile';
@@ -32,7 +31,7 @@ export const WhenFields = memo(function WhenFields({ startAt, colour, problem, o
   const formats = useFormats();
   const now = usePlanner((state) => state.now);
   const day = dayOf(startAt);
-  const soon = toWall(now.instant + SOON_MINUTES * MS_PER_MINUTE, now.zone);
+  const soon = timeAfter(SOON_MINUTES, now);
   const comingDays = [SATURDAY, MONDAY].map((weekday) => comingWeekday(now.day + 1, weekday));
   const days = [
     { label: 'Today', date: now.day },
