@@ -17,7 +17,6 @@ const ICONS = [
   ['icon', 1024, tile(0) + mark(0.68)],
   ['adaptive-icon', 1024, mark(0.5)],
   ['splash-logo', 512, tile(26) + mark(0.68)],
-  ['notification-icon', 96, mark(1.05)],
   ['favicon', 96, tile(22) + mark(0.8)],
 ];
 

@@ -1,7 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 
 /** A Wednesday. London's clocks show UTC in winter. */
-export const START = '2027-01-06T10:20';
+const START = '2027-01-06T10:20';
 
 /** The app as a person drives it. */
 export class App {

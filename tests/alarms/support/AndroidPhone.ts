@@ -7,7 +7,7 @@ import { AndroidDevice } from '@Services/Alarms/AndroidDevice';
 import { callJvm } from './jvm';
 
 /** How late the stand-in delivers an inexact alarm. */
-export const INEXACT_DELAY_MS = 20 * 60_000;
+const INEXACT_DELAY_MS = 20 * 60_000;
 
 const folders = [];
 afterAll(() => folders.forEach((folder) => rmSync(folder, { recursive: true })));
