@@ -16,6 +16,7 @@ export const layout = StyleSheet.create({
     columnGap: GAP,
   },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   tight: { flexDirection: 'row', alignItems: 'center' },
   stack: { gap: 10 },
   gutters: { paddingHorizontal: GUTTER },

@@ -32,7 +32,7 @@ export function ByDay({ analytics, chosenDay, onChoose }: Props) {
         <Words role="heading" aria-level={2} strong>
           By day
         </Words>
-        <View style={layout.wrap}>
+        <View style={layout.legend}>
           <Count value={done} label="done" tone="accentText" testID="stat-done" />
           <Count value={missed} label="missed" tone="danger" hollow testID="stat-missed" />
         </View>

@@ -33,7 +33,7 @@ export const TodayHeading = memo(function TodayHeading({ day, toDo, done }: Prop
           {longDayWords(day, day, formats)}
         </Words>
         {toDo + done > 0 && (
-          <View style={layout.wrap}>
+          <View style={layout.legend}>
             <Count value={toDo} label="to do" tone="accentText" />
             <Count value={done} label="done" tone="success" />
           </View>
