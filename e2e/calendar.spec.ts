@@ -162,4 +162,6 @@ test('a day with 200 occurrences draws only those near the screen', async ({ app
   await expect(app.day('2027-01-14')).toContainText('+197');
   await expect(app.rows().first()).toContainText('Job 0');
   expect(await app.rows().count()).toBeLessThan(50);
+  await app.scrollDownTo('Job 199');
+  await expect.poll(() => app.rows().count()).toBeLessThan(50);
 });

@@ -94,19 +94,16 @@ test('with tasks only in later weeks, Today says so', async ({ app }) => {
   await expect(app.text('Nothing due this week')).toBeVisible();
 });
 
-test('a long list is virtualised and scrolls to its end', async ({ app, page }) => {
+test('a long list is virtualised and scrolls to its end', async ({ app }) => {
   await app.open();
   const tasks = Array.from({ length: 150 }, (_, n) =>
     task(`Errand ${n}.`, daysAfter('2027-01-06T11:00', n / 24)),
   );
   await app.load(backup(tasks));
-  await app.rows('Errand 0.').hover();
+  await expect(app.rows('Errand 0.')).toBeVisible();
   expect(await app.rows().count()).toBeLessThan(50);
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(app.rows('Errand 149.')).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [50] });
-  expect(await app.rows().count()).toBeLessThan(50);
+  await app.scrollDownTo('Errand 149.');
+  await expect.poll(() => app.rows().count()).toBeLessThan(50);
 });
 
 test('check 12: with the network off, tasks are created, edited and completed', async ({

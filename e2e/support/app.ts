@@ -73,6 +73,15 @@ export class App {
     await this.page.mouse.up();
   }
 
+  /** Turns the wheel until the row is on the screen: a list draws it well before that. */
+  async scrollDownTo(text) {
+    await this.rows().first().hover();
+    await expect(async () => {
+      await this.page.mouse.wheel(0, 3000);
+      await expect(this.rows(text)).toBeInViewport({ timeout: 250 });
+    }).toPass({ intervals: [50] });
+  }
+
   async openAdvanced() {
     await this.tab('settings');
     await this.tap('Advanced settings');
