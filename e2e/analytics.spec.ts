@@ -25,14 +25,14 @@ const figures = (app) =>
 
 test('counts, rate, streak and colours follow the period', async ({ app, page }) => {
   await openAnalytics(app);
-  expect(await figures(app)).toEqual(['6', '2', '75%', '3']);
+  await expect.poll(() => figures(app)).toEqual(['6', '2', '75%', '3']);
   await expect(app.text('Down 11 points on the 7 days before')).toBeVisible();
   await expect(page.getByTestId('colour-tally')).toHaveText([
     'Teal · 1 task6 of 7 done · 86%',
     'Red · 1 task0 of 1 done · 0%',
   ]);
   await app.tap('30 days');
-  expect(await figures(app)).toEqual(['18', '3', '86%', '3']);
+  await expect.poll(() => figures(app)).toEqual(['18', '3', '86%', '3']);
 });
 
 test('a bar lists its day, where a late Done mends the figures', async ({ app, page }) => {
@@ -41,7 +41,7 @@ test('a bar lists its day, where a late Done mends the figures', async ({ app, p
   await expect(app.text('Sunday, 3 Jan')).toBeVisible();
   await expect(app.rows()).toHaveText([/Vitamins.*Missed/]);
   await app.tick('Vitamins');
-  expect(await figures(app)).toEqual(['7', '1', '88%', '5']);
+  await expect.poll(() => figures(app)).toEqual(['7', '1', '88%', '5']);
 });
 
 test('the chart has a list in words, and the most missed task opens its editor', async ({
@@ -62,5 +62,5 @@ test('a period with nothing to count shows a dash, not the empty state', async (
     backup([task('Old', '2026-06-01T09:00')], [state('Old', '2026-06-01T09:00', 'done')]),
   );
   await app.tab('analytics');
-  expect(await figures(app)).toEqual(['0', '0', '—', '0']);
+  await expect.poll(() => figures(app)).toEqual(['0', '0', '—', '0']);
 });

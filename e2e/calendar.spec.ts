@@ -34,11 +34,11 @@ test('check 6: a monthly task from 31 January has a dot on the last day of Febru
 }) => {
   await openCalendar(app, [task('Rent', '2027-01-31T09:00', { repeat: 'monthly' })]);
   await app.tap('Next month');
-  expect(await dotsOn(app, '2027-02-28')).toEqual([rgb(COLOURS.Indigo)]);
+  await expect.poll(() => dotsOn(app, '2027-02-28')).toEqual([rgb(COLOURS.Indigo)]);
   expect(await dotsOn(app, '2027-02-27')).toEqual([]);
   await app.tap('Next month');
+  await expect.poll(() => dotsOn(app, '2027-03-31')).toHaveLength(1);
   expect(await dotsOn(app, '2027-03-28')).toEqual([]);
-  expect(await dotsOn(app, '2027-03-31')).toHaveLength(1);
 });
 
 test('check 7: a day with 3 tasks lists them in time order, in their colours', async ({
