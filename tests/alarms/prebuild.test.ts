@@ -181,6 +181,15 @@ describe('iOS', () => {
     expect(read('ios/Planner/Info.plist')).not.toContain('remote-notification');
   });
 
+  test('starts from a scene, without which a build from Xcode 27 crashes at launch', () => {
+    expect(read('ios/Planner/Info.plist')).toMatch(
+      /UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate</s,
+    );
+    const delegate = read('ios/Planner/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
+  });
+
   test('may run the background top-up', () => {
     expect(read('ios/Planner/Info.plist')).toMatch(
       /BGTaskSchedulerPermittedIdentifiers.*<string>processing</s,
