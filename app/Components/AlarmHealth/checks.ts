@@ -40,8 +40,9 @@ export const CHANNEL: Check = {
   passes: ({ channelOpen }) => channelOpen,
   good: 'On',
   bad: 'Some alarms are blocked',
-  reason: 'One of Planner’s notification categories is turned off, so its alarms cannot show.',
-  steps: ['Go to system settings.', 'Turn the category on.', COME_BACK],
+  reason:
+    'One of Planner’s notification categories is off or silenced, so you may miss its alarms.',
+  steps: ['Go to system settings.', 'Turn the category on, with sound and pop-up.', COME_BACK],
 };
 
 export const EXACT: Check = {
