@@ -92,6 +92,7 @@ describe('Android permissions', () => {
       'USE_EXACT_ALARM',
       'USE_FULL_SCREEN_INTENT',
       'VIBRATE',
+      'WAKE_LOCK',
     ]);
   });
 
