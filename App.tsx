@@ -1,10 +1,10 @@
 import { useFonts } from 'expo-font';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashGuard } from '@Components/CrashGuard';
-import { ICON_FONT } from '@Components/Icon';
+import { CrashGuard } from '@Components/ui/CrashGuard';
+import { ICON_FONT } from '@Components/ui/Icon';
 import { FONTS } from '@Constants/theme';
 import { AppRoutes } from '@Routes/AppRoutes';
 import { LockScreenRoutes } from '@Routes/LockScreenRoutes';
@@ -19,9 +19,13 @@ function WhenReady({ children }: { children: ReactNode }) {
     [FONTS.strong]: strong,
     ...ICON_FONT,
   });
-  // Before the first screen is drawn, so that it is in the chosen theme.
-  useState(keepCurrent);
-  return hasFonts || fontError ? children : null;
+  // Opening the store can write to it, so it is not done while drawing.
+  const [isOpen, setOpen] = useState(false);
+  useLayoutEffect(() => {
+    keepCurrent();
+    setOpen(true);
+  }, []);
+  return isOpen && (hasFonts || fontError) ? children : null;
 }
 
 function Root({ children }: { children: ReactNode }) {

@@ -23,19 +23,18 @@ function alarmsOwed({ tasks, occurrenceStates }, now) {
     const times = new Set(
       states.filter((each) => each.overrideAt).map((each) => each.occurrenceAt),
     );
-    const start = new Date(`${task.startAt}Z`);
-    for (let days = 0; days < (task.repeat === 'none' ? 1 : 400); days++) {
+    const { frequency = 'none', on, end } = task.recurrence ?? {};
+    for (let days = 0; days < (frequency === 'none' ? 1 : 400) && end?.count !== 0; days++) {
       const time = daysAfter(task.startAt, days);
       const date = new Date(`${time}Z`).getUTCDate();
-      const anchor = task.anchorDay ?? start.getUTCDate();
       const endsMonth = daysAfter(time, 1).slice(8, 10) === '01';
       const occurs = {
         none: true,
         daily: true,
         weekly: days % 7 === 0,
-        monthly: date === anchor || (endsMonth && date < anchor),
-      }[task.repeat];
-      if (occurs && time.slice(0, 10) <= (task.repeatUntil ?? '9999')) times.add(time);
+        monthly: date === on?.date || (endsMonth && date < on?.date),
+      }[frequency];
+      if (occurs && time.slice(0, 10) <= (end?.until ?? '9999')) times.add(time);
     }
     const open = [...times]
       .map((time) => ({ time, state: states.find((each) => each.occurrenceAt === time) }))

@@ -106,7 +106,7 @@ test('a bad file is refused with its cause, and nothing changes', async ({ app }
   const good = backup([task('New', '2027-01-07T09:00')]);
   for (const [file, cause] of [
     [{ ...good, format: 'other' }, /not a Personal Planner Reminders backup/],
-    [{ ...good, version: 2 }, /newer version/],
+    [{ ...good, version: 3 }, /newer version/],
     [JSON.stringify(good).slice(0, 200), /cut short/],
     [backup([task('New', '2027-02-30T09:00')]), /Task 1.*startAt/],
   ]) {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { clampedDay, dayOfMonth, monthIn, monthOf, nextFullHour, weekdayOf } from '@Planner/time';
-import { dayText, readDay, readWall, wallText } from '@Planner/timeText';
-import { toInstant, toWall } from '@Planner/zone';
+import { dayText, readDay, readWall, wallText } from '@Planner/time/text';
+import { toInstant, toWall } from '@Planner/time/zone';
 
 import { wall, zoneNamed } from './support/time';
 

@@ -1,4 +1,4 @@
-import type { Settings } from '@Types/records';
+import type { Settings, TaskDetails } from '@Types/records';
 
 import { DEFAULT_COLOUR } from './swatches';
 
@@ -12,3 +12,10 @@ export const DEFAULT_SETTINGS: Settings = {
   vibrate: true,
   onboardingDone: false,
 };
+
+export const newDetails = (settings: Settings): TaskDetails => ({
+  title: '',
+  notes: null,
+  colour: settings.defaultColour,
+  fullScreen: settings.fullScreenDefault,
+});

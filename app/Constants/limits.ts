@@ -2,12 +2,20 @@
 export const TITLE_LIMIT = 100;
 export const NOTES_LIMIT = 1000;
 
+/** One character can carry any number of accents, so its size in UTF-16 units is bounded too. */
+export const UNITS_PER_CHARACTER = 20;
+
+export const INTERVAL_LIMIT = 999;
+export const TIMES_PER_DAY_LIMIT = 24;
+export const COUNT_LIMIT = 99_999;
+
 export const FIRST_YEAR = 1900;
 export const LAST_YEAR = 2200;
 
 export const ALARMS_PER_TASK = 2;
 export const ALARM_LIMIT = 50;
-export const RESERVE_DAYS = 366;
+/** An alarm plan reaches at least this far ahead. */
+export const PLAN_DAYS = 366;
 /** Past this many, one summary stands for the rest. */
 export const VISIBLE_ALERT_LIMIT = 20;
 

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import type { Theme } from '@Constants/theme';
-import { useLook } from '@Stores/look';
+import { useAppearance } from '@Stores/appearance';
 import { accentTints, type Tints, tintsOf } from '@Utils/tints';
 
-export const useTheme = (): Theme => useLook((look) => look.theme);
+export const useTheme = (): Theme => useAppearance((appearance) => appearance.theme);
 
-export const useFormats = () => useLook((look) => look.formats);
+export const useFormats = () => useAppearance((appearance) => appearance.formats);
 
 /** The shades of a task's colour, or of the accent when there is none. */
 export function useTints(colour?: string): Tints {

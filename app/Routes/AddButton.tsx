@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Icon } from '@Components/Icon';
-import { Tap } from '@Components/Tap';
+import { AppPressable } from '@Components/ui/AppPressable';
+import { Icon } from '@Components/ui/Icon';
 import { PILL } from '@Constants/theme';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { themedStyles } from '@Hooks/useTheme';
@@ -29,9 +29,9 @@ export function AddButton({ tab }: { tab: TabName }) {
     });
   return (
     <View style={styles.slot}>
-      <Tap aria-label="Add task" onPress={add} style={styles.button}>
+      <AppPressable aria-label="Add task" onPress={add} style={styles.button}>
         <Icon name="add" size={34} tone="white" />
-      </Tap>
+      </AppPressable>
     </View>
   );
 }

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { layout } from '@Components/layout';
-import { NotificationCards } from '@Components/NotificationCards';
-import { Questions } from '@Components/Questions';
+import { NotificationCards } from '@Components/Notifications/NotificationCards';
 import { Toasts } from '@Components/Toasts';
+import { layout } from '@Components/ui/layout';
+import { Questions } from '@Components/ui/Questions';
 import { AdvancedSettingsScreen } from '@Screens/AdvancedSettings';
 import { AlarmScreen } from '@Screens/Alarm';
 import { TaskEditorScreen } from '@Screens/TaskEditor';

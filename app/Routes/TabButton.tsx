@@ -1,7 +1,7 @@
-import { Icon } from '@Components/Icon';
-import { layout } from '@Components/layout';
-import { Tap } from '@Components/Tap';
-import { Words } from '@Components/Words';
+import { AppPressable } from '@Components/ui/AppPressable';
+import { AppText } from '@Components/ui/AppText';
+import { Icon } from '@Components/ui/Icon';
+import { layout } from '@Components/ui/layout';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import type { TabName } from '@Types/routes';
 
@@ -16,7 +16,7 @@ export function TabButton({ name, selected }: { name: TabName; selected: boolean
   const navigation = useStackNavigation();
   const tone = selected ? 'white' : 'tabIdle';
   return (
-    <Tap
+    <AppPressable
       testID={`tab-${name.toLowerCase()}`}
       aria-label={name}
       selected={selected}
@@ -24,9 +24,9 @@ export function TabButton({ name, selected }: { name: TabName; selected: boolean
       style={layout.centre}
     >
       <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
-      <Words size="caption" tone={tone} strong={selected} maxScale={1.1} numberOfLines={1}>
+      <AppText size="caption" tone={tone} strong={selected} maxScale={1.1} numberOfLines={1}>
         {name}
-      </Words>
-    </Tap>
+      </AppText>
+    </AppPressable>
   );
 }

@@ -1,152 +1,117 @@
-import { AlarmQueue, type WantedAlarm } from '@Planner/alarmChoice';
-import type { Book } from '@Planner/Book';
-import { reserveOf, reserveStamp, termOf } from '@Planner/reserve';
-import { TEST_TASK_ID } from '@Services/Alarms/testAlarm';
+import isEqual from 'fast-deep-equal';
+
+import { alarmPlanOf, planVersion } from '@Planner/reminders/alarmPlan';
+import { nextAlarms } from '@Planner/reminders/nextAlarms';
+import { RowScheduler } from '@Services/Alarms/shared/RowScheduler';
+import { TEST_TASK_ID } from '@Services/Alarms/shared/testAlarm';
 import type { AlarmRows } from '@Services/Storage/AlarmRows';
 import type { Repository } from '@Services/Storage/Repository';
-import type { AlarmDevice, AlarmPreferences, PermissionState, Reserve } from '@Types/alarms';
+import type { AlarmDevice, AlarmPreferences, PermissionState, TimedRing } from '@Types/alarms';
 import type { Clock } from '@Types/time';
-import { takeTurns } from '@Utils/turns';
+import { serialQueue } from '@Utils/serialQueue';
 
 /** Keeps each call across the native bridge small. */
-const TASKS_PER_HAND_OVER = 200;
+const PLANS_PER_CALL = 200;
 
 export interface TopUpResult {
   permission: PermissionState;
-  /** The armed alarms, earliest first. */
-  armed: WantedAlarm[];
+  /** The next 50 rings, earliest first. */
+  armed: TimedRing[];
 }
 
-/** Brings the platform's alarms and reserves in line with the book, touching only what differs. */
+/** Brings the platform's plans in line with the tasks, sending only those that differ. */
 export class AlarmTopUp {
-  private queue: AlarmQueue | undefined;
-  private checked: { book: Book; term: number } | undefined;
-  private configured = '';
-  private readonly toRequeue = new Set<string>();
-  private readonly toHandOver = new Set<string>();
-  /** Tasks that the platform knows nothing of, so that it need not be told to drop them. */
-  private readonly unheld = new Set<string>();
-  private readonly inTurn = takeTurns();
+  readonly scheduler: RowScheduler;
+
+  /** The version of each plan that the platform holds. Undefined until it has been asked. */
+  private held: Map<string, string> | undefined;
+  /** The version at which a task was found to have nothing to ring. */
+  private readonly silent = new Map<string, string>();
+  private preferences: AlarmPreferences | undefined;
+  private readonly enqueue = serialQueue();
 
   constructor(
     private readonly device: AlarmDevice,
     private readonly clock: Clock,
     private readonly repository: Repository,
-    private readonly rows: AlarmRows,
-  ) {}
-
-  noteChanged(taskIds: Iterable<string>): void {
-    for (const taskId of taskIds) {
-      this.toRequeue.add(taskId);
-      this.toHandOver.add(taskId);
-    }
+    rows: AlarmRows,
+  ) {
+    this.scheduler = new RowScheduler(device, rows);
   }
 
   /** What a failed run leaves undone, the next one does. */
   run(): Promise<TopUpResult> {
-    return this.inTurn(async () => {
-      const permission = await this.device.permissionState();
+    return this.enqueue(async () => {
+      const permission = await this.scheduler.permissionState();
       await this.configure(this.repository.settings);
-      await this.findStaleReserves();
-      await this.handOverReserves();
-      return { permission, armed: await this.arm(permission.canRing) };
+      await this.sendPlans();
+      const tasks = permission.canRing ? this.repository.taskIndex.unfinished() : [];
+      const armed = nextAlarms(tasks, this.clock.now());
+      await this.scheduler.list(armed);
+      return { permission, armed };
     });
   }
 
-  /** Has the next run hand over every reserve and arm every alarm afresh. */
-  distrustPlatform(): Promise<void> {
-    return this.inTurn(async () => {
-      this.noteChanged(this.repository.book.unfinished().map((log) => log.task.id));
-      this.checked = undefined;
-      this.configured = '';
-      await this.arm(false);
+  /** Has the next run send every plan, whatever the platform says that it holds. */
+  resendAll(): Promise<void> {
+    return this.enqueue(async () => {
+      this.forget();
+      this.held = new Map([...(await this.askPlatform()).keys()].map((taskId) => [taskId, '']));
     });
   }
 
   cancelAll(): Promise<void> {
-    return this.inTurn(async () => {
-      await this.device.cancelAll();
-      for (const row of this.rows.all()) this.rows.remove(row.id);
-      this.checked = undefined;
-      this.configured = '';
+    return this.enqueue(async () => {
+      this.forget();
+      await this.scheduler.cancelAll();
     });
+  }
+
+  private forget(): void {
+    this.held = undefined;
+    this.preferences = undefined;
+    this.silent.clear();
   }
 
   private async configure({ snoozeMinutes, sound, vibrate }: AlarmPreferences): Promise<void> {
     const preferences = { snoozeMinutes, sound, vibrate };
-    const wanted = JSON.stringify(preferences);
-    if (wanted !== this.configured) await this.device.configure(preferences);
-    this.configured = wanted;
+    if (!isEqual(preferences, this.preferences)) await this.device.configure(preferences);
+    this.preferences = preferences;
   }
 
-  /** Once per launch, book and term: compares what the platform holds with what it should. */
-  private async findStaleReserves(): Promise<void> {
-    const { book } = this.repository;
+  private async askPlatform(): Promise<Map<string, string>> {
+    const versions = new Map(Object.entries(await this.device.planVersions()));
+    versions.delete(TEST_TASK_ID);
+    return versions;
+  }
+
+  private async sendPlans(): Promise<void> {
+    const held = (this.held ??= await this.askPlatform());
+    const { taskIndex } = this.repository;
     const now = this.clock.now();
-    if (this.checked?.book === book && this.checked.term === termOf(now)) return;
-    const held = new Map(Object.entries(await this.device.reserve.held()));
-    for (const row of this.rows.all()) if (!held.get(row.taskId)) this.rows.remove(row.id);
-    held.delete(TEST_TASK_ID);
-    this.unheld.clear();
-    for (const log of book.unfinished()) {
-      if (!held.has(log.task.id)) this.unheld.add(log.task.id);
-      if (held.get(log.task.id) !== reserveStamp(log, now)) this.toHandOver.add(log.task.id);
-      held.delete(log.task.id);
-    }
-    for (const taskId of held.keys()) this.toHandOver.add(taskId);
-    this.checked = { book, term: termOf(now) };
-  }
-
-  private async handOverReserves(): Promise<void> {
-    while (this.toHandOver.size > 0) {
-      const now = this.clock.now();
-      const taskIds: string[] = [];
-      const reserves: Reserve[] = [];
-      const dropped: string[] = [];
-      for (const taskId of this.toHandOver) {
-        const log = this.repository.book.get(taskId);
-        const reserve = log && reserveOf(log, now);
-        this.toHandOver.delete(taskId);
-        if (this.unheld.delete(taskId) && !reserve) continue;
-        if (reserve) reserves.push(reserve);
-        else dropped.push(taskId);
-        if (taskIds.push(taskId) === TASKS_PER_HAND_OVER) break;
-      }
-      if (taskIds.length === 0) return;
-      try {
-        await this.device.reserve.replace(reserves, dropped);
-      } catch (error) {
-        for (const taskId of taskIds) this.toHandOver.add(taskId);
-        throw error;
+    const versions = new Map(
+      taskIndex.unfinished().map((history) => [history.task.id, planVersion(history, now)]),
+    );
+    const stale = [...new Set([...versions.keys(), ...held.keys()])].filter(
+      (taskId) => (held.get(taskId) ?? this.silent.get(taskId)) !== versions.get(taskId),
+    );
+    while (stale.length > 0) {
+      const taskIds = stale.splice(0, PLANS_PER_CALL);
+      const plans = taskIds.flatMap((taskId) => {
+        const history = taskIndex.get(taskId);
+        return (history && alarmPlanOf(history, now)) ?? [];
+      });
+      const planned = new Set(plans.map(({ taskId }) => taskId));
+      const unplanned = taskIds.filter((taskId) => !planned.has(taskId));
+      const dropped = unplanned.filter((taskId) => held.has(taskId));
+      // Should the call fail halfway, the platform may hold any version of these.
+      for (const taskId of planned) held.set(taskId, '');
+      if (plans.length + dropped.length > 0) await this.device.replacePlans(plans, dropped);
+      for (const { taskId, version } of plans) held.set(taskId, version);
+      for (const taskId of unplanned) {
+        held.delete(taskId);
+        this.silent.set(taskId, versions.get(taskId) ?? '');
       }
     }
-  }
-
-  private choose(): WantedAlarm[] {
-    const { book } = this.repository;
-    const now = this.clock.now();
-    if (!this.queue?.suits(book, now)) this.queue = new AlarmQueue(book, now);
-    const wanted = this.queue.choose(this.toRequeue, now);
-    this.toRequeue.clear();
-    return wanted;
-  }
-
-  private async arm(canRing: boolean): Promise<WantedAlarm[]> {
-    const wanted = canRing ? this.choose() : [];
-    const wantedById = new Map(wanted.map((each) => [each.id, each]));
-    for (const row of this.rows.all()) {
-      const match = wantedById.get(row.id);
-      if (match?.fireAt === row.fireAt && match.look === row.look) continue;
-      await this.device.cancel(row.systemNotificationId);
-      this.rows.remove(row.id);
-    }
-    for (const { id, fireAt, look, alarm } of wanted) {
-      if (this.rows.has(id)) continue;
-      const systemNotificationId = await this.device.schedule(alarm);
-      if (systemNotificationId === null) break;
-      const { taskId, occurrenceAt } = alarm;
-      this.rows.put({ id, taskId, occurrenceAt, fireAt, systemNotificationId, look });
-    }
-    return wanted.filter(({ id }) => this.rows.has(id));
   }
 }

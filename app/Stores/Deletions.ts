@@ -1,8 +1,8 @@
 import { UNDO_MS } from '@Constants/limits';
-import { skipEarlier } from '@Planner/answers';
-import { deletedTaskIds, inverseOf } from '@Planner/changes';
+import { type DeleteScope, planDelete, requireOccurrence } from '@Planner/editing/taskCommands';
 import { titleOf } from '@Planner/occurrences';
-import { type DeleteScope, planDelete, requireOccurrence } from '@Planner/plans';
+import { skipEarlier } from '@Planner/occurrences/statusChanges';
+import { deletedTaskIds, inverseOf } from '@Planner/tasks/changes';
 import type { Change, OccurrenceRef } from '@Types/records';
 import type { Instant } from '@Types/time';
 import { counted } from '@Utils/text';
@@ -26,27 +26,27 @@ export class Deletions {
   constructor(private readonly core: PlannerCore) {}
 
   remove(ref: OccurrenceRef, scope: DeleteScope): Promise<boolean> {
-    const book = this.core.currentBook();
-    const occurrence = requireOccurrence(book, ref);
-    const change = planDelete(book, occurrence, scope, this.core.clock.now());
+    const taskIndex = this.core.currentIndex();
+    const occurrence = requireOccurrence(taskIndex, ref);
+    const change = planDelete(taskIndex, occurrence, scope, this.core.clock.now());
     return this.apply(change, occurrence.task.seriesId, `Deleted “${titleOf(occurrence)}”`);
   }
 
   skipEarlier(ref: OccurrenceRef): Promise<boolean> {
-    const book = this.core.currentBook();
-    const occurrence = requireOccurrence(book, ref);
-    const change = skipEarlier(book, occurrence, this.core.clock.now());
+    const taskIndex = this.core.currentIndex();
+    const occurrence = requireOccurrence(taskIndex, ref);
+    const change = skipEarlier(taskIndex, occurrence, this.core.clock.now());
     const skipped = counted(change.states?.length ?? 0, 'earlier occurrence');
     return this.apply(change, occurrence.task.seriesId, `Skipped ${skipped}`);
   }
 
   undo(): Promise<unknown> {
-    this.core.currentBook();
+    this.core.currentIndex();
     const topUps: Promise<boolean>[] = [];
     try {
       for (let last = this.undoable.at(-1); last; last = this.undoable.at(-1)) {
         // Dated to the deletion, so that an alarm which fell due meanwhile still rings.
-        topUps.push(this.core.commit(last.inverse, last.at));
+        topUps.push(this.core.commit(last.inverse, { at: last.at, evenIfFull: true }));
         this.undoable.pop();
       }
     } finally {
@@ -60,16 +60,16 @@ export class Deletions {
     const isFinal = (each: Undoable) => seriesId === undefined || each.seriesId === seriesId;
     const final = this.undoable.filter(isFinal);
     if (final.length === 0) return;
-    this.core.currentBook();
+    this.core.currentIndex();
     this.core.repository.purge(final.flatMap((each) => each.taskIdsToPurge));
     this.undoable = this.undoable.filter((each) => !isFinal(each));
     this.show();
   }
 
   private apply(change: Change, seriesId: string, summary: string): Promise<boolean> {
-    const inverse = inverseOf(this.core.repository.book, change);
+    const inverse = inverseOf(this.core.repository.taskIndex, change);
     const at = this.core.clock.now().instant;
-    const topUp = this.core.commit(change, at);
+    const topUp = this.core.commit(change, { at, evenIfFull: true });
     this.undoable.push({ summary, seriesId, inverse, taskIdsToPurge: deletedTaskIds(change), at });
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.settle(), UNDO_MS);

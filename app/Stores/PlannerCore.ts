@@ -1,33 +1,32 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { WantedAlarm } from '@Planner/alarmChoice';
-import type { Book } from '@Planner/Book';
+import type { TaskIndex } from '@Planner/tasks/TaskIndex';
 import { AlarmRows } from '@Services/Storage/AlarmRows';
 import type { KeyValue } from '@Services/Storage/keyValue';
 import { Repository } from '@Services/Storage/Repository';
-import type { AlarmDevice, Alert, PermissionState } from '@Types/alarms';
+import type { AlarmDevice, Alert, PermissionState, TimedRing } from '@Types/alarms';
 import type { Change, OccurrenceRef, Settings } from '@Types/records';
 import type { Clock, Instant, Moment } from '@Types/time';
 import { messageOf } from '@Utils/text';
 
 import { AlarmTopUp } from './AlarmTopUp';
 
-export interface Surroundings {
+export interface Dependencies {
   keyValue: KeyValue;
   clock: Clock;
   device: AlarmDevice;
 }
 
 export interface PlannerState {
-  /** Changed in place; each change comes with a new `now`. */
-  book: Book;
+  /** A new object for each revision of the tasks. */
+  taskIndex: TaskIndex;
   settings: Settings;
   /** The one clock reading that every screen shares. */
   now: Moment;
   unreadableCount: number;
   /** Null until the first top-up has asked. */
   permission: PermissionState | null;
-  nextAlarm: WantedAlarm | null;
+  nextAlarm: TimedRing | null;
   armedCount: number;
   /** The last top-up failed, and the next will try again. */
   armingFails: boolean;
@@ -39,6 +38,12 @@ export interface PlannerState {
   openRequest: OccurrenceRef | null;
 }
 
+interface CommitOptions {
+  /** When the change counts as made, if not now. Rings that were due by then stay quiet. */
+  at?: Instant;
+  evenIfFull?: boolean;
+}
+
 /** The one road for a change: storage writes it, state follows, alarms top up. */
 export class PlannerCore {
   readonly clock: Clock;
@@ -47,7 +52,7 @@ export class PlannerCore {
   readonly alarms: AlarmTopUp;
   readonly store: StoreApi<PlannerState>;
 
-  constructor({ keyValue, clock, device }: Surroundings) {
+  constructor({ keyValue, clock, device }: Dependencies) {
     this.clock = clock;
     this.device = device;
     this.repository = new Repository(keyValue);
@@ -64,28 +69,25 @@ export class PlannerCore {
       undoable: [],
       openRequest: null,
     }));
-    this.repository.onPageLost = (taskId) => {
-      this.repository.recount(taskId);
-      this.publish();
-    };
+    this.repository.onRepaired = () => this.publish();
   }
 
-  /** The book as it is stored now, which another browser tab may have changed. */
-  currentBook(): Book {
+  /** The tasks as they are stored now, which another browser tab may have changed. */
+  currentIndex(): TaskIndex {
     if (this.repository.refresh()) this.publish();
-    return this.repository.book;
+    return this.repository.taskIndex;
   }
 
   /** Throws, and changes nothing, if the write fails. Resolves to whether alarms are in line. */
-  commit(change: Change, changedAt: Instant = this.clock.now().instant): Promise<boolean> {
-    const taskIds = this.repository.commit(change, changedAt);
-    this.alarms.noteChanged(taskIds);
-    if (taskIds.length > 0) this.publish();
+  commit(change: Change, { at, evenIfFull }: CommitOptions = {}): Promise<boolean> {
+    const before = this.repository.taskIndex;
+    this.repository.commit(change, at ?? this.clock.now().instant, evenIfFull);
+    if (this.repository.taskIndex !== before) this.publish();
     return this.topUp();
   }
 
   updateSettings(fields: Partial<Settings>): Promise<boolean> {
-    this.currentBook();
+    this.currentIndex();
     this.repository.saveSettings({ ...this.repository.settings, ...fields });
     this.store.setState({ settings: this.repository.settings });
     return this.topUp();
@@ -115,7 +117,7 @@ export class PlannerCore {
     this.store.setState({ lastFailure });
   }
 
-  /** Screens count in minutes, so they are disturbed once a minute. */
+  /** Screens show whole minutes, so `now` changes only when the minute or the zone has. */
   tick(): void {
     const now = this.clock.now();
     const shown = this.store.getState().now;
@@ -127,7 +129,7 @@ export class PlannerCore {
   }
 
   private stored() {
-    const { book, settings, unreadableCount } = this.repository;
-    return { book, settings, unreadableCount, now: this.clock.now() };
+    const { taskIndex, settings, unreadable } = this.repository;
+    return { taskIndex, settings, unreadableCount: unreadable.count, now: this.clock.now() };
   }
 }

@@ -4,7 +4,7 @@ import { MS_PER_MINUTE } from '@Planner/time';
 import { clock } from '@Services/Clock/clock';
 import { onOtherWriter } from '@Services/Storage/otherWriters';
 
-import { applyTheme, followLocale } from './look';
+import { applyTheme, followLocale } from './appearance';
 import { planner } from './planner';
 
 let isRunning = false;

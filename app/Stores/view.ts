@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Span } from '@Planner/calendar';
+import type { Span } from '@Planner/queries/calendar';
 import type { Day } from '@Types/time';
 
 /** What the person is looking at. It lasts until the app closes, and never affects alarms. */

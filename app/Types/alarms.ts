@@ -1,41 +1,48 @@
 import type { OccurrenceRef, Settings } from './records';
 import type { Instant, WallTime } from './time';
 
-/** One ring of one occurrence. */
+/** One time at which one occurrence rings, and what it shows. */
 export interface Ring extends OccurrenceRef {
-  /** The time that it shows, and rings at unless snoozed. */
+  /** A `due` ring sounds at `dueAt`, and a `snooze` ring at `snoozedUntil`. */
+  kind: 'due' | 'snooze';
   dueAt: WallTime;
   snoozedUntil: Instant | null;
   title: string;
-}
-
-export interface Alarm extends Ring {
   colour: string;
   fullScreen: boolean;
 }
 
-/** A task's unanswered occurrences, from the recent past to a year ahead. */
-export interface Reserve {
+export interface TimedRing {
+  id: string;
+  fireAt: Instant;
+  ring: Ring;
+}
+
+/** Rings that differ only in their occurrence, so that a year of them stays small. */
+export interface RingGroup {
+  shared: Omit<Ring, keyof OccurrenceRef | 'dueAt'>;
+  /** Each ring's `occurrenceAt`, ascending. */
+  occurrences: WallTime[];
+  /** Minutes from `occurrenceAt` to `dueAt`. */
+  movedBy: number;
+}
+
+/** Every ring of a task's unanswered occurrences, from a few days ago to a year ahead. */
+export interface AlarmPlan {
   taskId: string;
   /** A shown alert follows its occurrence to another part of the same series. */
   seriesId: string;
   /** Differs whenever the content does. */
-  stamp: string;
-  title: string;
-  colour: string;
-  fullScreen: boolean;
-  /** Occurrences that ring at their own time under the task's title, ascending. */
-  times: WallTime[];
-  /** Occurrences that were moved, snoozed or renamed. */
-  exceptions: Ring[];
-  /** What was due by now when the task last changed stays quiet. */
+  version: string;
+  groups: RingGroup[];
+  /** When the task last changed. A ring that was already due then never sounds. */
   quietUntil: Instant;
-  /** The task goes on after the last of `times`. */
-  runsDry: boolean;
+  /** The task has occurrences after the plan's last. */
+  continuesAfter: boolean;
 }
 
-/** An alarm that has rung and awaits an answer. */
-export interface Alert extends Alarm {
+/** A ring that has sounded and awaits an answer. */
+export interface Alert extends Ring {
   /** A full-screen alarm that rang on time and has not been put aside. */
   takesScreen: boolean;
   shownAt: Instant;
@@ -58,36 +65,37 @@ export interface PermissionState {
   lastFailure: { at: Instant; message: string } | null;
 }
 
-export type SystemPage = 'notifications' | 'channel' | 'exact' | 'fullScreen' | 'battery';
+export type SystemSetting = 'notifications' | 'channel' | 'exact' | 'fullScreen' | 'battery';
 
 export type AlarmPreferences = Pick<Settings, 'snoozeMinutes' | 'sound' | 'vibrate'>;
 
+/** The next 50 rings, as rows. It is a view of the plans, from which the platform rings. */
 export interface AlarmScheduler {
-  /** Resolves to the system's id, or to null when alarms are off or 50 are armed. */
-  schedule(alarm: Alarm): Promise<string | null>;
+  /** Resolves to the ring's id, or to null when alarms are off or 50 are listed. */
+  schedule(alarm: TimedRing): Promise<string | null>;
   cancel(systemNotificationId: string): Promise<void>;
-  /** Forgets everything: alarms, reserves, shown alerts and the journal. */
+  /** Forgets everything: rows, plans, shown alerts and the journal. */
   cancelAll(): Promise<void>;
   permissionState(): Promise<PermissionState>;
   /** An action is acknowledged when `handler` resolves, and delivered again if it rejects. */
   onAction(handler: (action: AlarmAction) => Promise<void>): () => void;
-  reserve: {
-    /** The stamp of each task's reserve. */
-    held(): Promise<Record<string, string>>;
-    replace(reserves: Reserve[], droppedTaskIds: string[]): Promise<void>;
-  };
 }
 
-/** The scheduler, and what the screens need from the platform around it. */
-export interface AlarmDevice extends AlarmScheduler {
+/** A platform. It arms, shows and sounds the rings of the plans, and journals the answers. */
+export interface AlarmDevice extends Omit<AlarmScheduler, 'schedule' | 'cancel'> {
+  /** The version of each plan that it holds, by task id. */
+  planVersions(): Promise<Record<string, string>>;
+  replacePlans(plans: AlarmPlan[], droppedTaskIds: string[]): Promise<void>;
+  /** The journal: the actions that the app has not yet saved, oldest first. */
+  unsavedActions(): Promise<AlarmAction[]>;
   requestPermission(): Promise<void>;
   configure(preferences: AlarmPreferences): Promise<void>;
   /** Posts what is due, arms the next and delivers the journal to `onAction`. */
   catchUp(): Promise<void>;
   /** Reports the alerts that the app itself should show, at once and on each change. */
   onAlerts(listener: (alerts: Alert[]) => void): () => void;
-  /** The same as pressing the notification's button or body. */
-  answer(alert: OccurrenceRef, action: AlarmAction['action']): Promise<void>;
+  /** The same as pressing the notification's button or body. A snooze can give its own length. */
+  answer(alert: OccurrenceRef, action: AlarmAction['action'], minutes?: number): Promise<void>;
   /** Stops the sound and leaves an ordinary notification. */
   silence(alert: OccurrenceRef): Promise<void>;
   /** The same as swiping the notification away: neither Done nor skip. */
@@ -95,5 +103,5 @@ export interface AlarmDevice extends AlarmScheduler {
   /** Rings a full-screen alarm of no task in 10 s. Its answers never reach `onAction`. */
   sendTest(): Promise<void>;
   /** Null where the app cannot open the system's settings. */
-  openSystemPage: ((page: SystemPage) => Promise<void>) | null;
+  openSystemSetting: ((setting: SystemSetting) => Promise<void>) | null;
 }

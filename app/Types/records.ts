@@ -1,26 +1,15 @@
-import type { Day, Instant, WallTime } from './time';
+import type { Schedule } from './recurrence';
+import type { Instant, WallTime } from './time';
 
-export const REPEATS = ['none', 'daily', 'weekly', 'monthly'] as const;
 export const STORED_STATUSES = ['pending', 'snoozed', 'done', 'missed', 'skipped'] as const;
 export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
 export const SNOOZE_CHOICES = [5, 10, 15, 30] as const;
 export const WEEK_STARTS = ['mon', 'sun'] as const;
 
-export type Repeat = (typeof REPEATS)[number];
 export type WeekStart = (typeof WEEK_STARTS)[number];
 
-/** What decides when a task occurs. */
-export interface Timing {
-  startAt: WallTime;
-  repeat: Repeat;
-  /** The last day on which it can occur. */
-  repeatUntil: Day | null;
-  /** A monthly task's day of the month, when `startAt` is clamped short of it. */
-  anchorDay: number | null;
-}
-
-/** What a person fills in. */
-export interface TaskDraft extends Timing {
+/** What a person fills in, apart from when it occurs. */
+export interface TaskDetails {
   title: string;
   notes: string | null;
   /** `#RRGGBB` in upper case. */
@@ -28,7 +17,10 @@ export interface TaskDraft extends Timing {
   fullScreen: boolean;
 }
 
-export interface Task extends TaskDraft {
+export interface TaskDraft extends TaskDetails, Schedule {}
+
+/** What the app itself records about a task. */
+export interface TaskMetadata {
   id: string;
   /** Shared by the parts of a repeat that "all future occurrences" has split. */
   seriesId: string;
@@ -40,6 +32,8 @@ export interface Task extends TaskDraft {
   updatedAt: Instant;
   deletedAt: Instant | null;
 }
+
+export interface Task extends TaskDraft, TaskMetadata {}
 
 /** An occurrence is its task and its original time, even when moved. */
 export interface OccurrenceRef {
@@ -56,12 +50,11 @@ export interface OccurrenceState extends OccurrenceRef {
   overrideAt: WallTime | null;
 }
 
+/** One of the next 50 rings, as the store lists it. */
 export interface ScheduledAlarm extends OccurrenceRef {
   id: string;
   fireAt: Instant;
   systemNotificationId: string;
-  /** The title, colour and style that it was armed with, to tell when it needs arming again. */
-  look: string;
 }
 
 export interface Settings {
@@ -84,7 +77,7 @@ export interface Change {
   clearedStates?: readonly OccurrenceRef[];
 }
 
-/** Everything that a person owns. */
+/** Everything that a person has stored: what a backup holds. */
 export interface Contents {
   tasks: readonly Task[];
   states: readonly OccurrenceState[];

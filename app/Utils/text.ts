@@ -1,13 +1,27 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { UNITS_PER_CHARACTER } from '@Constants/limits';
+
 /** Counts characters as people see them: a flag or a family emoji is one. */
 export const visibleLength = (text: string): number => countGraphemes(text);
 
 export const isLongerThan = (text: string, limit: number): boolean =>
-  text.length > limit && visibleLength(text) > limit;
+  text.length > limit && (text.length > limit * UNITS_PER_CHARACTER || visibleLength(text) > limit);
 
-export const shortened = (text: string, limit: number): string =>
-  isLongerThan(text, limit) ? `${[...splitGraphemes(text)].slice(0, limit).join('')}…` : text;
+/** The start of `text` that `isLongerThan` allows, ending in an ellipsis if any was cut. */
+export function shortened(text: string, limit: number): string {
+  if (!isLongerThan(text, limit)) return text;
+  const characters = [...splitGraphemes(text.slice(0, (limit - 1) * UNITS_PER_CHARACTER))];
+  return `${characters
+    .slice(0, limit - 1)
+    .join('')
+    .replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
+/** Anything but spaces, control codes, accents, invisible characters and the blank Braille cell. */
+const VISIBLE = /[^\s\p{Cc}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export const isBlank = (text: string): boolean => !VISIBLE.test(text);
 
 const RIGHT_TO_LEFT = /[\u0590-\u08FF]/;
 

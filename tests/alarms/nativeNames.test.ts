@@ -73,8 +73,8 @@ test('Android reports every field of the permission state', () => {
 });
 
 test("Android knows every system page, and the battery's is the app's own", () => {
-  const [pages] = found(alarmTypes, /type SystemPage = (.*);/g);
-  expect([...found(read(`${KOTLIN}/Health.kt`), /page == "(\w+)"/g), 'battery']).toEqual(
+  const [pages] = found(alarmTypes, /type SystemSetting = (.*);/g);
+  expect([...found(read(`${KOTLIN}/Health.kt`), /setting == "(\w+)"/g), 'battery']).toEqual(
     found(pages, /'(\w+)'/g),
   );
 });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { readBackup } from '@Services/Backup/readBackup';
+import { readBackup } from '@Services/Transfer/backup/readBackup';
 
 import { moment } from '../support/time';
 

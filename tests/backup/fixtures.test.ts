@@ -1,5 +1,5 @@
-import { readBackup } from '@Services/Backup/readBackup';
-import { writeBackup } from '@Services/Backup/writeBackup';
+import { readBackup } from '@Services/Transfer/backup/readBackup';
+import { writeBackup } from '@Services/Transfer/backup/writeBackup';
 
 import { recordsOf } from '../support/histories';
 import { memoryStore, openWorld } from '../support/world';
@@ -54,16 +54,12 @@ describe.each([
     ]);
   });
 
-  test('exports every field that version 1 did', async () => {
+  test('exports as version 2, which holds the same records', async () => {
     const world = await open();
+    const before = recordsOf(world);
     const text = writeBackup(await world.planner.exportContents(), world.clock.now());
-    const sorted = (json) => {
-      const file = JSON.parse(json);
-      for (const list of [file.tasks, file.occurrenceStates])
-        list.sort((a, b) => (a.id < b.id ? -1 : 1));
-      return file;
-    };
-    expect(sorted(text)).toMatchObject(sorted(fixture('backup-v1.json')));
+    await world.planner.replaceAll(await readBackup(text, world.clock.now()));
+    expect([JSON.parse(text).version, recordsOf(world)]).toEqual([2, before]);
   });
 });
 

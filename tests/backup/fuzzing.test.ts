@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { readBackup } from '@Services/Backup/readBackup';
-import { writeBackup } from '@Services/Backup/writeBackup';
+import { readBackup } from '@Services/Transfer/backup/readBackup';
+import { writeBackup } from '@Services/Transfer/backup/writeBackup';
 
 import { deleteStep, editStep, recordsOf, RUNS, takeStep, viewOf } from '../support/histories';
 import { openWorld } from '../support/world';
@@ -30,7 +30,7 @@ async function tryImport(text, step) {
   expect(world.state).toMatchObject({
     unreadableCount: 0,
     armingFails: false,
-    book: { size: contents.tasks.length },
+    taskIndex: { size: contents.tasks.length },
   });
   expect(world.rings).toEqual([]);
   if (step) await takeStep(world, step);

@@ -1,7 +1,7 @@
-import { TEST_TASK_ID } from '@Services/Alarms/testAlarm';
-import { BACKUP_LIMIT_BYTES } from '@Services/Backup/format';
-import { readBackup } from '@Services/Backup/readBackup';
-import { writeBackup } from '@Services/Backup/writeBackup';
+import { TEST_TASK_ID } from '@Services/Alarms/shared/testAlarm';
+import { BACKUP_LIMIT_BYTES } from '@Services/Transfer/backup/format';
+import { readBackup } from '@Services/Transfer/backup/readBackup';
+import { writeBackup } from '@Services/Transfer/backup/writeBackup';
 
 import { moment, wall } from '../support/time';
 import { openWorld } from '../support/world';
@@ -10,12 +10,12 @@ import { fileWith, fixture, NOW, read, STATE, TASK } from './files';
 const MINIMAL = fixture('backup-minimal.json');
 
 describe('a file with none of the optional fields', () => {
-  test('shows its tasks, and exports with the same fields', async () => {
+  test('shows its tasks, and exports the same records', async () => {
     const world = await openWorld('2027-01-06T10:20');
     await world.planner.replaceAll(await read(MINIMAL));
     expect(world.armedLines()).toEqual(['2027-01-31T09:00 Pay rent', '2027-03-31T09:00 Pay rent']);
     const exported = writeBackup(await world.planner.exportContents(), NOW);
-    expect(JSON.parse(exported)).toMatchObject(JSON.parse(MINIMAL));
+    expect(await read(exported)).toEqual(await read(MINIMAL));
   });
 
   test('has repeats that count from when they were made, on the local clock', async () => {
@@ -55,6 +55,23 @@ test('a 3-digit colour is spelled out, and a fraction of a second is kept', asyn
     colour: '#FF00AA',
     updatedAt: Date.parse('2027-01-06T10:00:07.500Z'),
   });
+});
+
+test.each([
+  ['shows nothing', '\u200B', 'Reminder'],
+  ['has a million accents', `x${'\u0301'.repeat(1e6)}`, `x${'\u0301'.repeat(1979)}…`],
+])('a title that %s is mended in version 1, and refused in version 2', async (_, title, mended) => {
+  expect((await read(fileWith({ task: { title } }))).tasks[0].title).toBe(mended);
+  await expect(read(fileWith({ version: 2, task: { title } }))).rejects.toThrow('"title" must be');
+});
+
+test.each([
+  [{ frequency: 'hourly', times: ['09:00'] }, /"recurrence.frequency" must be .* it is "hourly"/],
+  [{ frequency: 'daily', times: ['9am'] }, /"recurrence.times.0" must be .* it is "9am"/],
+  [{ frequency: 'daily', times: ['09:00'], interval: 0 }, /"recurrence.interval" .* it is 0/],
+  [{ frequency: 'weekly', times: ['09:00'], weekdays: [] }, /"recurrence.weekdays" must be/],
+])('a bad rule is refused with its cause (%#)', async (recurrence, cause) => {
+  await expect(read(fileWith({ version: 2, task: { recurrence } }))).rejects.toThrow(cause);
 });
 
 test('a deleted task is left out with its states', async () => {
@@ -103,8 +120,8 @@ test.each([
   [MINIMAL.slice(0, 300), 'cut short or is not valid JSON'],
   [Buffer.from(MINIMAL.replace('Pay', 'Café'), 'latin1').toString(), /Line 5 .* not UTF-8/],
   [fileWith({ format: 'other' }), 'backup: its "format" is "other"'],
-  [fileWith({ version: 2, tasks: {} }), /newer version .*2\)\. Update the app/],
-  [fileWith({ version: '1' }), '"version" must be the number 1, but it is "1"'],
+  [fileWith({ version: 3, tasks: {} }), /newer version .*3\)\. Update the app/],
+  [fileWith({ version: '1' }), '"version" must be a number from 1 to 2, but it is "1"'],
   [fileWith({ tasks: undefined }), '"tasks" must be a list in [ ], but it is missing'],
   [fileWith({ tasks: [TASK, null] }), 'Task 2 must be a record in { }, but it is null'],
   [fileWith({ tasks: [TASK, TASK] }), /Task 2 \("Pay rent"\): "id" .* of task 1, but it is "t1"/],

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { MS_PER_DAY } from '@Planner/time';
-import { readBackup } from '@Services/Backup/readBackup';
-import { writeBackup } from '@Services/Backup/writeBackup';
+import { readBackup } from '@Services/Transfer/backup/readBackup';
+import { writeBackup } from '@Services/Transfer/backup/writeBackup';
 
 import { histories, play, recordsOf, RUNS, tangledHistories, viewOf } from '../support/histories';
 
@@ -28,7 +28,7 @@ test('export, delete all, import: every screen, record and alarm is as it was', 
       if (text.includes('"seriesId"')) splitSeries += 1;
 
       await world.planner.eraseAll();
-      expect([world.state.book.size, world.armedLines()]).toEqual([0, []]);
+      expect([world.state.taskIndex.size, world.armedLines()]).toEqual([0, []]);
       world.rings.length = 0;
       await imported(world, text);
       expect(everything(world)).toEqual(before);

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { analyticsOf } from '@Planner/analytics';
-import { inColours } from '@Planner/Book';
 import { occurrencesByDay, statusOf, titleOf } from '@Planner/occurrences';
-import { wallText } from '@Planner/timeText';
-import { agendaOf, agendaTasks } from '@Planner/today';
+import { analyticsOf } from '@Planner/queries/analytics';
+import { agendaOf, agendaTasks } from '@Planner/queries/today';
+import { inColours } from '@Planner/tasks/TaskIndex';
+import { wallText } from '@Planner/time/text';
 
 import { play, recordsOf, RUNS, tangledHistories } from '../support/histories';
 import { naiveModel } from './naiveModel';
@@ -21,7 +21,7 @@ const byColour = (a, b) => a.colour.localeCompare(b.colour);
 
 /** What each screen reads, in the way that it reads it, as the model's entries. */
 function screensOf(world) {
-  const { book } = world.state;
+  const { taskIndex } = world.state;
   const now = world.clock.now();
   const entryOf = (each) => ({
     ...each,
@@ -32,11 +32,11 @@ function screensOf(world) {
   const entriesOf = (occurrences) => occurrences.map(entryOf);
   return {
     calendar(firstDay, dayCount, colours) {
-      const logs = inColours(book.near(firstDay, firstDay + dayCount - 1), colours);
-      return occurrencesByDay(logs, firstDay, dayCount).map(entriesOf);
+      const taskHistories = inColours(taskIndex.near(firstDay, firstDay + dayCount - 1), colours);
+      return occurrencesByDay(taskHistories, firstDay, dayCount).map(entriesOf);
     },
     agenda(colours) {
-      const agenda = agendaOf(inColours(agendaTasks(book, now), colours), now);
+      const agenda = agendaOf(inColours(agendaTasks(taskIndex, now), colours), now);
       return {
         overdue: entriesOf(agenda.overdue),
         today: entriesOf(agenda.today),
@@ -44,7 +44,7 @@ function screensOf(world) {
       };
     },
     analytics(periodDays) {
-      const analytics = analyticsOf(book, periodDays, now);
+      const analytics = analyticsOf(taskIndex, periodDays, now);
       if (!analytics) return null;
       return {
         ...analytics,
@@ -65,7 +65,7 @@ const modelOf = (world) => naiveModel(recordsOf(world), world.clock.instant, wor
 /** No filter, and a filter on every other colour in use. */
 const filtersOf = (world) => [
   [],
-  world.state.book
+  world.state.taskIndex
     .coloursInUse()
     .sort()
     .filter((_, index) => index % 2 === 0),

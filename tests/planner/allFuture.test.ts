@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { draftOf } from '@Planner/edits';
+import { draftOf } from '@Planner/editing/singleEdits';
 import {
   effectiveAt,
   MISSED_AFTER_MS,
@@ -9,10 +9,11 @@ import {
   statusOf,
   titleOf,
 } from '@Planner/occurrences';
-import { refKey } from '@Planner/states';
+import { refKey } from '@Planner/occurrences/states';
+import { endDayOf, isRepeating } from '@Planner/recurrence';
 import { dayOf, minuteOfDay, timeOn } from '@Planner/time';
-import { dayText, wallText } from '@Planner/timeText';
-import { toWall } from '@Planner/zone';
+import { dayText, wallText } from '@Planner/time/text';
+import { toWall } from '@Planner/time/zone';
 
 import {
   deleteStep,
@@ -32,7 +33,7 @@ const REACH = 250;
 
 function occurrencesOf(world) {
   const first = world.clock.now().day - REACH;
-  return occurrencesByDay(world.state.book.all(), first, 2 * REACH).flat();
+  return occurrencesByDay(world.state.taskIndex.all(), first, 2 * REACH).flat();
 }
 
 const isSame = (a, b) => refKey(refOf(a)) === refKey(refOf(b));
@@ -42,7 +43,7 @@ function forAllFuture(step, check) {
   const property = fc.asyncProperty(tangledHistories(), step, async (history, last) => {
     const world = await play(history);
     const chosen = picked(world, last.pick);
-    fc.pre(chosen !== undefined && chosen.task.repeat !== 'none');
+    fc.pre(chosen !== undefined && isRepeating(chosen.task));
     const draft = last.changes && editedDraft(world, chosen, last.changes);
     const before = occurrencesOf(world);
     fc.pre(await takeStep(world, last));
@@ -58,7 +59,7 @@ function countedOn(occurrence, now) {
   const { task, state, dueAt } = occurrence;
   const tickDay = dayOf(toWall(state.completedAt, now.zone));
   const lateBy = state.completedAt - effectiveAt(occurrence, now.zone);
-  const isLateOneOff = task.repeat === 'none' && lateBy > MISSED_AFTER_MS;
+  const isLateOneOff = !isRepeating(task) && lateBy > MISSED_AFTER_MS;
   return tickDay < dayOf(dueAt) || isLateOneOff ? tickDay : dayOf(dueAt);
 }
 
@@ -146,6 +147,6 @@ test('after an "all future" edit, the editor shows the end date that was saved',
         !each.state &&
         each.occurrenceAt >= Math.max(chosen.occurrenceAt, timeOn(now.day)),
     );
-    fc.pre(next !== undefined && next.task.repeat !== 'none');
-    expect(draftOf(world.state.book, next).repeatUntil).toBe(draft.repeatUntil);
+    fc.pre(next !== undefined && isRepeating(next.task));
+    expect(endDayOf(draftOf(world.state.taskIndex, next))).toBe(endDayOf(draft));
   }));

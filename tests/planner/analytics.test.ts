@@ -1,6 +1,6 @@
 import { SWATCHES } from '@Constants/swatches';
-import { analyticsOf, rateOf } from '@Planner/analytics';
-import { dayText, wallText } from '@Planner/timeText';
+import { analyticsOf, rateOf } from '@Planner/queries/analytics';
+import { dayText, wallText } from '@Planner/time/text';
 
 import { wall, zoneNamed } from '../support/time';
 import { openWorld } from '../support/world';
@@ -8,7 +8,7 @@ import { openWorld } from '../support/world';
 const [RED, ORANGE, GOLD] = SWATCHES.map(({ colour }) => colour);
 
 const statsOf = (world, periodDays = 7) =>
-  analyticsOf(world.state.book, periodDays, world.clock.now());
+  analyticsOf(world.state.taskIndex, periodDays, world.clock.now());
 
 /** The days that have one of that outcome, once for each. */
 const daysWith = (world, outcome) =>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { dayAfterPaging, pageAround } from '@Planner/calendar';
-import { dayText } from '@Planner/timeText';
+import { dayAfterPaging, pageAround } from '@Planner/queries/calendar';
+import { dayText } from '@Planner/time/text';
 
 import { day } from '../support/time';
 

@@ -34,14 +34,14 @@ const clockIn = remembered((timeZone) => {
   return { wallAt, instantOf };
 });
 
-function fallsOn({ startAt, repeat, repeatUntil, anchorDay }, day) {
+function fallsOn({ startAt, recurrence }, day) {
   const first = dayOf(startAt);
-  if (repeat === 'none') return day === first;
-  if (day < first || day > (repeatUntil ?? Infinity)) return false;
-  if (repeat === 'daily') return true;
-  if (repeat === 'weekly') return (day - first) % 7 === 0;
-  const wanted = anchorDay ?? dateOf(first);
-  return dateOf(day) === wanted || (dateOf(day) < wanted && dateOf(day + 1) === 1);
+  if (!recurrence) return day === first;
+  const { frequency, on, end } = recurrence;
+  if (day < first || day > (end?.until ?? Infinity) || end?.count === 0) return false;
+  if (frequency === 'daily') return true;
+  if (frequency === 'weekly') return (day - first) % 7 === 0;
+  return dateOf(day) === on.date || (dateOf(day) < on.date && dateOf(day + 1) === 1);
 }
 
 function entryOf(task, at, state, { instant, clock }) {
@@ -56,7 +56,7 @@ function entryOf(task, at, state, { instant, clock }) {
   };
   if (state?.status === 'done') {
     const tickDay = dayOf(clock.wallAt(state.completedAt));
-    const isLate = task.repeat === 'none' && state.completedAt - clock.instantOf(dueAt) > DAY;
+    const isLate = !task.recurrence && state.completedAt - clock.instantOf(dueAt) > DAY;
     const countsOn = tickDay < entry.day || isLate ? tickDay : entry.day;
     return { ...entry, status: 'done', tickDay, countsOn };
   }
@@ -64,7 +64,7 @@ function entryOf(task, at, state, { instant, clock }) {
   // Snoozing or moving an occurrence from before the task was made takes it on.
   const isUntouched = !state?.snoozedUntil && dueAt === at;
   let status = lateBy > DAY ? 'missed' : 'overdue';
-  if (task.repeat !== 'none' && at < task.activeFrom && isUntouched) status = 'inactive';
+  if (task.recurrence && at < task.activeFrom && isUntouched) status = 'inactive';
   if (lateBy < 0) status = state?.snoozedUntil ? 'snoozed' : 'upcoming';
   return { ...entry, status, countsOn: entry.day };
 }

@@ -4,14 +4,15 @@ import { RRuleTemporal } from 'rrule-temporal';
 import {
   countAll,
   countBefore,
-  firstTimeFrom,
-  lastTimeBefore,
+  nextTime,
   occursAt,
+  previousTime,
+  simpleSchedule,
   timesBetween,
-} from '@Planner/repeats';
+} from '@Planner/recurrence';
 import { clampedDay, dayOf, monthIn, timeOn } from '@Planner/time';
-import { wallText } from '@Planner/timeText';
-import { toInstant } from '@Planner/zone';
+import { wallText } from '@Planner/time/text';
+import { toInstant } from '@Planner/time/zone';
 
 import { ZONE_IDS } from '../support/histories';
 import { wall, zoneNamed } from '../support/time';
@@ -34,6 +35,9 @@ function oracle({ startAt, repeat, anchorDay }, zoneId, count) {
 /** On a clock that never changes, an instant is its wall time. */
 const oracleTimes = (timing, count) =>
   oracle(timing, 'UTC', count).map((time) => time.epochMilliseconds / 60_000);
+
+const scheduleOf = ({ startAt, repeat, repeatUntil, anchorDay }) =>
+  simpleSchedule(startAt, repeat, { until: repeatUntil, date: anchorDay });
 
 const COUNTS = { daily: 400, weekly: 110, monthly: 50 };
 
@@ -69,15 +73,15 @@ test('any window of any repeat has the times that the oracle gives, up to its en
         const all = oracleTimes(endless, COUNTS[endless.repeat]);
         const at = (part) => Math.floor(all[0] + (part * (all.at(-1) - all[0])) / 100);
         const repeatUntil = ends === null ? null : dayOf(at(Math.abs(ends)));
-        const timing = { ...endless, repeatUntil };
+        const timing = scheduleOf({ ...endless, repeatUntil });
         const times = all.filter((time) => ends === null || dayOf(time) <= repeatUntil);
         const [from, to] = [at(Math.min(a, b)), at(Math.max(a, b))];
 
         expect(timesBetween(timing, from, to)).toEqual(times.filter((t) => t >= from && t < to));
         expect(countAll(timing)).toBe(ends === null ? Infinity : times.length);
         expect(countBefore(timing, to)).toBe(times.filter((time) => time < to).length);
-        expect(firstTimeFrom(timing, from)).toBe(times.find((time) => time >= from) ?? null);
-        expect(lastTimeBefore(timing, to)).toBe(times.findLast((time) => time < to) ?? null);
+        expect(nextTime(timing, from)).toBe(times.find((time) => time >= from) ?? null);
+        expect(previousTime(timing, to)).toBe(times.findLast((time) => time < to) ?? null);
         expect(all.filter((time) => occursAt(timing, time))).toEqual(times);
         expect(all.filter((time) => occursAt(timing, time + 1))).toEqual([]);
       },
@@ -95,7 +99,11 @@ function expectOracleInstants(timing, zoneId, count) {
   const expected = times
     .map((time) => time.toPlainDateTime())
     .map((time) => (byRule.get(time.toString()) ?? time.toZonedDateTime(zoneId)).epochMilliseconds);
-  const ours = timesBetween(timing, timing.startAt, times.at(-1).epochMilliseconds / 60_000 + 1);
+  const ours = timesBetween(
+    scheduleOf(timing),
+    timing.startAt,
+    times.at(-1).epochMilliseconds / 60_000 + 1,
+  );
   expect(ours.map((time) => toInstant(time, zoneNamed(zoneId)))).toEqual(expected);
 }
 

@@ -1,6 +1,7 @@
-import { draftOf } from '@Planner/edits';
-import { readBackup } from '@Services/Backup/readBackup';
-import { writeBackup } from '@Services/Backup/writeBackup';
+import { draftOf } from '@Planner/editing/singleEdits';
+import { endDayOf, movedTo } from '@Planner/recurrence';
+import { readBackup } from '@Services/Transfer/backup/readBackup';
+import { writeBackup } from '@Services/Transfer/backup/writeBackup';
 
 import { day, wall } from '../support/time';
 import { openWorld } from '../support/world';
@@ -10,7 +11,7 @@ const at = (time) => world.refAt(`2027-03-${time}`);
 const tick = (time) => world.planner.markDone(at(time));
 const move = (from, to) => world.edit(at(from), 'occurrence', { startAt: wall(`2027-03-${to}`) });
 const march = (dayCount) => world.linesOn('2027-03-01', dayCount).map((line) => line.slice(8));
-const endShownOn = (date) => draftOf(world.state.book, world.occurrencesOn(date)[0]).repeatUntil;
+const endShownOn = (date) => endDayOf(draftOf(world.state.taskIndex, world.occurrencesOn(date)[0]));
 
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate'] });
@@ -96,7 +97,7 @@ test('a monthly series that shrinks to a Done off its own day can still be expor
 
 test('parts that overlap are each split by a new title', async () => {
   const { tasks, settings } = await world.planner.exportContents();
-  const evening = { ...tasks[0], id: 'evening', startAt: wall('2027-03-01T20:00') };
+  const evening = { ...tasks[0], id: 'evening', ...movedTo(tasks[0], wall('2027-03-01T20:00')) };
   await world.planner.replaceAll({ tasks: [...tasks, evening], states: [], settings });
   await world.edit(at('02T08:00'), 'future', { title: 'Run' });
   expect(march(2).map((line) => line.slice(0, -9))).toEqual([

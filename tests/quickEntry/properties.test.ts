@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { readQuickEntry } from '@Planner/quickEntry';
 import { FAMILIES } from '@Planner/quickEntry/findPhrases';
 import { sourceOf } from '@Planner/quickEntry/scan';
-import { readDay, readMinute, readWall, wallText } from '@Planner/timeText';
+import { readDay, readMinute, readWall, wallText } from '@Planner/time/text';
 
 import { LABELLED } from './labelled';
 

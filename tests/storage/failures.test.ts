@@ -1,4 +1,6 @@
-import { readBackup } from '@Services/Backup/readBackup';
+import { refOf } from '@Planner/occurrences';
+import { blankState } from '@Planner/occurrences/states';
+import { readBackup } from '@Services/Transfer/backup/readBackup';
 
 import { fixture } from '../backup/files';
 import { wall } from '../support/time';
@@ -35,14 +37,21 @@ async function usedStore() {
   return world.keyValue;
 }
 
+const releaseOneStore = () => memoryStore(Object.entries(JSON.parse(fixture('store-v1.json'))));
+
 const importing = async (world) =>
   world.planner.replaceAll(await readBackup(fixture('backup-v1.json'), world.clock.now()));
-const target = (world) => world.refAt('2027-03-11T08:00');
+const target = (world) => refOf(world.occurrencesOn('2027-03-11')[0]);
 const splitting = (fields) => (world) => world.edit(target(world), 'future', fields);
 
 const CHANGES = [
   ['an import', usedStore, importing],
   ['an import into a new install', () => memoryStore(), importing],
+  [
+    'the first write to a version 1 store',
+    releaseOneStore,
+    (world) => world.edit(target(world), 'future', { title: 'Ear drops' }),
+  ],
   ['a split at a new time', usedStore, splitting({ startAt: wall('2027-03-11T09:00') })],
   ['a split under a new title', usedStore, splitting({ title: 'Ear drops' })],
   [
@@ -120,7 +129,7 @@ describe.each(CHANGES)('%s', (_, makeStore, change) => {
     let refusals = 0;
     for (let at = 0; at < remains.length; at++) {
       const world = await openOn(copyOf(start));
-      const ref = world.state.book.size > 0 && target(world);
+      const ref = world.state.taskIndex.size > 0 && target(world);
       let count = 0;
       world.keyValue.beforeWrite = (_, value) => faultAt(at)(count++, value);
       const error = await attempt(world, change);
@@ -218,10 +227,35 @@ describe('a full store', () => {
     expect(picture(world)).toEqual(before);
   });
 
+  test.each(['task', 'future', 'occurrence'])('can delete among 1,000 moves: %s', async (scope) => {
+    const { tasks, states, settings } = await world.planner.exportContents();
+    const { id } = tasks.find(({ title }) => title === 'Left eye');
+    const moves = Array.from({ length: 1000 }, (_, n) => {
+      const occurrenceAt = wall('2027-06-01T08:00') + n * 1440;
+      const moved = { overrideAt: occurrenceAt + 5, overrideTitle: `Dose number ${n}` };
+      return { ...blankState({ taskId: id, occurrenceAt }), ...moved };
+    });
+    await world.planner.replaceAll({ tasks, states: [...states, ...moves], settings });
+    limitRoom(world.keyValue, 0);
+    await world.planner.remove(world.refAt('2027-06-01T08:05'), scope);
+    await world.launch();
+    expect(world.linesOn('2027-06-01')).toEqual([]);
+  });
+
+  test('can export, with the answer that is waiting in the journal', async () => {
+    await world.runTo('2027-03-10T08:01');
+    limitRoom(world.keyValue, 0);
+    await expect(world.device.answer(world.rings.at(-1), 'done')).rejects.toThrow('is full');
+    const { states } = await world.planner.exportContents();
+    expect(states).toContainEqual(
+      expect.objectContaining({ occurrenceAt: wall('2027-03-10T08:00'), status: 'done' }),
+    );
+  });
+
   test('can still delete all data, and then holds none of it', async () => {
     limitRoom(world.keyValue, 0);
     await world.planner.eraseAll();
     expect([...world.keyValue.data.values()].join()).not.toMatch(/Drops|Left eye|Rent|dark/);
-    expect([world.state.book.size, world.armedLines()]).toEqual([0, []]);
+    expect([world.state.taskIndex.size, world.armedLines()]).toEqual([0, []]);
   });
 });

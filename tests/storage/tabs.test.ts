@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { readBackup } from '@Services/Backup/readBackup';
+import { readBackup } from '@Services/Transfer/backup/readBackup';
 
 import { fixture } from '../backup/files';
 import { histories, recordsOf, RUNS, takeStep } from '../support/histories';
@@ -11,9 +11,9 @@ jest.setTimeout(RUNS * 600);
 
 const NOW = '2027-03-01T07:00';
 const titlesIn = (world) =>
-  world.state.book
+  world.state.taskIndex
     .all()
-    .map((log) => log.task.title)
+    .map((taskHistory) => taskHistory.task.title)
     .sort();
 
 let first, second;
@@ -86,7 +86,7 @@ test.each([
 
 test('a tab refuses to write once a newer release has taken over the store', async () => {
   await second.planner.updateSettings({ theme: 'dark' });
-  second.keyValue.data.set('schema', '2');
+  second.keyValue.data.set('schema', '3');
   await expect(first.add('More', '2027-03-02T09:00')).rejects.toThrow('newer version');
 });
 

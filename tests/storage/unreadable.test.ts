@@ -1,3 +1,5 @@
+import { createPlanner } from '@Stores/createPlanner';
+
 import { wall } from '../support/time';
 import { openWorld } from '../support/world';
 import { limitRoom, setAsideIn } from './stores';
@@ -63,7 +65,7 @@ describe.each(DAMAGE)('a record that is %s', (_, change) => {
     await world.launch();
     expect(world.state).toMatchObject({ settings: { theme: 'system' }, unreadableCount: 1 });
     await world.planner.updateSettings({ theme: 'light' });
-    expect([world.state.book.size, setAsideIn(store)]).toEqual([2, [text]]);
+    expect([world.state.taskIndex.size, setAsideIn(store)]).toEqual([2, [text]]);
   });
 
   test('does not stop saving if it is the note of an unfinished change', async () => {
@@ -71,7 +73,7 @@ describe.each(DAMAGE)('a record that is %s', (_, change) => {
     store.data.set('rollback', text);
     await world.launch();
     await world.add('More', '2027-03-05T09:00');
-    expect([world.state.book.size, setAsideIn(store)]).toEqual([3, [text]]);
+    expect([world.state.taskIndex.size, setAsideIn(store)]).toEqual([3, [text]]);
   });
 });
 
@@ -80,7 +82,7 @@ test.each(['title', 'startAt', 'timezone', 'fullScreen', 'colour', 'createdAt'])
   async (field) => {
     damage(`task/${drops}$`, (text) => text.replace(`"${field}":`, '"other":'));
     await world.launch();
-    expect([world.state.book.size, world.state.unreadableCount]).toEqual([1, 1]);
+    expect([world.state.taskIndex.size, world.state.unreadableCount]).toEqual([1, 1]);
   },
 );
 
@@ -123,10 +125,41 @@ test('an import keeps what was set aside, and deleting all data removes it', asy
 });
 
 test('a store from a newer release is refused and left exactly as it is', () => {
-  store.data.set('schema', '2');
+  store.data.set('schema', '3');
   store.data.set('rollback', '[["1/settings",null]]');
   store.data.set('2/other', 'x');
   const before = new Map(store.data);
   expect(() => world.launch()).toThrow('newer version of the app. Update the app');
   expect(store.data).toEqual(before);
+});
+
+test('the notice can be dismissed for good, and the record is still kept', async () => {
+  const text = damage(`task/${drops}$`);
+  await world.launch();
+  world.planner.dismissUnreadable();
+  await world.launch();
+  expect([world.state.unreadableCount, setAsideIn(store)]).toEqual([0, [text]]);
+  damage('settings');
+  await world.launch();
+  expect(world.state.unreadableCount).toBe(1);
+});
+
+test('reading a damaged chunk writes nothing until the screen has been drawn', async () => {
+  damage(`task/${drops}/`);
+  world.planner = createPlanner(world);
+  store.written.length = 0;
+  world.agenda();
+  expect(store.written).toEqual([]);
+  await afterMending();
+  expect(setAsideIn(store)).toHaveLength(1);
+});
+
+test.each(['1', '3', '99', '', 'x'])('a pointer damaged to "%s" loses nothing', async (pointer) => {
+  await world.planner.replaceAll(await world.planner.exportContents());
+  const before = overdue();
+  store.data.set('generation', pointer);
+  await world.launch();
+  await world.add('More', '2027-03-05T09:00');
+  await world.launch();
+  expect([overdue(), world.state.taskIndex.size]).toEqual([before, 3]);
 });

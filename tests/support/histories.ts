@@ -2,15 +2,14 @@ import fc from 'fast-check';
 
 import { UNDO_MS } from '@Constants/limits';
 import { SWATCHES } from '@Constants/swatches';
-import { draftOf } from '@Planner/edits';
+import { draftOf } from '@Planner/editing/singleEdits';
 import { occurrencesByDay, refOf, statusOf, titleOf } from '@Planner/occurrences';
-import { tickedBetween } from '@Planner/openOccurrences';
+import { tickedBetween } from '@Planner/occurrences/open';
 import { dayOf, minuteOfDay, MS_PER_MINUTE, timeOn } from '@Planner/time';
-import { wallText } from '@Planner/timeText';
-import { REPEATS } from '@Types/records';
+import { wallText } from '@Planner/time/text';
 
 import { zoneNamed } from './time';
-import { openWorld } from './world';
+import { changedDraft, draft, openWorld } from './world';
 
 /** Histories per property. `RUNS=5000 SEED=1 npm test` searches further. */
 export const RUNS = Number(process.env.RUNS ?? 80);
@@ -23,6 +22,8 @@ export const ZONE_IDS = [
   'Pacific/Kiritimati',
   'Asia/Kathmandu',
 ];
+
+export const REPEATS = ['none', 'daily', 'weekly', 'monthly'];
 
 /** Each is shortly before a month's end or a clock change in one of the zones. */
 const STARTS = [
@@ -132,7 +133,11 @@ export const tangledHistories = () =>
 const nthOf = (items, nth) => items[nth % items.length];
 
 const dueOn = (world, firstDay, dayCount) =>
-  occurrencesByDay(world.state.book.near(firstDay, firstDay + dayCount - 1), firstDay, dayCount);
+  occurrencesByDay(
+    world.state.taskIndex.near(firstDay, firstDay + dayCount - 1),
+    firstDay,
+    dayCount,
+  );
 
 /** The occurrence that a step's `pick` means at present, if there is one. */
 export function picked(world, { fromDay, nth, again }) {
@@ -150,10 +155,10 @@ const endOf = (startAt, lasts) => (lasts === null ? null : dayOf(startAt) + last
 
 /** What the editor would save for that occurrence after those changes. */
 export function editedDraft(world, occurrence, { minute, moveDays = 0, lastsDays, ...fields }) {
-  const before = draftOf(world.state.book, occurrence);
+  const before = draftOf(world.state.taskIndex, occurrence);
   const startAt = timeOn(dayOf(before.startAt) + moveDays, minute ?? minuteOfDay(before.startAt));
-  const repeatUntil = lastsDays === undefined ? before.repeatUntil : endOf(startAt, lastsDays);
-  return { ...before, ...fields, startAt, repeatUntil };
+  const repeatUntil = lastsDays === undefined ? undefined : endOf(startAt, lastsDays);
+  return changedDraft(before, { ...fields, startAt, repeatUntil });
 }
 
 const REFUSALS = /^(End date must be|Choose a later date)/;
@@ -161,7 +166,9 @@ const REFUSALS = /^(End date must be|Choose a later date)/;
 const COMMANDS = {
   add(world, { kind, inDays, minute, lastsDays, ...fields }) {
     const startAt = timeOn(world.clock.now().day + inDays, minute);
-    return world.planner.save({ ...fields, startAt, repeatUntil: endOf(startAt, lastsDays) }).armed;
+    const blank = draft('', wallText(startAt));
+    const repeatUntil = endOf(startAt, lastsDays);
+    return world.planner.save(changedDraft(blank, { ...fields, repeatUntil })).armed;
   },
   edit: (world, { scope, changes }, occurrence) =>
     world.planner.save(editedDraft(world, occurrence, changes), { ref: refOf(occurrence), scope })
@@ -175,7 +182,7 @@ const COMMANDS = {
     return world.launch();
   },
   untick(world, { nth }) {
-    const states = world.state.book.all().flatMap((log) => log.statesFrom());
+    const states = world.state.taskIndex.all().flatMap((taskHistory) => taskHistory.statesFrom());
     const done = states.filter((state) => state.status === 'done');
     return done.length > 0 && world.planner.markOpen(nthOf(done, nth));
   },
@@ -241,9 +248,9 @@ export function viewOf(world, reach = 120) {
   const now = world.clock.now();
   const line = (occurrence) => lineOf(occurrence, now);
   const { overdue, today, upcoming } = world.agenda();
-  const ticks = world.state.book
+  const ticks = world.state.taskIndex
     .near(now.day - reach, now.day + reach)
-    .flatMap((log) => tickedBetween(log, now.day - reach, now.day + reach, now));
+    .flatMap((taskHistory) => tickedBetween(taskHistory, now.day - reach, now.day + reach, now));
   return {
     overdue: overdue.map((row) => `${line(row)} +${row.earlier}`),
     today: today.map(line),
@@ -258,9 +265,11 @@ export function viewOf(world, reach = 120) {
 
 /** Every task and state, in an order that does not depend on how they were stored. */
 export function recordsOf(world) {
-  const logs = world.state.book.all().sort((a, b) => (a.task.id < b.task.id ? -1 : 1));
-  return logs.map((log) => ({
-    task: log.task,
-    states: log.statesFrom().sort((a, b) => a.occurrenceAt - b.occurrenceAt),
+  const taskHistories = world.state.taskIndex
+    .all()
+    .sort((a, b) => (a.task.id < b.task.id ? -1 : 1));
+  return taskHistories.map((taskHistory) => ({
+    task: taskHistory.task,
+    states: taskHistory.statesFrom().sort((a, b) => a.occurrenceAt - b.occurrenceAt),
   }));
 }

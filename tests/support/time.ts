@@ -1,5 +1,5 @@
-import { readDay, readWall } from '@Planner/timeText';
-import { createZone, momentAt, toInstant } from '@Planner/zone';
+import { readDay, readWall } from '@Planner/time/text';
+import { createZone, momentAt, toInstant } from '@Planner/time/zone';
 
 const zones = new Map();
 

@@ -1,10 +1,12 @@
-import { DEFAULT_COLOUR } from '@Constants/swatches';
-import { draftOf } from '@Planner/edits';
+import { DEFAULT_SETTINGS, newDetails } from '@Constants/defaults';
+import { draftOf } from '@Planner/editing/singleEdits';
 import { findOccurrence, occurrencesByDay, statusOf, titleOf } from '@Planner/occurrences';
-import { wallText } from '@Planner/timeText';
-import { agendaOf } from '@Planner/today';
-import { momentAt, toInstant, toWall } from '@Planner/zone';
-import { InMemoryScheduler } from '@Services/Alarms/InMemoryScheduler';
+import { agendaOf } from '@Planner/queries/today';
+import { endOf, movedTo, repeatOf, simpleSchedule, withEnd } from '@Planner/recurrence';
+import { wallText } from '@Planner/time/text';
+import { momentAt, toInstant, toWall } from '@Planner/time/zone';
+import { InMemoryDevice } from '@Services/Alarms/shared/InMemoryDevice';
+import { ringFor } from '@Services/Alarms/shared/planRings';
 import { createPlanner } from '@Stores/createPlanner';
 
 import { day, wall, zoneNamed } from './time';
@@ -33,17 +35,28 @@ export function memoryStore(entries = []) {
   return store;
 }
 
-export const draft = (title, startAt, fields = {}) => ({
+/** `repeat`, `repeatUntil` and `anchorDay` are short for a simple `recurrence`. */
+export const draft = (
   title,
-  notes: null,
-  startAt: wall(startAt),
-  colour: DEFAULT_COLOUR,
-  repeat: 'none',
-  anchorDay: null,
-  fullScreen: false,
+  startAt,
+  { repeat = 'none', repeatUntil, anchorDay, ...fields } = {},
+) => ({
+  ...newDetails(DEFAULT_SETTINGS),
+  title,
+  ...simpleSchedule(wall(startAt), repeat, {
+    until: repeatUntil ? day(repeatUntil) : null,
+    date: anchorDay,
+  }),
   ...fields,
-  repeatUntil: fields.repeatUntil ? day(fields.repeatUntil) : null,
 });
+
+/** The draft as the editor would change it: the rule follows a new start, repeat or end day. */
+export function changedDraft(before, { startAt = before.startAt, repeat, repeatUntil, ...fields }) {
+  const keepsRule = repeat === undefined || repeat === repeatOf(before);
+  const schedule = keepsRule ? movedTo(before, startAt) : simpleSchedule(startAt, repeat);
+  const end = repeatUntil === undefined ? endOf(before) : repeatUntil && { until: repeatUntil };
+  return { ...before, ...withEnd(schedule, end), ...fields };
+}
 
 /** The real stores and the in-memory scheduler, on a clock that the test moves. */
 export function createWorld(start, { zoneId = 'Europe/London', keyValue = memoryStore() } = {}) {
@@ -56,7 +69,7 @@ export function createWorld(start, { zoneId = 'Europe/London', keyValue = memory
   };
   /** Every alert that was posted, in order. */
   const rings = [];
-  const device = new InMemoryScheduler(clock, undefined, (posted) => rings.push(...posted));
+  const device = new InMemoryDevice(clock, undefined, (posted) => rings.push(...posted));
 
   const world = {
     clock,
@@ -100,15 +113,15 @@ export function createWorld(start, { zoneId = 'Europe/London', keyValue = memory
     },
     /** Saves the editor's draft for that occurrence with `fields` changed. */
     edit(ref, scope, fields) {
-      const { book } = world.state;
-      const changed = { ...draftOf(book, findOccurrence(book, ref)), ...fields };
+      const { taskIndex } = world.state;
+      const changed = changedDraft(draftOf(taskIndex, findOccurrence(taskIndex, ref)), fields);
       return world.planner.save(changed, { ref, scope }).armed;
     },
 
     occurrencesOn(date, dayCount = 1) {
       const first = day(date);
       return occurrencesByDay(
-        world.state.book.near(first, first + dayCount),
+        world.state.taskIndex.near(first, first + dayCount),
         first,
         dayCount,
       ).flat();
@@ -123,15 +136,23 @@ export function createWorld(start, { zoneId = 'Europe/London', keyValue = memory
     /** "2027-03-01T08:00 Eye drops done", for each occurrence. */
     linesOn: (date, dayCount) => world.occurrencesOn(date, dayCount).map(world.describe),
     describe: (each) => `${wallText(each.dueAt)} ${titleOf(each)} ${statusOf(each, clock.now())}`,
-    agenda: () => agendaOf(world.state.book.all(), clock.now()),
+    agenda: () => agendaOf(world.state.taskIndex.all(), clock.now()),
     /** "2027-03-01T08:00 Eye drops": the local time at which each alert was posted. */
     ringLines: () =>
       rings.map((alert) => `${wallText(toWall(alert.shownAt, clock.zone))} ${alert.title}`),
+    armedRows: () =>
+      keyValue
+        .getAllKeys()
+        .filter((key) => key.startsWith('alarm/'))
+        .map((key) => JSON.parse(keyValue.getString(key))),
+    /** For each stored row, the ring that the platform holds for it. */
     armedLines: () =>
-      [...device.engine.scheduled.values()]
-        .map((alarm) => {
-          const at = alarm.snoozedUntil ? toWall(alarm.snoozedUntil, clock.zone) : alarm.dueAt;
-          return `${wallText(at)} ${alarm.title}`;
+      world
+        .armedRows()
+        .map((row) => {
+          const ring = ringFor(device.engine.plans.get(row.taskId), row);
+          const at = ring.snoozedUntil ? toWall(ring.snoozedUntil, clock.zone) : ring.dueAt;
+          return `${wallText(at)} ${ring.title}`;
         })
         .sort(),
     shownTitles: () => [...device.engine.shown.values()].map((alert) => alert.title),

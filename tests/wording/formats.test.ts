@@ -1,4 +1,4 @@
-import { createFormats } from '@Planner/formats';
+import { createFormats } from '@Planner/text/formats';
 import { monthOf } from '@Planner/time';
 
 import { day, wall } from '../support/time';

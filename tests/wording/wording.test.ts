@@ -1,14 +1,14 @@
-import { createFormats } from '@Planner/formats';
 import { findOccurrence } from '@Planner/occurrences';
+import { repeatWords } from '@Planner/recurrence';
+import { createFormats } from '@Planner/text/formats';
 import {
   dateWords,
   longDayWords,
   nearDayWords,
-  repeatWords,
   ringWords,
   statusWords,
   timeWords,
-} from '@Planner/wording';
+} from '@Planner/text/wording';
 
 import { day, moment, wall } from '../support/time';
 import { draft, openWorld } from '../support/world';
@@ -70,7 +70,7 @@ describe("an occurrence's status", () => {
     const world = await openWorld(NOW);
     await world.add('Tablet', '2027-01-05T23:50', { repeat: 'daily' });
     const wordsOf = (ref) =>
-      statusWords(findOccurrence(world.state.book, ref), world.clock.now(), formats);
+      statusWords(findOccurrence(world.state.taskIndex, ref), world.clock.now(), formats);
     return { world, ref: world.refAt(DUE), wordsOf };
   }
 

@@ -6,7 +6,7 @@ import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { themedStyles } from '@Hooks/useTheme';
 import { counted } from '@Utils/text';
 
-import { LinkRow } from '../LinkRow';
+import { LinkRow } from '../ui/LinkRow';
 import { CHANNEL, type Check, EXACT, NOTIFICATIONS } from './checks';
 import { CheckSheet } from './CheckSheet';
 
@@ -15,7 +15,7 @@ export function Banners() {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const permission = usePlanner((state) => state.permission);
-  const hasTasks = usePlanner((state) => state.book.size > 0);
+  const hasTasks = usePlanner((state) => state.taskIndex.size > 0);
   const armingFails = usePlanner((state) => state.armingFails);
   const unreadableCount = usePlanner((state) => state.unreadableCount);
   const [explained, explain] = useState<Check | null>(null);
@@ -45,7 +45,7 @@ export function Banners() {
       )}
       {failing.map((check) => (
         <LinkRow
-          key={check.page}
+          key={check.setting}
           icon={check.icon}
           label={check.bad}
           detail="Change this in system settings"

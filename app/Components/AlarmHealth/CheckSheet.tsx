@@ -5,12 +5,12 @@ import { usePlanner } from '@Hooks/usePlanner';
 import { themedStyles } from '@Hooks/useTheme';
 import { planner } from '@Stores/planner';
 
-import { Button } from '../Button';
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { Sheet } from '../Sheet';
 import { attempt } from '../Toasts/toast';
-import { Words } from '../Words';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Sheet } from '../ui/Sheet';
 import { type Check, NOTIFICATIONS } from './checks';
 
 /** Why a system setting matters, the steps to change it, and the button that leads there. */
@@ -22,24 +22,24 @@ export function CheckSheet({ check, onClose }: { check: Check; onClose: () => vo
   const canAsk = check === NOTIFICATIONS && permission?.notifications === 'undetermined';
   const [label, action] = canAsk
     ? ['Allow notifications', requestPermission]
-    : device.openSystemPage
-      ? ['Go to system settings', () => device.openSystemPage?.(check.page)]
+    : device.openSystemSetting
+      ? ['Go to system settings', () => device.openSystemSetting?.(check.setting)]
       : ['Check again', catchUp];
 
   return (
     <Sheet title={check.name} onClose={onClose}>
       <View style={styles.reason}>
         <Icon name={check.icon} size={34} tone={passes ? 'success' : 'warning'} />
-        <Words tone="muted">{passes ? `${check.good}.` : check.reason}</Words>
+        <AppText tone="muted">{passes ? `${check.good}.` : check.reason}</AppText>
       </View>
       {!passes &&
         !canAsk &&
         check.steps.map((step, index) => (
           <View key={step} style={layout.row}>
-            <Words size="small" tone="white" strong centred style={styles.number}>
+            <AppText size="small" tone="white" strong centred style={styles.number}>
               {index + 1}
-            </Words>
-            <Words>{step}</Words>
+            </AppText>
+            <AppText>{step}</AppText>
           </View>
         ))}
       <Button label={label} onPress={() => attempt(action)} />

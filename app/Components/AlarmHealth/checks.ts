@@ -1,11 +1,11 @@
 import { Platform } from 'react-native';
 
-import type { PermissionState, SystemPage } from '@Types/alarms';
+import type { PermissionState, SystemSetting } from '@Types/alarms';
 
-import type { IconName } from '../Icon';
+import type { IconName } from '../ui/Icon';
 
 export interface Check {
-  page: SystemPage;
+  setting: SystemSetting;
   icon: IconName;
   name: string;
   /** Null on a platform that has no such setting. */
@@ -19,7 +19,7 @@ export interface Check {
 const COME_BACK = 'Come back here. Your alarms are armed at once.';
 
 export const NOTIFICATIONS: Check = {
-  page: 'notifications',
+  setting: 'notifications',
   icon: 'notifications-outline',
   name: 'Notification permission',
   passes: ({ notifications, canRing }) => notifications === 'granted' && canRing,
@@ -34,7 +34,7 @@ export const NOTIFICATIONS: Check = {
 };
 
 export const CHANNEL: Check = {
-  page: 'channel',
+  setting: 'channel',
   icon: 'megaphone-outline',
   name: 'Notification category',
   passes: ({ channelOpen }) => channelOpen,
@@ -46,7 +46,7 @@ export const CHANNEL: Check = {
 };
 
 export const EXACT: Check = {
-  page: 'exact',
+  setting: 'exact',
   icon: 'alarm-outline',
   name: 'Exact-alarm permission',
   passes: ({ exact }) => exact,
@@ -57,7 +57,7 @@ export const EXACT: Check = {
 };
 
 const FULL_SCREEN: Check = {
-  page: 'fullScreen',
+  setting: 'fullScreen',
   icon: 'phone-portrait-outline',
   name: 'Full-screen permission',
   passes: ({ fullScreen }) => fullScreen,
@@ -68,7 +68,7 @@ const FULL_SCREEN: Check = {
 };
 
 const BATTERY: Check = {
-  page: 'battery',
+  setting: 'battery',
   icon: 'battery-half-outline',
   name: 'Battery restriction',
   passes: ({ batteryUnrestricted }) => batteryUnrestricted,

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ThemeColour } from '@Constants/theme';
 
-import { layout } from '../layout';
-import { Words } from '../Words';
+import { AppText } from '../ui/AppText';
+import { layout } from '../ui/layout';
 
 export interface Heading {
   heading: string;
@@ -16,19 +16,19 @@ export interface Heading {
 export const ListHeading = memo(function ListHeading({ heading, count, tone }: Heading) {
   if (count === undefined) {
     return (
-      <Words role="heading" aria-level={3} size="small" tone="muted" style={styles.small}>
+      <AppText role="heading" aria-level={3} size="small" tone="muted" style={styles.small}>
         {heading}
-      </Words>
+      </AppText>
     );
   }
   return (
     <View style={[layout.spread, styles.large]}>
-      <Words role="heading" aria-level={2} size="title" maxScale={1.5} tone={tone}>
+      <AppText role="heading" aria-level={2} size="title" maxScale={1.5} tone={tone}>
         {heading}
-      </Words>
-      <Words size="small" tone="muted">
+      </AppText>
+      <AppText size="small" tone="muted">
         {count}
-      </Words>
+      </AppText>
     </View>
   );
 });

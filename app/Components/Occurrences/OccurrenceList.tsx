@@ -1,18 +1,18 @@
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { usePlanner } from '@Hooks/usePlanner';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useFormats } from '@Hooks/useTheme';
 import { type Occurrence, refOf } from '@Planner/occurrences';
-import { refKey } from '@Planner/states';
+import { refKey } from '@Planner/occurrences/states';
+import { statusWords, timeWords } from '@Planner/text/wording';
 import { dayOf } from '@Planner/time';
-import { statusWords, timeWords } from '@Planner/wording';
 import type { OccurrenceRef } from '@Types/records';
 import type { Day } from '@Types/time';
 import { capitalised } from '@Utils/text';
 
-import { useContentPadding } from '../Page';
+import { useContentPadding } from '../ui/Screen';
 import { type Heading, ListHeading } from './ListHeading';
 import { OccurrenceRow } from './OccurrenceRow';
 import { ReorderingList } from './ReorderingList';
@@ -33,9 +33,6 @@ interface Props {
 
 /** The least that a row takes, with its margin. */
 const ROW_HEIGHT = 76;
-const SHORT_LIST = 20;
-/** Sooner than a thumb can start to scroll. */
-const FILL_AFTER_MS = 200;
 
 /** Keys in order of first appearance, so that a new day refills the rows that are already drawn. */
 function useRowKeys(firstDay: Day) {
@@ -65,15 +62,7 @@ export function OccurrenceList(props: Props) {
     [navigation],
   );
 
-  // A new day draws the rows that are on the screen first, and the rest after.
   const onScreen = Math.max(Math.ceil((useWindowDimensions().height - top) / ROW_HEIGHT), 2);
-  const [filledDay, setFilledDay] = useState<Day | null>(null);
-  const [scrolledDay, setScrolledDay] = useState<Day | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(setFilledDay, FILL_AFTER_MS, firstDay);
-    return () => clearTimeout(timer);
-  }, [firstDay]);
-
   const keyOf = useRowKeys(firstDay);
 
   const renderItem = useCallback(
@@ -95,14 +84,12 @@ export function OccurrenceList(props: Props) {
   return (
     <ReorderingList
       testID={testID}
-      data={filledDay === firstDay ? items : items.slice(0, onScreen)}
+      data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}
       initialNumToRender={onScreen}
       maxToRenderPerBatch={4}
-      // A long list keeps rows ready further ahead only once it has been scrolled.
-      windowSize={scrolledDay === firstDay || items.length <= SHORT_LIST ? 5 : 1.3}
-      onScroll={() => setScrolledDay(firstDay)}
+      windowSize={3}
       removeClippedSubviews={false}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.grow, padding]}

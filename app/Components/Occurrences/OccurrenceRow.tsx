@@ -1,7 +1,7 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
 
-import { isRepeating } from '@Planner/edits';
 import { isDone, type Occurrence, refOf, titleOf } from '@Planner/occurrences';
+import { isRepeating, repeatOf } from '@Planner/recurrence';
 import { planner } from '@Stores/planner';
 import type { OccurrenceRef } from '@Types/records';
 
@@ -38,7 +38,7 @@ export function OccurrenceRow({ occurrence, time, status, onOpen }: Props) {
     <TaskCard
       title={titleOf(occurrence)}
       colour={occurrence.task.colour}
-      repeat={occurrence.task.repeat}
+      repeat={repeatOf(occurrence.task)}
       time={time}
       status={status}
       isDone={isDone(occurrence)}

@@ -8,8 +8,8 @@ import { RADIUS } from '@Constants/theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { ignoreClickAfterDrag } from '@Services/Display/dragClicks';
 
-import { Icon } from '../Icon';
-import { useFadeIn } from '../motion';
+import { Icon } from '../ui/Icon';
+import { useFadeIn } from '../ui/motion';
 
 const START_DISTANCE = 12;
 const DELETE_DISTANCE = 96;

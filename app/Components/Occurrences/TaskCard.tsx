@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { colourName } from '@Constants/swatches';
 import { RADIUS } from '@Constants/theme';
 import { useTheme, useTints } from '@Hooks/useTheme';
-import type { Repeat } from '@Types/records';
+import type { Repeat } from '@Types/recurrence';
 
-import { Dot } from '../Dot';
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { Tap } from '../Tap';
-import { Words } from '../Words';
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
+import { Dot } from '../ui/Dot';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
 import { SwipeToDelete } from './SwipeToDelete';
 
 /** Plain values only, so that a card is drawn again only when it would look different. */
@@ -43,7 +43,7 @@ export const TaskCard = memo(function TaskCard(props: Props) {
         style={[styles.card, { backgroundColor: isDone ? theme.card : tints.card }]}
       >
         <View style={layout.tight}>
-          <Tap
+          <AppPressable
             aria-label={`${title}, ${time}, ${status}${repeats}, ${colourName(colour)}`}
             accessibilityActions={ACTIONS}
             onAccessibilityAction={actions.remove}
@@ -52,26 +52,26 @@ export const TaskCard = memo(function TaskCard(props: Props) {
           >
             <Dot colour={tints.text} size={12} />
             <View style={styles.lines}>
-              <Words
+              <AppText
                 numberOfLines={2}
                 tone={isDone ? 'muted' : 'text'}
                 style={isDone && styles.struck}
               >
                 {title}
-              </Words>
+              </AppText>
               <View style={layout.wrap}>
-                <Words size="small" colour={detail}>
+                <AppText size="small" colour={detail}>
                   {time}
-                </Words>
+                </AppText>
                 {repeat !== 'none' && <Icon name="repeat" size={15} colour={detail} />}
                 <View style={[styles.divider, { backgroundColor: detail }]} />
-                <Words size="small" colour={detail}>
+                <AppText size="small" colour={detail}>
                   {status}
-                </Words>
+                </AppText>
               </View>
             </View>
-          </Tap>
-          <Tap
+          </AppPressable>
+          <AppPressable
             role="checkbox"
             aria-checked={isDone}
             aria-label={`${title}, ${time}`}
@@ -87,19 +87,19 @@ export const TaskCard = memo(function TaskCard(props: Props) {
             >
               {isDone && <Icon name="checkmark" size={20} tone="background" />}
             </View>
-          </Tap>
+          </AppPressable>
         </View>
         {earlier > 0 && (
-          <Tap
+          <AppPressable
             aria-label={`+${earlier} earlier, ${skip}: ${title}`}
             onPress={actions.skipEarlier}
             style={[styles.earlier, { borderColor: theme.background }]}
           >
-            <Words size="small">+{earlier} earlier</Words>
-            <Words size="small" strong colour={tints.text}>
+            <AppText size="small">+{earlier} earlier</AppText>
+            <AppText size="small" strong colour={tints.text}>
               {skip}
-            </Words>
-          </Tap>
+            </AppText>
+          </AppPressable>
         )}
       </View>
     </SwipeToDelete>

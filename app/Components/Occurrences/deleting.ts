@@ -1,10 +1,10 @@
-import { isRepeating } from '@Planner/edits';
+import type { DeleteScope } from '@Planner/editing/taskCommands';
 import { type Occurrence, refOf, titleOf } from '@Planner/occurrences';
-import type { DeleteScope } from '@Planner/plans';
+import { isRepeating } from '@Planner/recurrence';
 import { planner } from '@Stores/planner';
 
-import { ask } from '../Questions';
 import { attempt } from '../Toasts/toast';
+import { ask } from '../ui/Questions';
 
 const REPEAT_SCOPES: [DeleteScope, string][] = [
   ['occurrence', 'This occurrence'],

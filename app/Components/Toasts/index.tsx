@@ -10,11 +10,11 @@ import { isRinging, usePlanner } from '@Hooks/usePlanner';
 import { themedStyles } from '@Hooks/useTheme';
 import { planner } from '@Stores/planner';
 
-import { Icon, type IconName } from '../Icon';
-import { layout } from '../layout';
-import { useFadeIn } from '../motion';
-import { Tap } from '../Tap';
-import { Words } from '../Words';
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { useFadeIn } from '../ui/motion';
 import { attempt, type ToastKind } from './toast';
 
 /** A toast is dark in both themes. */
@@ -31,9 +31,9 @@ function Toast({ text, before, after }: { text: string; before?: ReactNode; afte
   return (
     <Animated.View role="alert" style={[styles.toast, !after && styles.untouchable, useFadeIn()]}>
       {before}
-      <Words size="small" tone="white" numberOfLines={after ? 2 : undefined} style={styles.text}>
+      <AppText size="small" tone="white" numberOfLines={after ? 2 : undefined} style={styles.text}>
         {text}
-      </Words>
+      </AppText>
       {after}
     </Animated.View>
   );
@@ -62,11 +62,11 @@ export function Toasts() {
             undoable.length === 1 ? first : `${undoable.at(-1)} and ${undoable.length - 1} more`
           }
           after={
-            <Tap style={layout.centre} onPress={() => attempt(planner().undo)}>
-              <Words strong colour={dark.accentText}>
+            <AppPressable style={layout.centre} onPress={() => attempt(planner().undo)}>
+              <AppText strong colour={dark.accentText}>
                 Undo
-              </Words>
-            </Tap>
+              </AppText>
+            </AppPressable>
           }
         />
       )}

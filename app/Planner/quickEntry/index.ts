@@ -1,5 +1,5 @@
 import { dayOf, timeOn } from '../time';
-import { dayText, minuteText, readWall } from '../timeText';
+import { dayText, minuteText, readWall } from '../time/text';
 import { choose, meaningOf } from './choose';
 import { believable } from './context';
 import { findPhrases } from './findPhrases';

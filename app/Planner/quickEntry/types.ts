@@ -1,4 +1,4 @@
-import type { Repeat } from '@Types/records';
+import type { Repeat } from '@Types/recurrence';
 import type { Day, WallTime } from '@Types/time';
 
 export type DateOrder = 'dmy' | 'mdy';

@@ -1,10 +1,10 @@
 import { ScrollView } from 'react-native';
 
-import { layout } from '@Components/layout';
-import { Page, useContentPadding } from '@Components/Page';
-import { PageBar } from '@Components/PageBar';
-import { ToggleRow } from '@Components/ToggleRow';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { layout } from '@Components/ui/layout';
+import { Screen, useContentPadding } from '@Components/ui/Screen';
+import { ScreenBar } from '@Components/ui/ScreenBar';
+import { ToggleRow } from '@Components/ui/ToggleRow';
 import { changeSettings, useSettings } from '@Hooks/useSettings';
 
 import { DeleteAllRow } from './Components/DeleteAllRow';
@@ -14,16 +14,16 @@ import { ImportRow } from './Components/ImportRow';
 import { UnreadableNote } from './Components/UnreadableNote';
 
 const Section = ({ name }: { name: string }) => (
-  <Words role="heading" aria-level={2} size="small" tone="muted" style={{ marginTop: 6 }}>
+  <AppText role="heading" aria-level={2} size="small" tone="muted" style={{ marginTop: 6 }}>
     {name}
-  </Words>
+  </AppText>
 );
 
 export function AdvancedSettingsScreen() {
   const settings = useSettings();
   return (
-    <Page>
-      <PageBar title="Advanced settings" />
+    <Screen>
+      <ScreenBar title="Advanced settings" />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.stack, useContentPadding('tabs')]}
@@ -54,11 +54,11 @@ export function AdvancedSettingsScreen() {
         <ExportRow />
         <ImportRow />
         <DeleteAllRow />
-        <Words size="small" tone="muted">
+        <AppText size="small" tone="muted">
           Your tasks stay on this device. An exported file is not encrypted, so keep it somewhere
           private.
-        </Words>
+        </AppText>
       </ScrollView>
-    </Page>
+    </Screen>
   );
 }

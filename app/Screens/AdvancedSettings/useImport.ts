@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { toast, toastFailure } from '@Components/Toasts/toast';
-import { pickBackup } from '@Services/Backup/backupFiles';
-import { readBackup } from '@Services/Backup/readBackup';
 import { clock } from '@Services/Clock/clock';
+import { readBackup } from '@Services/Transfer/backup/readBackup';
+import { pickBackup } from '@Services/Transfer/backupFiles';
 import { planner } from '@Stores/planner';
 import { clearColourFilter } from '@Stores/view';
 import type { Contents } from '@Types/records';

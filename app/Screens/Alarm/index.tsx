@@ -2,18 +2,18 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '@Components/Button';
-import { Card } from '@Components/Card';
-import { Icon } from '@Components/Icon';
-import { layout } from '@Components/layout';
-import { Notice } from '@Components/Notice';
-import { Page, useContentPadding } from '@Components/Page';
 import { attempt, toastFailure } from '@Components/Toasts/toast';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { Button } from '@Components/ui/Button';
+import { Card } from '@Components/ui/Card';
+import { Icon } from '@Components/ui/Icon';
+import { layout } from '@Components/ui/layout';
+import { Notice } from '@Components/ui/Notice';
+import { Screen, useContentPadding } from '@Components/ui/Screen';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats, useTheme, useTints } from '@Hooks/useTheme';
+import { longDayWords } from '@Planner/text/wording';
 import { dayOf } from '@Planner/time';
-import { longDayWords } from '@Planner/wording';
 import { planner } from '@Stores/planner';
 import type { AlarmAction, Alert } from '@Types/alarms';
 import { messageOf } from '@Utils/text';
@@ -59,25 +59,25 @@ export function AlarmScreen() {
   const outlined = { fill, onFill };
 
   return (
-    <Page ground={fill}>
+    <Screen ground={fill}>
       <StatusBar style={onFill === theme.ink ? 'dark' : 'light'} />
       <ScrollView testID="alarm-screen" contentContainerStyle={[styles.content, padding]}>
         <View role="alert" style={[layout.centre, styles.face]}>
           {total > 1 && (
-            <Words strong colour={onFill}>
+            <AppText strong colour={onFill}>
               {total - others.length} of {total}
-            </Words>
+            </AppText>
           )}
           <View style={[layout.centre, styles.tile, { backgroundColor: onFill }]}>
             <Icon name="alarm" size={42} colour={fill} />
           </View>
-          <Words size="clock" strong centred colour={onFill} maxScale={1}>
+          <AppText size="clock" strong centred colour={onFill} maxScale={1}>
             {formats.time(alert.dueAt)}
-          </Words>
-          <Words size="heading" centred colour={onFill}>
+          </AppText>
+          <AppText size="heading" centred colour={onFill}>
             {longDayWords(dayOf(alert.dueAt), today, formats)}
-          </Words>
-          <Words
+          </AppText>
+          <AppText
             role="heading"
             size="figure"
             strong
@@ -88,7 +88,7 @@ export function AlarmScreen() {
             style={styles.title}
           >
             {alert.title}
-          </Words>
+          </AppText>
         </View>
         {failure !== null && (
           <Card>
@@ -117,7 +117,7 @@ export function AlarmScreen() {
           style={styles.button}
         />
       </ScrollView>
-    </Page>
+    </Screen>
   );
 }
 

@@ -1,20 +1,20 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@Components/EmptyState';
-import { Icon } from '@Components/Icon';
-import { layout } from '@Components/layout';
 import { type ListItem, OccurrenceList } from '@Components/Occurrences/OccurrenceList';
-import { Page } from '@Components/Page';
-import { Segments } from '@Components/Segments';
-import { Words } from '@Components/Words';
-import { useBook } from '@Hooks/useBook';
+import { AppText } from '@Components/ui/AppText';
+import { EmptyState } from '@Components/ui/EmptyState';
+import { Icon } from '@Components/ui/Icon';
+import { layout } from '@Components/ui/layout';
+import { Screen } from '@Components/ui/Screen';
+import { Segments } from '@Components/ui/Segments';
 import { usePlanner } from '@Hooks/usePlanner';
+import { useTaskQuery } from '@Hooks/useTaskQuery';
 import { useFormats } from '@Hooks/useTheme';
-import { analyticsOf } from '@Planner/analytics';
-import type { Book } from '@Planner/Book';
 import { byDueTime } from '@Planner/occurrences';
-import { longDayWords } from '@Planner/wording';
+import { analyticsOf } from '@Planner/queries/analytics';
+import type { TaskIndex } from '@Planner/tasks/TaskIndex';
+import { longDayWords } from '@Planner/text/wording';
 import { useView } from '@Stores/view';
 import type { Day, Moment } from '@Types/time';
 
@@ -29,8 +29,11 @@ export function AnalyticsScreen() {
   const formats = useFormats();
   const today = usePlanner((state) => state.now.day);
   const periodDays = useView((view) => view.periodDays);
-  const analytics = useBook(
-    useCallback((book: Book, now: Moment) => analyticsOf(book, periodDays, now), [periodDays]),
+  const analytics = useTaskQuery(
+    useCallback(
+      (taskIndex: TaskIndex, now: Moment) => analyticsOf(taskIndex, periodDays, now),
+      [periodDays],
+    ),
   );
   const [chosenDay, chooseDay] = useState<Day | null>(null);
   const chosen = analytics?.days.find(({ day }) => day === chosenDay);
@@ -41,11 +44,11 @@ export function AnalyticsScreen() {
   }, [chosen, today, formats]);
 
   return (
-    <Page>
+    <Screen>
       <View style={[layout.spread, layout.gutters, styles.heading]}>
-        <Words role="heading" size="display">
+        <AppText role="heading" size="display">
           Analytics
-        </Words>
+        </AppText>
         <Segments
           name="Period"
           options={PERIODS}
@@ -83,7 +86,7 @@ export function AnalyticsScreen() {
           hint="Your rate, streak and colours will show here."
         />
       )}
-    </Page>
+    </Screen>
   );
 }
 

@@ -1,4 +1,4 @@
-import { rateOf, type Tally } from '@Planner/analytics';
+import { rateOf, type Tally } from '@Planner/queries/analytics';
 
 export function rateWords(tally: Tally): string {
   const rate = rateOf(tally);

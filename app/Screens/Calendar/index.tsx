@@ -1,20 +1,20 @@
 import { useCallback, useMemo } from 'react';
 
-import { Button } from '@Components/Button';
-import { ColourFilter } from '@Components/ColourFilter';
-import { EmptyState } from '@Components/EmptyState';
+import { ColourFilter } from '@Components/Colours/ColourFilter';
 import { OccurrenceList } from '@Components/Occurrences/OccurrenceList';
-import { Page } from '@Components/Page';
+import { Button } from '@Components/ui/Button';
+import { EmptyState } from '@Components/ui/EmptyState';
+import { Screen } from '@Components/ui/Screen';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useFormats } from '@Hooks/useTheme';
-import { dayAfterPaging } from '@Planner/calendar';
-import { longDayWords } from '@Planner/wording';
+import { dayAfterPaging } from '@Planner/queries/calendar';
+import { longDayWords } from '@Planner/text/wording';
 import { useView } from '@Stores/view';
 
 import { CalendarHeading } from './Components/CalendarHeading';
 import { Pager } from './Components/Pager';
-import { selectDay, useNeighboursReady, usePages } from './days';
+import { selectDay, usePage } from './days';
 
 export function CalendarScreen() {
   const navigation = useStackNavigation();
@@ -23,9 +23,7 @@ export function CalendarScreen() {
   const day = useView((view) => view.calendarDay) ?? today;
   const span = useView((view) => view.calendarSpan);
   const isFiltered = useView((view) => view.colours.length > 0);
-  const pageAt = usePages(span);
-  const page = pageAt(day);
-  useNeighboursReady(page, span, pageAt);
+  const page = usePage(day, span);
   const due = page.days[day - page.firstDay];
   const items = useMemo(
     () => [{ heading: longDayWords(day, today, formats), count: due?.length }, ...(due ?? [])],
@@ -37,7 +35,7 @@ export function CalendarScreen() {
   );
 
   return (
-    <Page>
+    <Screen>
       <CalendarHeading day={day} span={span} onTurn={turn} />
       <ColourFilter />
       <OccurrenceList
@@ -45,7 +43,7 @@ export function CalendarScreen() {
         items={items}
         firstDay={day}
         top={span === 'month' ? 400 : 190}
-        header={<Pager key={span} pageAt={pageAt} day={day} span={span} onTurn={turn} />}
+        header={<Pager key={span} page={page} day={day} span={span} onTurn={turn} />}
         footer={
           items.length > 1 ? null : (
             <EmptyState
@@ -61,6 +59,6 @@ export function CalendarScreen() {
           )
         }
       />
-    </Page>
+    </Screen>
   );
 }

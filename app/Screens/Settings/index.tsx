@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Banners } from '@Components/AlarmHealth/Banners';
-import { Dot } from '@Components/Dot';
-import { layout } from '@Components/layout';
-import { LinkRow } from '@Components/LinkRow';
-import { Page, useContentPadding } from '@Components/Page';
-import { Sheet } from '@Components/Sheet';
-import { SwatchGrid } from '@Components/SwatchGrid';
-import { Words } from '@Components/Words';
+import { SwatchGrid } from '@Components/Colours/SwatchGrid';
+import { AppText } from '@Components/ui/AppText';
+import { Dot } from '@Components/ui/Dot';
+import { layout } from '@Components/ui/layout';
+import { LinkRow } from '@Components/ui/LinkRow';
+import { Screen, useContentPadding } from '@Components/ui/Screen';
+import { Sheet } from '@Components/ui/Sheet';
 import { colourName } from '@Constants/swatches';
 import { changeSettings, useSettings } from '@Hooks/useSettings';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
@@ -23,11 +23,11 @@ export function SettingsScreen() {
   const padding = useContentPadding('tabs');
   const [isChoosingColour, setChoosingColour] = useState(false);
   return (
-    <Page>
+    <Screen>
       <ScrollView contentContainerStyle={padding}>
-        <Words role="heading" size="display" style={{ paddingTop: 9, paddingBottom: 14 }}>
+        <AppText role="heading" size="display" style={{ paddingTop: 9, paddingBottom: 14 }}>
           Settings
-        </Words>
+        </AppText>
         <Banners />
         <View style={layout.stack}>
           <ChoiceCard
@@ -53,7 +53,7 @@ export function SettingsScreen() {
             value={
               <View style={layout.row}>
                 <Dot colour={settings.defaultColour} size={20} />
-                <Words tone="muted">{colourName(settings.defaultColour)}</Words>
+                <AppText tone="muted">{colourName(settings.defaultColour)}</AppText>
               </View>
             }
           />
@@ -74,7 +74,7 @@ export function SettingsScreen() {
       </ScrollView>
       {isChoosingColour && (
         <Sheet title="Default colour" onClose={() => setChoosingColour(false)}>
-          <Words tone="muted">New tasks start in {colourName(settings.defaultColour)}.</Words>
+          <AppText tone="muted">New tasks start in {colourName(settings.defaultColour)}.</AppText>
           <SwatchGrid
             value={settings.defaultColour}
             onChange={(defaultColour) => {
@@ -84,6 +84,6 @@ export function SettingsScreen() {
           />
         </Sheet>
       )}
-    </Page>
+    </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
-import { EmptyState } from '@Components/EmptyState';
-import { Page } from '@Components/Page';
-import { PageBar } from '@Components/PageBar';
+import { EmptyState } from '@Components/ui/EmptyState';
+import { Screen } from '@Components/ui/Screen';
+import { ScreenBar } from '@Components/ui/ScreenBar';
 import { findOccurrence } from '@Planner/occurrences';
 import { planner } from '@Stores/planner';
 import type { StackRoutes } from '@Types/routes';
@@ -14,18 +14,20 @@ export function TaskEditorScreen({ route }: NativeStackScreenProps<StackRoutes, 
   const subject = route.params;
   // Found once, so that the form stays as it is while a save or a delete slides it away.
   const [edited] = useState(() =>
-    'ref' in subject ? findOccurrence(planner().store.getState().book, subject.ref) : undefined,
+    'ref' in subject
+      ? findOccurrence(planner().store.getState().taskIndex, subject.ref)
+      : undefined,
   );
   return (
-    <Page>
+    <Screen>
       {'ref' in subject && !edited ? (
         <>
-          <PageBar title="Edit task" />
+          <ScreenBar title="Edit task" />
           <EmptyState title="This task is gone" hint="It has been changed or deleted." />
         </>
       ) : (
         <Editor subject={subject} edited={edited} />
       )}
-    </Page>
+    </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { toast, toastFailure } from '@Components/Toasts/toast';
-import type { EditTarget } from '@Planner/plans';
-import { ringWords } from '@Planner/wording';
-import { useLook } from '@Stores/look';
+import type { EditTarget } from '@Planner/editing/taskCommands';
+import { ringWords } from '@Planner/text/wording';
+import { useAppearance } from '@Stores/appearance';
 import { planner } from '@Stores/planner';
 import { revealColour } from '@Stores/view';
 import type { TaskDraft } from '@Types/records';
@@ -15,7 +15,7 @@ function outcomeOf(firesAt: Instant | undefined): Parameters<typeof toast> {
     return ['Saved, but its alarm is not armed yet. Planner will try again.', 'warning'];
   if (!permission?.canRing)
     return ['Saved. It cannot ring until you allow notifications.', 'warning'];
-  const when = ringWords(firesAt, now, useLook.getState().formats);
+  const when = ringWords(firesAt, now, useAppearance.getState().formats);
   return permission.exact === false
     ? [`Saved. Due ${when}, but it may ring late.`, 'warning']
     : [`Saved. Rings ${when}`];

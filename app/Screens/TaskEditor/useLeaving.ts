@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { ask } from '@Components/Questions';
+import { ask } from '@Components/ui/Questions';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 
 /** Back with changes asks first. `leaveAfter` leaves without asking, and only ever once. */

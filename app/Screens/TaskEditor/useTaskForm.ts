@@ -1,47 +1,41 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import { newDetails } from '@Constants/defaults';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
-import { type ByHand, byHandOf, timingOf } from '@Planner/capture';
-import { draftOf, isRepeating } from '@Planner/edits';
+import { type ManualOverrides, overridesOf, scheduleFromForm } from '@Planner/editing/capture';
+import { draftOf } from '@Planner/editing/singleEdits';
+import { type EditScope, problemsWith } from '@Planner/editing/taskCommands';
 import type { Occurrence } from '@Planner/occurrences';
-import { type EditScope, problemsWith } from '@Planner/plans';
 import { readQuickEntry } from '@Planner/quickEntry';
-import { wallText } from '@Planner/timeText';
+import { isRepeating, movedTo } from '@Planner/recurrence';
+import { detailsOf } from '@Planner/tasks/drafts';
+import { minuteOfDay, timeOn } from '@Planner/time';
+import { wallText } from '@Planner/time/text';
 import { planner } from '@Stores/planner';
-import type { TaskDraft } from '@Types/records';
+import type { TaskDetails, TaskDraft } from '@Types/records';
 import type { EditorSubject } from '@Types/routes';
 
 /** Far past any title, so that a pasted essay is refused without being read. */
 const LONGEST_TEXT_READ = 1000;
 
-export interface FormFields {
-  text: string;
+export interface FormFields extends TaskDetails {
   /** Typed words whose chip was removed. */
   keptInTitle: string[];
-  byHand: ByHand;
-  notes: string;
-  colour: string;
-  fullScreen: boolean;
+  overrides: ManualOverrides;
 }
 
-function startingFields(source: TaskDraft | null): FormFields {
-  const { settings } = planner().store.getState();
-  return {
-    text: source?.title ?? '',
-    keptInTitle: [],
-    byHand: source ? byHandOf(source) : {},
-    notes: source?.notes ?? '',
-    colour: source?.colour ?? settings.defaultColour,
-    fullScreen: source?.fullScreen ?? settings.fullScreenDefault,
-  };
-}
+const startingFields = (source: TaskDraft | null): FormFields => ({
+  ...(source ? detailsOf(source) : newDetails(planner().store.getState().settings)),
+  keptInTitle: [],
+  overrides: source ? overridesOf(source) : {},
+});
 
 /** One occurrence has its own title, date and time. The rest is the series'. */
 const limitedToOccurrence = (fields: FormFields, start: FormFields): FormFields => ({
   ...start,
-  text: fields.text,
-  byHand: { ...fields.byHand, repeat: start.byHand.repeat, until: start.byHand.until },
+  title: fields.title,
+  overrides: { ...fields.overrides, repeat: start.overrides.repeat, until: start.overrides.until },
 });
 
 export type TaskForm = ReturnType<typeof useTaskForm>;
@@ -50,7 +44,7 @@ export function useTaskForm(subject: EditorSubject, edited: Occurrence | undefin
   const now = usePlanner((state) => state.now);
   const { dateOrder } = useFormats();
   const [before] = useState(() =>
-    edited ? draftOf(planner().store.getState().book, edited) : null,
+    edited ? draftOf(planner().store.getState().taskIndex, edited) : null,
   );
   const [start] = useState(() => startingFields('copyOf' in subject ? subject.copyOf : before));
   const [entered, setEntered] = useState(start);
@@ -58,7 +52,7 @@ export function useTaskForm(subject: EditorSubject, edited: Occurrence | undefin
 
   const onlyThis = edited !== undefined && isRepeating(edited.task) && scope === 'occurrence';
   const fields = onlyThis ? limitedToOccurrence(entered, start) : entered;
-  const { text, keptInTitle, byHand, notes, colour, fullScreen } = fields;
+  const { title: text, keptInTitle, overrides, ...details } = fields;
 
   // Only a new task's words are read: an existing title is never reinterpreted.
   const isNew = 'day' in subject;
@@ -69,21 +63,22 @@ export function useTaskForm(subject: EditorSubject, edited: Occurrence | undefin
         : null,
     [isNew, text, now.wall, dateOrder, keptInTitle],
   );
-  const timing = timingOf(byHand, typed, isNew ? subject.day : null, now);
-  const draft: TaskDraft = { ...timing, title: typed?.title ?? text, notes, colour, fullScreen };
+  const schedule = scheduleFromForm(overrides, typed, isNew ? subject.day : null, now);
+  const draft: TaskDraft = { ...details, ...schedule, title: typed?.title ?? text };
 
   const set = useCallback(
     (changed: Partial<FormFields>) => setEntered((old) => ({ ...old, ...changed })),
     [],
   );
-  const setByHand = useCallback(
-    (changed: ByHand) =>
+  const setOverrides = useCallback(
+    (changed: ManualOverrides) =>
       setEntered((old) => {
-        const movesDay = changed.date !== undefined && changed.date !== old.byHand.date;
-        return {
-          ...old,
-          byHand: { ...old.byHand, ...changed, ...(movesDay && { anchorDay: null }) },
-        };
+        const overrides = { ...old.overrides, ...changed };
+        const { saved, date } = overrides;
+        if (saved && date !== undefined) {
+          overrides.saved = movedTo(saved, timeOn(date, minuteOfDay(saved.startAt)));
+        }
+        return { ...old, overrides };
       }),
     [],
   );
@@ -97,7 +92,7 @@ export function useTaskForm(subject: EditorSubject, edited: Occurrence | undefin
     problems: problemsWith(draft, before, onlyThis),
     hasChanges: JSON.stringify(entered) !== JSON.stringify(start),
     set,
-    setByHand,
+    setOverrides,
     setScope,
   };
 }

@@ -1,8 +1,8 @@
 import type { ListItem } from '@Components/Occurrences/OccurrenceList';
 import { UPCOMING_DAYS } from '@Constants/limits';
-import type { Formats } from '@Planner/formats';
-import type { Agenda } from '@Planner/today';
-import { dateWords, longDayWords } from '@Planner/wording';
+import type { Agenda } from '@Planner/queries/today';
+import type { Formats } from '@Planner/text/formats';
+import { dateWords, longDayWords } from '@Planner/text/wording';
 
 /** The agenda as one flat list. A section with nothing in it has no heading. */
 export function agendaItems({ day, overdue, today, upcoming }: Agenda, formats: Formats) {

@@ -1,13 +1,14 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { Banners } from '@Components/AlarmHealth/Banners';
-import { ColourFilter } from '@Components/ColourFilter';
+import { ColourFilter } from '@Components/Colours/ColourFilter';
 import { OccurrenceList } from '@Components/Occurrences/OccurrenceList';
-import { Page } from '@Components/Page';
-import { useBook } from '@Hooks/useBook';
+import { Screen } from '@Components/ui/Screen';
+import { useTaskQuery } from '@Hooks/useTaskQuery';
 import { useFormats } from '@Hooks/useTheme';
 import { isDone } from '@Planner/occurrences';
-import { agendaReader } from '@Planner/readers';
+import { agendaOf, agendaTasks } from '@Planner/queries/today';
+import { inColours } from '@Planner/tasks/TaskIndex';
 import { useView } from '@Stores/view';
 
 import { agendaItems } from './agendaItems';
@@ -25,12 +26,17 @@ const HEADER = (
 export function TodayScreen() {
   const formats = useFormats();
   const colours = useView((view) => view.colours);
-  const agenda = useBook(useMemo(() => agendaReader(colours), [colours]));
+  const agenda = useTaskQuery(
+    useCallback(
+      (taskIndex, now) => agendaOf(inColours(agendaTasks(taskIndex, now), colours), now),
+      [colours],
+    ),
+  );
   const items = useMemo(() => agendaItems(agenda, formats), [agenda, formats]);
   const done = agenda.today.filter(isDone).length;
 
   return (
-    <Page>
+    <Screen>
       <TodayHeading
         day={agenda.day}
         toDo={agenda.overdue.length + agenda.today.length - done}
@@ -45,6 +51,6 @@ export function TodayScreen() {
         header={HEADER}
         footer={items.length === 0 ? <NothingDue /> : null}
       />
-    </Page>
+    </Screen>
   );
 }

@@ -5,9 +5,9 @@ import { androidAlarms, iosAlarms } from '@Modules/planner-alarms';
 import { clock } from '@Services/Clock/clock';
 import type { AlarmDevice } from '@Types/alarms';
 
-import { AndroidDevice } from './AndroidDevice';
+import { AndroidDevice } from './android/AndroidDevice';
 import { IosDevice } from './ios/IosDevice';
-import { NotificationPermission } from './notificationPermission';
+import { NotificationPermission } from './shared/notificationPermission';
 
 const store = createMMKV({ id: 'alarms' });
 const permission = new NotificationPermission(store);

@@ -9,6 +9,6 @@ export function topUpInBackground(topUp: () => Promise<boolean>): void {
   defineTask(TASK_NAME, async () =>
     (await topUp()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
   );
-  // The reserve rings without this task, and the next launch registers it again.
+  // The plan rings without this task, and the next launch registers it again.
   registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES }).catch(console.warn);
 }

@@ -1,5 +1,5 @@
 import { commonAlarms } from '@Modules/planner-alarms';
-import { createZone, momentAt } from '@Planner/zone';
+import { createZone, momentAt } from '@Planner/time/zone';
 import type { Clock, Zone } from '@Types/time';
 
 let zone: Zone | undefined;

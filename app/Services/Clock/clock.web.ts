@@ -1,7 +1,7 @@
 import { getCalendars } from 'expo-localization';
 
 import { MS_PER_MINUTE } from '@Planner/time';
-import { createZone, momentAt } from '@Planner/zone';
+import { createZone, momentAt } from '@Planner/time/zone';
 import type { Clock, Instant, Zone } from '@Types/time';
 
 const offsetAt = (instant: Instant) => -new Date(instant).getTimezoneOffset();

@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { Locale } from '@Planner/formats';
+import type { Locale } from '@Planner/text/formats';
 
 export const deviceLocale = (): Locale => ({
   tag: getLocales()[0].languageTag,

@@ -1,5 +1,5 @@
 import type { Theme } from '@Constants/theme';
-import { ifPossible } from '@Services/Storage/keyValue';
+import { ignoreErrors } from '@Services/Storage/keyValue';
 import type { Settings } from '@Types/records';
 
 /** A browser's own controls follow `color-scheme`, which `paintBehindApp` sets. */
@@ -10,5 +10,5 @@ export function paintBehindApp(theme: Theme): void {
   style.colorScheme = theme.name;
   style.setProperty('--ground', theme.background);
   // public/index.html reads this before the app has loaded.
-  ifPossible(() => localStorage.setItem('planner-ground', theme.background));
+  ignoreErrors(() => localStorage.setItem('planner-ground', theme.background));
 }

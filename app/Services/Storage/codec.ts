@@ -1,128 +1,85 @@
-import { DEFAULT_SETTINGS } from '@Constants/defaults';
-import { refKey } from '@Planner/states';
-import type { LogHead, Page } from '@Planner/TaskLog';
-import {
-  type OccurrenceState,
-  REPEATS,
-  type ScheduledAlarm,
-  type Settings,
-  SNOOZE_CHOICES,
-  STORED_STATUSES,
-  THEME_CHOICES,
-  WEEK_STARTS,
-} from '@Types/records';
+// Records as the store's text. Each says which version wrote it, and is migrated as it is read.
+import * as v from 'valibot';
 
-/** History is most of the store, so a state is a list of values; a null id is the usual one. */
-type StateRow = [
-  occurrenceAt: number,
-  status: number,
-  completedAt?: number | null,
-  id?: string | null,
-  snoozedUntil?: number | null,
-  overrideAt?: number | null,
-  overrideTitle?: string | null,
-];
+import { refKey } from '@Planner/occurrences/states';
+import type { HistoryChunk, TaskSummary } from '@Planner/tasks/TaskHistory';
+import { type OccurrenceState, type Settings, STORED_STATUSES, type Task } from '@Types/records';
 
-const isText = (value: unknown) => typeof value === 'string';
-const isFlag = (value: unknown) => typeof value === 'boolean';
-const isColour = (value: unknown) => typeof value === 'string' && /^#[0-9A-F]{6}$/.test(value);
-const { isInteger } = Number;
+import { STATE_FIELDS } from './records/fields';
+import { FORMAT_VERSION, readerFor } from './records/migrations';
 
-function check(isSound: boolean): void {
-  if (!isSound) throw new Error('Not a stored record');
-}
+const readTask = readerFor('task', 'store');
+const readState = readerFor('state', 'store');
+const readSettings = readerFor('settings', 'store');
 
-function toRow(state: OccurrenceState): StateRow {
-  const row: StateRow = [
-    state.occurrenceAt,
-    STORED_STATUSES.indexOf(state.status),
-    state.completedAt,
-    state.id === refKey(state) ? null : state.id,
-    state.snoozedUntil,
-    state.overrideAt,
-    state.overrideTitle,
-  ];
+/** Version 1 did not mark its records. */
+const VERSION = v.optional(v.number(), 1);
+const ROWS = v.array(v.custom<unknown[]>(Array.isArray));
+
+const versioned = (record: object) => JSON.stringify({ version: FORMAT_VERSION, ...record });
+
+/** History is most of the store, so a state is a row of values, less its task and usual id. */
+const COLUMNS = (Object.keys(STATE_FIELDS) as (keyof OccurrenceState)[]).filter(
+  (name) => name !== 'taskId',
+);
+
+function toRow(state: OccurrenceState): unknown[] {
+  const id = state.id === refKey(state) ? null : state.id;
+  const values = { ...state, id, status: STORED_STATUSES.indexOf(state.status) };
+  const row = COLUMNS.map((name) => values[name]);
   while (row.at(-1) === null) row.pop();
   return row;
 }
 
-function fromRow(taskId: string, row: StateRow): OccurrenceState {
-  const state = {
-    id: row[3] ?? `${taskId}@${row[0]}`,
-    taskId,
-    occurrenceAt: row[0],
-    status: STORED_STATUSES[row[1]] as OccurrenceState['status'],
-    snoozedUntil: row[4] ?? null,
-    completedAt: row[2] ?? null,
-    overrideTitle: row[6] ?? null,
-    overrideAt: row[5] ?? null,
-  };
-  check(
-    isInteger(state.occurrenceAt) &&
-      state.status !== undefined &&
-      typeof (state.completedAt ?? 0) === 'number' &&
-      typeof (state.snoozedUntil ?? 0) === 'number' &&
-      typeof (state.overrideAt ?? 0) === 'number' &&
-      typeof (state.overrideTitle ?? '') === 'string',
-  );
-  return state;
+function fromRow(task: Task, row: unknown[], version: number): OccurrenceState {
+  const values: Record<string, unknown> = { taskId: task.id };
+  COLUMNS.forEach((name, index) => (values[name] = row[index]));
+  values.id ??= `${task.id}@${values.occurrenceAt}`;
+  values.status = STORED_STATUSES[values.status as number];
+  return readState(values, version);
 }
 
-export const encodePage = (page: Page): string => JSON.stringify([...page.values()].map(toRow));
+const CHUNK = v.object({ version: VERSION, states: ROWS });
 
-export function decodePage(taskId: string, text: string): Page {
-  const rows = JSON.parse(text) as StateRow[];
-  const page = new Map<number, OccurrenceState>();
-  rows.forEach((row) => page.set(row[0], fromRow(taskId, row)));
-  return page;
+export const encodeChunk = (chunk: HistoryChunk): string =>
+  versioned({ states: [...chunk.values()].map(toRow) });
+
+export function decodeChunk(task: Task, text: string): HistoryChunk {
+  const stored: unknown = JSON.parse(text);
+  // Version 1 stored the bare rows.
+  const { version, states } = v.parse(CHUNK, Array.isArray(stored) ? { states: stored } : stored);
+  const chunk = new Map<number, OccurrenceState>();
+  for (const row of states) {
+    const state = fromRow(task, row, version);
+    chunk.set(state.occurrenceAt, state);
+  }
+  return chunk;
 }
 
-export const encodeHead = (head: LogHead): string =>
-  JSON.stringify({ ...head, displaced: head.displaced.map(toRow) });
+const SUMMARY = v.object({
+  version: VERSION,
+  task: v.unknown(),
+  settledCount: v.number(),
+  /** The stored name for `rescheduled`. */
+  displaced: ROWS,
+  changedAt: v.number(),
+  revision: v.string(),
+});
 
-export function decodeHead(text: string): LogHead {
-  const head = JSON.parse(text) as Omit<LogHead, 'displaced'> & { displaced: StateRow[] };
-  const { task } = head;
-  check(
-    isText(task.id) &&
-      isText(task.seriesId) &&
-      isText(task.title) &&
-      isText(task.notes ?? '') &&
-      isText(task.timezone) &&
-      isFlag(task.fullScreen) &&
-      isColour(task.colour) &&
-      REPEATS.includes(task.repeat) &&
-      isInteger(task.startAt) &&
-      isInteger(task.activeFrom) &&
-      isInteger(task.createdAt) &&
-      isInteger(task.updatedAt) &&
-      isInteger(head.settledCount) &&
-      isInteger(head.changedAt) &&
-      (task.repeatUntil === null || isInteger(task.repeatUntil)) &&
-      (task.anchorDay === null || isInteger(task.anchorDay)) &&
-      (task.deletedAt === null || isInteger(task.deletedAt)),
-  );
-  return { ...head, displaced: head.displaced.map((row) => fromRow(task.id, row)) };
+export const encodeSummary = ({ rescheduled, ...summary }: TaskSummary): string =>
+  versioned({ ...summary, displaced: rescheduled.map(toRow) });
+
+export function decodeSummary(text: string): TaskSummary {
+  const stored = v.parse(SUMMARY, JSON.parse(text));
+  const { version, settledCount, changedAt, revision } = stored;
+  const task = readTask(stored.task, version);
+  const rescheduled = stored.displaced.map((row) => fromRow(task, row, version));
+  return { task, settledCount, rescheduled, changedAt, revision };
 }
+
+export const encodeSettings = (settings: Settings): string => versioned(settings);
 
 export function decodeSettings(text: string): Settings {
-  const stored = JSON.parse(text) as Partial<Settings>;
-  const settings: Settings = { ...DEFAULT_SETTINGS, ...stored };
-  check(
-    isText(stored.theme) &&
-      THEME_CHOICES.includes(settings.theme) &&
-      SNOOZE_CHOICES.includes(settings.snoozeMinutes) &&
-      WEEK_STARTS.includes(settings.weekStart) &&
-      isColour(settings.defaultColour) &&
-      [settings.fullScreenDefault, settings.sound, settings.vibrate, settings.onboardingDone].every(
-        isFlag,
-      ),
-  );
-  return settings;
-}
-
-export function decodeAlarmRow(text: string): ScheduledAlarm {
-  const row = JSON.parse(text) as ScheduledAlarm;
-  check(isText(row.id) && isText(row.systemNotificationId));
-  return row;
+  const stored = v.parse(v.looseObject({ version: VERSION }), JSON.parse(text));
+  return readSettings(stored, stored.version);
 }

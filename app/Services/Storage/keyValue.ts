@@ -11,11 +11,13 @@ export type Reader = Pick<KeyValue, 'getString' | 'getAllKeys'>;
 /** A null value removes the key. */
 export type Write = readonly [key: string, value: string | null];
 
+export const isFull = (error: unknown): boolean =>
+  (error as Error | null)?.name === 'QuotaExceededError';
+
 export class StorageError extends Error {
   constructor(cause: unknown) {
-    const isFull = (cause as Error | null)?.name === 'QuotaExceededError';
     super(
-      isFull
+      isFull(cause)
         ? 'Storage is full, so nothing was changed. Delete some tasks to make room.'
         : `Storage could not be written, so nothing was changed. The device may be full. (${messageOf(cause)})`,
     );
@@ -37,7 +39,7 @@ function apply(store: KeyValue, writes: readonly Write[]): void {
 }
 
 /** For housekeeping that is safe to leave until the next launch. */
-export function ifPossible(work: () => void): void {
+export function ignoreErrors(work: () => void): void {
   try {
     work();
   } catch {
@@ -77,7 +79,7 @@ export function rollBack(store: KeyValue): void {
   removeKey(store, ROLLBACK_KEY);
 }
 
-/** The store without the half of a change that it is too broken, for now, to take back. */
+/** The store as it was before a change that was cut short and could not yet be taken back. */
 export function committedView(store: KeyValue): Reader {
   const record = store.getString(ROLLBACK_KEY);
   if (record === undefined) return store;
@@ -92,21 +94,33 @@ export function committedView(store: KeyValue): Reader {
   };
 }
 
-/** All or nothing, even if the process dies: the old values are on record until the last write. */
-export function writeTogether(store: KeyValue, writes: readonly Write[]): void {
+/**
+ * All or nothing, even if the process dies: the old values are stored until the last write. With
+ * `evenIfFull`, a store that has no room for them is written all the same, and they are kept in
+ * memory instead.
+ */
+export function writeTogether(store: KeyValue, writes: readonly Write[], evenIfFull = false): void {
+  const before: Write[] = [];
+  let isInMemory = false;
   try {
     rollBack(store);
-    const before: Write[] = [];
-    // A value that stays the same needs no room in the record, which lets a full store undo.
     const differing = writes.filter(([key, value]) => {
       const old = store.getString(key) ?? null;
       return old !== value && before.push([key, old]);
     });
-    store.set(ROLLBACK_KEY, JSON.stringify(before));
+    try {
+      store.set(ROLLBACK_KEY, JSON.stringify(before));
+    } catch (error) {
+      if (!evenIfFull || !isFull(error)) throw error;
+      // Other browser tabs still learn of the change from this key's removal.
+      store.set(ROLLBACK_KEY, '[]');
+      isInMemory = true;
+    }
     apply(store, differing);
     removeKey(store, ROLLBACK_KEY);
   } catch (cause) {
-    ifPossible(() => rollBack(store));
+    if (isInMemory) ignoreErrors(() => apply(store, before.reverse()));
+    ignoreErrors(() => rollBack(store));
     throw new StorageError(cause);
   }
 }

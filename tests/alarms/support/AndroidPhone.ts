@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { AndroidDevice } from '@Services/Alarms/AndroidDevice';
+import { AndroidDevice } from '@Services/Alarms/android/AndroidDevice';
 
 import { callJvm } from './jvm';
 

@@ -1,4 +1,4 @@
-import { ringKey } from '@Planner/alarmChoice';
+import { ringKey } from '@Planner/reminders/rings';
 import { IosDevice } from '@Services/Alarms/ios/IosDevice';
 import { isQuiet, OPEN_APP_ID, payloadOf, slotOf } from '@Services/Alarms/ios/requests';
 import { ledgerKey } from '@Services/Alarms/ios/RingLedger';
@@ -57,7 +57,7 @@ export class IosPhone {
       },
       configureSnooze: async (minutes, sound) => (this.snooze = { minutes, sound }),
       presses: async () => [...this.presses],
-      recordPress: async (action, payload) => this.journal(action, payload),
+      recordPress: async (...press) => this.journal(...press),
       forgetPress: async (id) => (this.presses = this.presses.filter((each) => each.id !== id)),
     };
     const permission = { state: async () => (this.granted ? 'granted' : 'denied') };
@@ -79,9 +79,9 @@ export class IosPhone {
     this.centre.firesFrom = this.clock.instant;
   }
 
-  journal(action, payload) {
+  journal(action, payload, minutes = this.snooze.minutes) {
     const at = this.clock.instant;
-    const snoozedUntil = at + this.snooze.minutes * 60_000;
+    const snoozedUntil = at + minutes * 60_000;
     this.presses.push({ id: String(++this.pressCount), action, at, snoozedUntil, payload });
     this.listeners.forEach((listener) => listener());
   }
@@ -93,9 +93,11 @@ export class IosPhone {
     this.journal(action, payloadOf(slot));
     if (action === 'snooze' && request) {
       const { minutes, sound } = this.snooze;
+      const snoozedUntil = this.clock.instant + minutes * 60_000;
+      const data = { ...request.content.data, snoozedUntil };
       this.centre.scheduleNotificationAsync({
-        identifier: request.identifier.replace(/[^|]*$/, this.clock.instant + minutes * 60_000),
-        content: { ...request.content, sound, interruptionLevel: 'timeSensitive' },
+        identifier: `${data.snoozeIdPrefix ?? this.pressCount}${snoozedUntil}`,
+        content: { ...request.content, data, sound, interruptionLevel: 'timeSensitive' },
         trigger: { type: 'timeInterval', seconds: minutes * 60 },
       });
     }

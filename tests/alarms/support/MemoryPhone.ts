@@ -1,4 +1,4 @@
-import { GRANTED, InMemoryScheduler } from '@Services/Alarms/InMemoryScheduler';
+import { GRANTED, InMemoryDevice } from '@Services/Alarms/shared/InMemoryDevice';
 
 /** The in-memory scheduler as a phone: its engine outlives the app's process. */
 export class MemoryPhone {
@@ -10,14 +10,14 @@ export class MemoryPhone {
       posted.forEach(onRing);
       if (posted.length > 0 && this.device.preferences.sound) this.soundCount += 1;
     };
-    this.device = new InMemoryScheduler(clock, undefined, this.onStep);
+    this.device = new InMemoryDevice(clock, undefined, this.onStep);
   }
 
   startProcess = () => this.device;
 
   endProcess() {
     const { engine, permission, preferences } = this.device;
-    this.device = new InMemoryScheduler(this.clock, engine, this.onStep);
+    this.device = new InMemoryDevice(this.clock, engine, this.onStep);
     Object.assign(this.device, { permission, preferences });
   }
 

@@ -1,4 +1,4 @@
-import { toInstant } from '@Planner/zone';
+import { toInstant } from '@Planner/time/zone';
 
 const DAY = 1440;
 const CATCH_UP_MS = 24 * 3_600_000;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { wallText } from '@Planner/timeText';
+import { wallText } from '@Planner/time/text';
 import { compareText } from '@Utils/sorted';
 
 import { wall } from '../../support/time';
@@ -145,7 +145,7 @@ export class Year {
   move = () =>
     this.editAhead(0.1, (ref, ring, _, task) => {
       ring.dueAt += 1 + this.below(3 * DAY);
-      if (task.repeat === 'none') ring.occurrenceAt = ring.dueAt;
+      if (!task.recurrence) ring.occurrenceAt = ring.dueAt;
       return this.world.edit(ref, 'occurrence', { startAt: ring.dueAt });
     });
 

@@ -1,4 +1,4 @@
-import { toInstant } from '@Planner/zone';
+import { toInstant } from '@Planner/time/zone';
 
 const PENDING_LIMIT = 64;
 

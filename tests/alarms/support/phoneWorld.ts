@@ -1,4 +1,5 @@
-import { toInstant } from '@Planner/zone';
+import { movedTo } from '@Planner/recurrence';
+import { toInstant } from '@Planner/time/zone';
 import { createPlanner } from '@Stores/createPlanner';
 
 import { wall, zoneNamed } from '../../support/time';
@@ -32,20 +33,10 @@ function withFaults(device, world, die) {
     return forever();
   };
   const own = {
-    reserve: {
-      held: () => device.reserve.held(),
-      async replace(reserves, dropped) {
-        failIfBroken();
-        await dieAt('hand-over');
-        await device.reserve.replace(
-          world.hasReserve ? reserves : [],
-          world.hasReserve ? dropped : [],
-        );
-      },
-    },
-    async schedule(alarm) {
+    async replacePlans(plans, dropped) {
       failIfBroken();
-      return device.schedule(alarm);
+      await dieAt('hand-over');
+      await device.replacePlans(plans, dropped);
     },
     onAction: (handler) =>
       device.onAction(async (action) => {
@@ -57,12 +48,13 @@ function withFaults(device, world, die) {
 }
 
 /** The real stores and top-up on one platform's phone, which can be switched off or flown. */
-export async function openPhone(platform, start, { hasReserve = true } = {}) {
-  const world = createWorld(start);
+export async function openPhone(platform, start, options) {
+  const world = createWorld(start, options);
   const { clock, keyValue, rings } = world;
   const phone = new PHONES[platform](clock, (alarm) =>
     rings.push({ ...alarm, at: clock.instant, wall: clock.now().wall }),
   );
+  options?.prepare?.(phone);
   let disconnect = null;
   const instantOf = (time) => (typeof time === 'string' ? toInstant(wall(time), clock.zone) : time);
 
@@ -81,7 +73,6 @@ export async function openPhone(platform, start, { hasReserve = true } = {}) {
   Object.assign(world, {
     phone,
     settled,
-    hasReserve,
     isOn: true,
     isOpen: false,
     /** Arming and handing over both fail. */
@@ -136,12 +127,12 @@ export async function openPhone(platform, start, { hasReserve = true } = {}) {
         ...tasks[0],
         id: `t${n}`,
         seriesId: `t${n}`,
-        startAt: tasks[0].startAt + n,
+        ...movedTo(tasks[0], tasks[0].startAt + n),
       }));
       await world.planner.replaceAll({ tasks: copies, states: [], settings });
     },
     press: (alert, action) => settled(phone.press(alert, action)),
   });
-  await world.launch();
+  if (!options?.staysClosed) await world.launch();
   return world;
 }

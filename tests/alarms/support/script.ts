@@ -1,6 +1,6 @@
 import { findOccurrence, statusOf } from '@Planner/occurrences';
-import { wallText } from '@Planner/timeText';
-import { toWall } from '@Planner/zone';
+import { wallText } from '@Planner/time/text';
+import { toWall } from '@Planner/time/zone';
 
 import { wall } from '../../support/time';
 import { openPhone } from './phoneWorld';
@@ -113,7 +113,7 @@ function verbsFor(world) {
       expect([armedCount, next]).toEqual([Number(count), first]);
     },
     status(title, at, wanted) {
-      const occurrence = findOccurrence(world.state.book, ref(title, at));
+      const occurrence = findOccurrence(world.state.taskIndex, ref(title, at));
       const since = occurrence.state?.snoozedUntil ?? occurrence.state?.completedAt;
       const when = since ? ` ${label(toWall(since, clock.zone))}` : '';
       expect(statusOf(occurrence, clock.now()) + when).toBe(wanted);

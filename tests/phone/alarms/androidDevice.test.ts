@@ -1,8 +1,8 @@
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 
-import { AndroidDevice } from '@Services/Alarms/AndroidDevice';
-import { NotificationPermission } from '@Services/Alarms/notificationPermission';
-import { TEST_TASK_ID } from '@Services/Alarms/testAlarm';
+import { AndroidDevice } from '@Services/Alarms/android/AndroidDevice';
+import { NotificationPermission } from '@Services/Alarms/shared/notificationPermission';
+import { TEST_TASK_ID } from '@Services/Alarms/shared/testAlarm';
 
 import { moment } from '../../support/time';
 import { memoryStore } from '../../support/world';
@@ -28,7 +28,7 @@ function setUp(actions = []) {
     journal: async () => journal,
     acknowledge: async (id) => void (journal = journal.filter((entry) => entry.id !== id)),
   };
-  for (const name of ['schedule', 'replace', 'catchUp', 'answer', 'health', 'screenAlerts']) {
+  for (const name of ['replacePlans', 'catchUp', 'answer', 'health', 'screenAlerts']) {
     native[name] = jest.fn(async () => null);
   }
   const permission = new NotificationPermission(memoryStore());
@@ -41,13 +41,14 @@ const done = (occurrenceAt, taskId = 't1') => ({ action: 'done', taskId, occurre
 
 test("no null is sent inside an object, where Expo's bridge would throw", async () => {
   const { device, native } = setUp();
-  await device.schedule({ ...ALARM, snoozedUntil: null });
-  const exceptions = [null, 7].map((snoozedUntil) => ({ ...RING, snoozedUntil }));
-  await device.reserve.replace([{ taskId: 't1', exceptions }], ['t2']);
+  const groups = [null, 7].map((snoozedUntil) => ({ shared: { ...RING, snoozedUntil } }));
+  await device.replacePlans([{ taskId: 't1', groups }], ['t2']);
   await device.answer({ ...ALARM, snoozedUntil: null }, 'done');
-  expect(native.schedule.mock.calls).toStrictEqual([[ALARM]]);
-  expect(native.replace.mock.calls).toStrictEqual([
-    [[{ taskId: 't1', exceptions: [RING, { ...RING, snoozedUntil: 7 }] }], ['t2']],
+  expect(native.replacePlans.mock.calls).toStrictEqual([
+    [
+      [{ taskId: 't1', groups: [{ shared: RING }, { shared: { ...RING, snoozedUntil: 7 } }] }],
+      ['t2'],
+    ],
   ]);
   expect(native.answer.mock.calls).toStrictEqual([[{ taskId: 't1', occurrenceAt: 100 }, 'done']]);
 });
@@ -87,8 +88,8 @@ test('the test alarm is 10 s away, and its answer never reaches the app', async 
   device.onAction(handler);
   await device.sendTest();
   await device.catchUp();
-  expect(native.replace.mock.calls).toMatchObject([
-    [[{ fullScreen: true, exceptions: [{ snoozedUntil: NOW.instant + 10_000 }] }], []],
+  expect(native.replacePlans.mock.calls).toMatchObject([
+    [[{ groups: [{ shared: { fullScreen: true, snoozedUntil: NOW.instant + 10_000 } }] }], []],
     [[], [TEST_TASK_ID]],
   ]);
   expect(handler).not.toHaveBeenCalled();

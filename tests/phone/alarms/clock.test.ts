@@ -1,5 +1,5 @@
-import { wallText } from '@Planner/timeText';
-import { InMemoryScheduler } from '@Services/Alarms/InMemoryScheduler';
+import { wallText } from '@Planner/time/text';
+import { InMemoryDevice } from '@Services/Alarms/shared/InMemoryDevice';
 import { clock } from '@Services/Clock/clock';
 import { createPlanner } from '@Stores/createPlanner';
 
@@ -34,7 +34,7 @@ test.each([
 
 test("a running app arms, saves and rings by the device's new zone", async () => {
   const rings = [];
-  const device = new InMemoryScheduler(clock, undefined, (posted) => rings.push(...posted));
+  const device = new InMemoryDevice(clock, undefined, (posted) => rings.push(...posted));
   const planner = createPlanner({ keyValue: memoryStore(), clock, device });
   await planner.save(draft('Call home', '2027-03-17T20:00')).armed;
   expect(planner.store.getState().nextAlarm.fireAt).toBe(Date.parse('2027-03-17T20:00Z'));

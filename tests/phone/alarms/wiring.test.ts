@@ -3,6 +3,7 @@ import Scheduler from 'expo-notifications/build/NotificationScheduler';
 import { defineTask } from 'expo-task-manager';
 import { Linking } from 'react-native';
 
+import { groupOf, ringKey } from '@Planner/reminders/rings';
 import { alarmDevice } from '@Services/Alarms/alarmDevice';
 import { topUpInBackground } from '@Services/Alarms/backgroundTopUp';
 
@@ -36,7 +37,9 @@ jest.mock('expo-background-task', () => ({
 test('on iOS an alarm reaches the native scheduler as a calendar trigger', async () => {
   const dueAt = wall('2199-12-31T23:59');
   const ring = { taskId: 't1', occurrenceAt: dueAt, dueAt, snoozedUntil: null, title: 'Tea' };
-  const id = await alarmDevice.schedule({ ...ring, colour: '#FD4E43', fullScreen: false });
+  const id = ringKey(ring);
+  const groups = [groupOf({ ...ring, kind: 'due', colour: '#FD4E43', fullScreen: false })];
+  await alarmDevice.replacePlans([{ taskId: 't1', seriesId: 't1', groups, quietUntil: 0 }], []);
   expect(Scheduler.scheduleNotificationAsync.mock.calls).toEqual([
     [
       id,
@@ -56,7 +59,7 @@ test('on iOS an alarm reaches the native scheduler as a calendar trigger', async
 });
 
 test("on iOS every system page is the app's settings", async () => {
-  await alarmDevice.openSystemPage('notifications');
+  await alarmDevice.openSystemSetting('notifications');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 

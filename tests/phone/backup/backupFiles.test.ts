@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
-import { clearCachedBackups, pickBackup, shareBackup } from '@Services/Backup/backupFiles';
-import { BACKUP_LIMIT_BYTES } from '@Services/Backup/format';
+import { BACKUP_LIMIT_BYTES } from '@Services/Transfer/backup/format';
+import { clearCachedBackups, pickBackup, shareBackup } from '@Services/Transfer/backupFiles';
 
 // expo-file-system runs on its own in-memory mock, which jest-expo supplies.
 jest.mock('react-native-share', () => ({ open: jest.fn() }));

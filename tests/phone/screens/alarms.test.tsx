@@ -135,7 +135,7 @@ describe('a banner', () => {
     await start(world);
     await press(new RegExp(text));
     await press('Go to system settings');
-    expect(world.device.openSystemPage.mock.calls).toEqual([[page]]);
+    expect(world.device.openSystemSetting.mock.calls).toEqual([[page]]);
     await press('Close');
 
     world.device.permission = HEALTHY;
@@ -186,7 +186,7 @@ describe('Alarm health', () => {
       const world = await openHealth(fault);
       await press(new RegExp(text));
       await press('Go to system settings');
-      expect(world.device.openSystemPage.mock.calls).toEqual([[page]]);
+      expect(world.device.openSystemSetting.mock.calls).toEqual([[page]]);
       world.device.permission = HEALTHY;
       await returnToApp();
       await pressBack();

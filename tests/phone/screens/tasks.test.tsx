@@ -128,14 +128,14 @@ describe('saving', () => {
 
   test('promises nothing when arming fails, and arms on the next return', async () => {
     const world = await openEditor();
-    const schedule = jest.spyOn(world.device, 'schedule').mockRejectedValue(new Error('No room'));
+    const send = jest.spyOn(world.device, 'replacePlans').mockRejectedValue(new Error('No room'));
     await press('Save');
     expect(screen.getByText(/^Saved, but its alarm is not armed yet/)).toBeOnTheScreen();
     await press('Alarms could not be armed');
     expect(screen.getByText('No room (10:20)')).toBeOnTheScreen();
     await press('Back');
 
-    schedule.mockRestore();
+    send.mockRestore();
     await returnToApp();
     expect(screen.queryByText('Alarms could not be armed')).toBeNull();
     expect(world.armedLines()).toEqual(['2027-01-06T11:00 Pay rent']);
@@ -161,7 +161,7 @@ describeAndroid('hardware Back', () => {
     await pressBack();
     await press('Discard');
     expect(heading('No tasks yet')).toBeOnTheScreen();
-    expect(world.state.book.size).toBe(0);
+    expect(world.state.taskIndex.size).toBe(0);
   });
 
   test('goes from any tab to Today, and from there leaves the app', async () => {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { Button } from '@Components/Button';
-import { Field } from '@Components/Field';
-import { LinkRow } from '@Components/LinkRow';
-import { Sheet } from '@Components/Sheet';
 import { attempt, toast } from '@Components/Toasts/toast';
-import { Words } from '@Components/Words';
-import { clearCachedBackups } from '@Services/Backup/backupFiles';
+import { AppText } from '@Components/ui/AppText';
+import { Button } from '@Components/ui/Button';
+import { Field } from '@Components/ui/Field';
+import { LinkRow } from '@Components/ui/LinkRow';
+import { Sheet } from '@Components/ui/Sheet';
+import { clearCachedBackups } from '@Services/Transfer/backupFiles';
 import { planner } from '@Stores/planner';
 import { clearColourFilter } from '@Stores/view';
 
@@ -33,10 +33,10 @@ export function DeleteAllRow() {
       />
       {typed !== null && (
         <Sheet tall title="Delete all data?" onClose={close}>
-          <Words tone="muted">
+          <AppText tone="muted">
             Every task, its history, your settings and all alarms go for good. Type {WORD} to
             confirm.
-          </Words>
+          </AppText>
           <Field
             label={`Type ${WORD} to confirm`}
             placeholder={WORD}

@@ -1,9 +1,9 @@
-import { LinkRow } from '@Components/LinkRow';
 import { attempt, toast } from '@Components/Toasts/toast';
-import { dayText } from '@Planner/timeText';
-import { shareBackup } from '@Services/Backup/backupFiles';
-import { writeBackup } from '@Services/Backup/writeBackup';
+import { LinkRow } from '@Components/ui/LinkRow';
+import { dayText } from '@Planner/time/text';
 import { clock } from '@Services/Clock/clock';
+import { writeBackup } from '@Services/Transfer/backup/writeBackup';
+import { shareBackup } from '@Services/Transfer/backupFiles';
 import { planner } from '@Stores/planner';
 
 import { taskCountWords } from '../contentsWords';

@@ -3,15 +3,15 @@ import { Platform } from 'react-native';
 
 import { type Check, CHECKS, EXACT, NOTIFICATIONS } from '@Components/AlarmHealth/checks';
 import { CheckSheet } from '@Components/AlarmHealth/CheckSheet';
-import { Card } from '@Components/Card';
-import { LinkRow } from '@Components/LinkRow';
 import { attempt, toast } from '@Components/Toasts/toast';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { Card } from '@Components/ui/Card';
+import { LinkRow } from '@Components/ui/LinkRow';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats, useTheme } from '@Hooks/useTheme';
-import { ringWords, timeWords } from '@Planner/wording';
-import { toWall } from '@Planner/zone';
-import { TEST_DELAY_MS } from '@Services/Alarms/testAlarm';
+import { ringWords, timeWords } from '@Planner/text/wording';
+import { toWall } from '@Planner/time/zone';
+import { TEST_DELAY_MS } from '@Services/Alarms/shared/testAlarm';
 import { planner } from '@Stores/planner';
 import { counted } from '@Utils/text';
 
@@ -42,18 +42,18 @@ function Status() {
     .sort((a, b) => b.at - a.at);
   return (
     <Card style={{ gap: 2 }}>
-      <Words>Next alarm</Words>
-      <Words size="small" tone="muted">
+      <AppText>Next alarm</AppText>
+      <AppText size="small" tone="muted">
         {nextAlarm
-          ? `${nextAlarm.alarm.title}, ${ringWords(nextAlarm.fireAt, now, formats)}`
+          ? `${nextAlarm.ring.title}, ${ringWords(nextAlarm.fireAt, now, formats)}`
           : 'None armed'}
-      </Words>
-      <Words style={{ marginTop: 8 }}>Last failure</Words>
-      <Words size="small" tone={failure ? 'warning' : 'muted'}>
+      </AppText>
+      <AppText style={{ marginTop: 8 }}>Last failure</AppText>
+      <AppText size="small" tone={failure ? 'warning' : 'muted'}>
         {failure
           ? `${failure.message} (${timeWords(toWall(failure.at, now.zone), now.day, now.day, formats)})`
           : 'None'}
-      </Words>
+      </AppText>
     </Card>
   );
 }
@@ -74,7 +74,7 @@ export function HealthRows() {
         const needsAttention = fails && !(check === NOTIFICATIONS && isUnasked);
         return (
           <LinkRow
-            key={check.page}
+            key={check.setting}
             icon={check.icon}
             label={check.name}
             detail={needsAttention ? check.bad : fails ? 'Not asked yet' : check.good}

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { Button } from '@Components/Button';
-import { LinkRow } from '@Components/LinkRow';
-import { Notice } from '@Components/Notice';
-import { Sheet } from '@Components/Sheet';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { Button } from '@Components/ui/Button';
+import { LinkRow } from '@Components/ui/LinkRow';
+import { Notice } from '@Components/ui/Notice';
+import { Sheet } from '@Components/ui/Sheet';
 import { PILL } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
 import { themedStyles } from '@Hooks/useTheme';
@@ -32,7 +32,7 @@ function Progress({ label, fraction }: { label: string; fraction: number }) {
 }
 
 export function ImportRow() {
-  const book = usePlanner((state) => state.book);
+  const taskIndex = usePlanner((state) => state.taskIndex);
   const { state, pick, replace, close } = useImport();
   return (
     <>
@@ -46,17 +46,17 @@ export function ImportRow() {
           {state.step === 'refused' && (
             <>
               <Notice text={state.cause} />
-              <Words tone="muted">Your data is as it was.</Words>
+              <AppText tone="muted">Your data is as it was.</AppText>
               <Button label="Close" kind="plain" onPress={close} />
             </>
           )}
           {state.step === 'confirming' && (
             <>
-              <Words tone="muted">
+              <AppText tone="muted">
                 “{state.fileName}” has {taskCountWords(state.contents.tasks)}. It will replace the{' '}
-                {taskCountWords(book.all().map((log) => log.task))} on this device, with all history
-                and settings. This cannot be undone.
-              </Words>
+                {taskCountWords(taskIndex.all().map((history) => history.task))} on this device,
+                with all history and settings. This cannot be undone.
+              </AppText>
               <Button
                 label="Replace all data"
                 kind="danger"

@@ -4,7 +4,7 @@ import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 
 import { FONTS, TYPE_SIZES } from '@Constants/theme';
 import { useFormats, useTheme } from '@Hooks/useTheme';
-import type { DayOutcomes } from '@Planner/outcomes';
+import type { DayOutcomes } from '@Planner/queries/outcomes';
 import type { Day } from '@Types/time';
 
 const TOP = 16;

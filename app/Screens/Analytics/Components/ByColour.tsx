@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { Card } from '@Components/Card';
-import { layout } from '@Components/layout';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { Card } from '@Components/ui/Card';
+import { layout } from '@Components/ui/layout';
 import { colourName } from '@Constants/swatches';
 import { useTheme } from '@Hooks/useTheme';
-import type { ColourTally } from '@Planner/analytics';
+import type { ColourTally } from '@Planner/queries/analytics';
 import { counted } from '@Utils/text';
 import { tintsOf } from '@Utils/tints';
 
@@ -21,9 +21,9 @@ export function ByColour({ colours }: { colours: ColourTally[] }) {
   const longest = Math.max(1, ...colours.map(({ done, missed }) => done + missed));
   return (
     <Card style={styles.card}>
-      <Words role="heading" aria-level={2} strong>
+      <AppText role="heading" aria-level={2} strong>
         By colour
-      </Words>
+      </AppText>
       {colours.map((tally) => {
         const { colour, done, missed, taskCount } = tally;
         const bar = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2, fill: tintsOf(colour, theme).dot };
@@ -31,16 +31,16 @@ export function ByColour({ colours }: { colours: ColourTally[] }) {
         return (
           <View key={colour} accessible testID="colour-tally" style={styles.colour}>
             <View style={layout.spread}>
-              <Words size="small">
+              <AppText size="small">
                 {colourName(colour)}
-                <Words size="small" tone="muted">
+                <AppText size="small" tone="muted">
                   {` · ${counted(taskCount, 'task')}`}
-                </Words>
-              </Words>
-              <Words size="small" tone="muted">
+                </AppText>
+              </AppText>
+              <AppText size="small" tone="muted">
                 {done + missed > 0 ? `${done} of ${done + missed} done · ` : 'Still open · '}
-                <Words size="small">{rateWords(tally)}</Words>
-              </Words>
+                <AppText size="small">{rateWords(tally)}</AppText>
+              </AppText>
             </View>
             <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
               <Rect {...bar} width={share(Math.max(done + missed, longest / 30))} opacity={0.3} />

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@Components/Card';
-import { Count } from '@Components/Count';
-import { layout } from '@Components/layout';
-import { Tap } from '@Components/Tap';
-import { Words } from '@Components/Words';
+import { AppPressable } from '@Components/ui/AppPressable';
+import { AppText } from '@Components/ui/AppText';
+import { Card } from '@Components/ui/Card';
+import { Count } from '@Components/ui/Count';
+import { layout } from '@Components/ui/layout';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
-import type { Analytics } from '@Planner/analytics';
-import { shortDayWords } from '@Planner/wording';
+import type { Analytics } from '@Planner/queries/analytics';
+import { shortDayWords } from '@Planner/text/wording';
 import type { Day } from '@Types/time';
 
 import { BarChart } from './BarChart';
@@ -29,9 +29,9 @@ export function ByDay({ analytics, chosenDay, onChoose }: Props) {
   return (
     <Card style={styles.card}>
       <View style={layout.spread}>
-        <Words role="heading" aria-level={2} strong>
+        <AppText role="heading" aria-level={2} strong>
           By day
-        </Words>
+        </AppText>
         <View style={layout.legend}>
           <Count value={done} label="done" tone="accentText" testID="stat-done" />
           <Count value={missed} label="missed" tone="danger" hollow testID="stat-missed" />
@@ -40,7 +40,7 @@ export function ByDay({ analytics, chosenDay, onChoose }: Props) {
       {isListed ? (
         <View>
           {days.map((each) => (
-            <Tap
+            <AppPressable
               key={each.day}
               selected={each.day === chosenDay}
               onPress={() => {
@@ -49,26 +49,26 @@ export function ByDay({ analytics, chosenDay, onChoose }: Props) {
               }}
             >
               <View style={layout.spread}>
-                <Words size="small">{shortDayWords(each.day, today, formats)}</Words>
-                <Words size="small" tone="muted">
+                <AppText size="small">{shortDayWords(each.day, today, formats)}</AppText>
+                <AppText size="small" tone="muted">
                   {each.done.length} done, {each.missed.length} missed
-                </Words>
+                </AppText>
               </View>
-            </Tap>
+            </AppPressable>
           ))}
         </View>
       ) : (
         <BarChart days={days} chosenDay={chosenDay} onChoose={onChoose} />
       )}
       <View style={layout.spread}>
-        <Words size="caption" tone="muted">
+        <AppText size="caption" tone="muted">
           Tap a day for its tasks
-        </Words>
-        <Tap onPress={() => setListed(!isListed)}>
-          <Words size="small" strong tone="accentText">
+        </AppText>
+        <AppPressable onPress={() => setListed(!isListed)}>
+          <AppText size="small" strong tone="accentText">
             {isListed ? 'Show as a chart' : 'Show as a list'}
-          </Words>
-        </Tap>
+          </AppText>
+        </AppPressable>
       </View>
     </Card>
   );

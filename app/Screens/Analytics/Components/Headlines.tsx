@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@Components/Card';
-import { Icon } from '@Components/Icon';
-import { Words } from '@Components/Words';
-import { type Analytics, rateOf } from '@Planner/analytics';
+import { AppText } from '@Components/ui/AppText';
+import { Card } from '@Components/ui/Card';
+import { Icon } from '@Components/ui/Icon';
+import { type Analytics, rateOf } from '@Planner/queries/analytics';
 import { counted } from '@Utils/text';
 
 import { rateWords } from '../rateWords';
@@ -24,28 +24,28 @@ export function Headlines({ analytics }: { analytics: Analytics }) {
     <View style={styles.pair}>
       <Card accessible style={styles.card}>
         <Icon name="checkmark-circle" size={24} tone="success" />
-        <Words size="figure" strong maxScale={1.3} testID="stat-rate">
+        <AppText size="figure" strong maxScale={1.3} testID="stat-rate">
           {rateWords(analytics)}
-        </Words>
-        <Words size="small">Completion rate</Words>
+        </AppText>
+        <AppText size="small">Completion rate</AppText>
         {trend !== null && (
-          <Words size="caption" tone="muted">
+          <AppText size="caption" tone="muted">
             {trend}
-          </Words>
+          </AppText>
         )}
       </Card>
       <Card accessible style={styles.card}>
         <Icon name="flame" size={24} tone="warning" />
-        <Words size="figure" strong maxScale={1.3}>
-          <Words size="figure" strong maxScale={1.3} testID="stat-streak">
+        <AppText size="figure" strong maxScale={1.3}>
+          <AppText size="figure" strong maxScale={1.3} testID="stat-streak">
             {streak}
-          </Words>
+          </AppText>
           {streak === 1 ? ' day' : ' days'}
-        </Words>
-        <Words size="small">Current streak</Words>
-        <Words size="caption" tone="muted">
+        </AppText>
+        <AppText size="small">Current streak</AppText>
+        <AppText size="caption" tone="muted">
           In a row with a task done and none missed
-        </Words>
+        </AppText>
       </Card>
     </View>
   );

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@Components/Card';
-import { Dot } from '@Components/Dot';
-import { Icon } from '@Components/Icon';
-import { layout } from '@Components/layout';
-import { Tap } from '@Components/Tap';
-import { Words } from '@Components/Words';
+import { AppPressable } from '@Components/ui/AppPressable';
+import { AppText } from '@Components/ui/AppText';
+import { Card } from '@Components/ui/Card';
+import { Dot } from '@Components/ui/Dot';
+import { Icon } from '@Components/ui/Icon';
+import { layout } from '@Components/ui/layout';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useTheme } from '@Hooks/useTheme';
-import type { MissedSeries } from '@Planner/analytics';
 import { refOf } from '@Planner/occurrences';
+import type { MissedSeries } from '@Planner/queries/analytics';
 import { tintsOf } from '@Utils/tints';
 
 export function MostMissed({ series }: { series: MissedSeries[] }) {
@@ -18,24 +18,24 @@ export function MostMissed({ series }: { series: MissedSeries[] }) {
   if (series.length === 0) return null;
   return (
     <Card style={styles.card}>
-      <Words role="heading" aria-level={2} strong>
+      <AppText role="heading" aria-level={2} strong>
         Most missed
-      </Words>
+      </AppText>
       {series.map(({ latest, count }) => (
-        <Tap
+        <AppPressable
           key={latest.task.seriesId}
           onPress={() => navigation.navigate('TaskEditor', { ref: refOf(latest) })}
           style={layout.row}
         >
           <Dot colour={tintsOf(latest.task.colour, theme).text} />
-          <Words numberOfLines={2} style={layout.fill}>
+          <AppText numberOfLines={2} style={layout.fill}>
             {latest.task.title}
-          </Words>
-          <Words size="small" tone="muted">
+          </AppText>
+          <AppText size="small" tone="muted">
             {count} missed
-          </Words>
+          </AppText>
           <Icon name="chevron-forward" size={18} tone="muted" />
-        </Tap>
+        </AppPressable>
       ))}
     </Card>
   );

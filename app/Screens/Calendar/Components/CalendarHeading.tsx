@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@Components/Chip';
-import { ColourFilterButton } from '@Components/ColourFilter';
-import { Icon } from '@Components/Icon';
-import { IconButton } from '@Components/IconButton';
-import { layout } from '@Components/layout';
-import { Segments } from '@Components/Segments';
-import { Tap } from '@Components/Tap';
-import { Words } from '@Components/Words';
+import { ColourFilterButton } from '@Components/Colours/ColourFilter';
+import { AppPressable } from '@Components/ui/AppPressable';
+import { AppText } from '@Components/ui/AppText';
+import { Chip } from '@Components/ui/Chip';
+import { Icon } from '@Components/ui/Icon';
+import { IconButton } from '@Components/ui/IconButton';
+import { layout } from '@Components/ui/layout';
+import { Segments } from '@Components/ui/Segments';
 import { useFormats, useTints } from '@Hooks/useTheme';
-import { dayAfterPaging, type Span } from '@Planner/calendar';
+import { dayAfterPaging, type Span } from '@Planner/queries/calendar';
 import { monthOf } from '@Planner/time';
 import { useView } from '@Stores/view';
 import type { Day } from '@Types/time';
@@ -35,16 +35,21 @@ export function CalendarHeading({ day, span, onTurn }: Props) {
   return (
     <View style={layout.gutters}>
       <View style={layout.tight}>
-        <Tap
+        <AppPressable
           aria-label={`${formats.month(month)}, jump to a month`}
           onPress={() => setJumping(true)}
           style={[layout.row, styles.month]}
         >
-          <Words size="display" maxScale={1.3} aria-live="polite" accessibilityLiveRegion="polite">
+          <AppText
+            size="display"
+            maxScale={1.3}
+            aria-live="polite"
+            accessibilityLiveRegion="polite"
+          >
             {formats.month(month)}
-          </Words>
+          </AppText>
           <Icon name="chevron-down" size={18} tone="muted" />
-        </Tap>
+        </AppPressable>
         <IconButton icon="chevron-back" label={`Previous ${span}`} onPress={() => onTurn(-1)} />
         <IconButton icon="chevron-forward" label={`Next ${span}`} onPress={() => onTurn(1)} />
       </View>

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
 
-import { Dot } from '@Components/Dot';
-import { Tap } from '@Components/Tap';
-import { Words } from '@Components/Words';
+import { AppPressable } from '@Components/ui/AppPressable';
+import { AppText } from '@Components/ui/AppText';
+import { Dot } from '@Components/ui/Dot';
 import { PILL } from '@Constants/theme';
 import { themedStyles, useFormats, useTheme } from '@Hooks/useTheme';
 import { isDone, type Occurrence } from '@Planner/occurrences';
 import { dayOfMonth } from '@Planner/time';
-import { dayText } from '@Planner/timeText';
+import { dayText } from '@Planner/time/text';
 import type { Day } from '@Types/time';
 import { counted } from '@Utils/text';
 import { tintsOf } from '@Utils/tints';
@@ -44,9 +44,9 @@ const Marks = memo(function Marks({ dots, more }: { dots: string; more: number }
             />
           ))}
       {more > 0 && (
-        <Words size="caption" tone="muted" maxScale={1} numberOfLines={1} style={styles.more}>
+        <AppText size="caption" tone="muted" maxScale={1} numberOfLines={1} style={styles.more}>
           +{more}
-        </Words>
+        </AppText>
       )}
     </View>
   );
@@ -73,7 +73,7 @@ export const DayCell = memo(function DayCell(props: Props) {
   // On the web a button's own label must contain its text, and "+2" is not worth speaking.
   const speaksByContent = Platform.OS === 'web' && count > DOT_LIMIT;
   return (
-    <Tap
+    <AppPressable
       testID={`day-${dayText(day)}`}
       aria-label={speaksByContent ? undefined : spoken}
       aria-current={isToday ? 'date' : undefined}
@@ -85,16 +85,16 @@ export const DayCell = memo(function DayCell(props: Props) {
         {...(speaksByContent ? { role: 'img', 'aria-label': spoken } : { 'aria-hidden': true })}
         style={[styles.date, isToday && styles.today, isSelected && styles.selected]}
       >
-        <Words
+        <AppText
           strong={!isOutside}
           maxScale={1.4}
           tone={isSelected ? 'white' : isToday ? 'accentText' : isOutside ? 'muted' : 'text'}
         >
           {dayOfMonth(day)}
-        </Words>
+        </AppText>
       </View>
       <Marks dots={dots} more={Math.max(count - DOT_LIMIT, 0)} />
-    </Tap>
+    </AppPressable>
   );
 });
 

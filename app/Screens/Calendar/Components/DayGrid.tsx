@@ -1,10 +1,10 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
-import type { FilledPage } from '@Planner/readers';
+import type { FilledPage } from '@Planner/queries/calendar';
 import { monthOf } from '@Planner/time';
 import type { Day } from '@Types/time';
 
@@ -17,7 +17,7 @@ export const Weekdays = memo(function Weekdays({ first }: { first: Day }) {
   return (
     <View aria-hidden style={[styles.week, styles.weekdays]}>
       {WEEK.map((offset) => (
-        <Words
+        <AppText
           key={offset}
           size="caption"
           tone="muted"
@@ -26,7 +26,7 @@ export const Weekdays = memo(function Weekdays({ first }: { first: Day }) {
           style={styles.weekday}
         >
           {formats.shortWeekday(first + offset)}
-        </Words>
+        </AppText>
       ))}
     </View>
   );

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@Components/Button';
-import { IconButton } from '@Components/IconButton';
-import { layout } from '@Components/layout';
-import { Sheet } from '@Components/Sheet';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { Button } from '@Components/ui/Button';
+import { IconButton } from '@Components/ui/IconButton';
+import { layout } from '@Components/ui/layout';
+import { Sheet } from '@Components/ui/Sheet';
 import { FIRST_YEAR, LAST_YEAR } from '@Constants/limits';
 import { GAP } from '@Constants/theme';
 import { useFormats } from '@Hooks/useTheme';
@@ -30,7 +30,7 @@ export function MonthSheet({ month, onChoose, onClose }: Props) {
           disabled={year === FIRST_YEAR}
           onPress={() => setYear(year - 1)}
         />
-        <Words
+        <AppText
           size="display"
           centred
           aria-live="polite"
@@ -38,7 +38,7 @@ export function MonthSheet({ month, onChoose, onClose }: Props) {
           style={layout.fill}
         >
           {year}
-        </Words>
+        </AppText>
         <IconButton
           icon="chevron-forward"
           label="Next year"

@@ -11,11 +11,11 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { GAP, GUTTER } from '@Constants/theme';
-import { dayAfterPaging, type Span } from '@Planner/calendar';
+import { dayAfterPaging, type FilledPage, type Span } from '@Planner/queries/calendar';
 import { ignoreClickAfterDrag } from '@Services/Display/dragClicks';
 import type { Day } from '@Types/time';
 
-import type { PageFinder } from '../days';
+import { usePage } from '../days';
 import { DayGrid, Weekdays } from './DayGrid';
 
 const START_DISTANCE = 12;
@@ -41,17 +41,20 @@ function Slide({ isBeside, index, position, children }: SlideProps) {
   return <Animated.View style={[isBeside && styles.beside, shift]}>{children}</Animated.View>;
 }
 
+function Neighbour({ day, span }: { day: Day; span: Span }) {
+  return <DayGrid page={usePage(day, span)} selected={day} />;
+}
+
 interface Props {
-  pageAt: PageFinder;
+  page: FilledPage;
   day: Day;
   span: Span;
   onTurn: (steps: number) => void;
 }
 
 /** The grid, which follows the finger. Its neighbours are drawn only during a drag. */
-export function Pager({ pageAt, day, span, onTurn }: Props) {
-  const { index, firstDay } = pageAt(day);
-  const gridAround = (selected: Day) => <DayGrid page={pageAt(selected)} selected={selected} />;
+export function Pager({ page, day, span, onTurn }: Props) {
+  const { index, firstDay } = page;
   /** In pages, so that a page stays where it is when it becomes the current one. */
   const position = useSharedValue(index);
   const width = useSharedValue(1);
@@ -91,12 +94,12 @@ export function Pager({ pageAt, day, span, onTurn }: Props) {
         <Weekdays first={firstDay % 7} />
         <View>
           <Slide index={index} position={position}>
-            {gridAround(day)}
+            <DayGrid page={page} selected={day} />
           </Slide>
           {isDragging &&
             [-1, 1].map((steps) => (
               <Slide key={steps} isBeside index={index + steps} position={position}>
-                {gridAround(dayAfterPaging(day, span, steps))}
+                <Neighbour day={dayAfterPaging(day, span, steps)} span={span} />
               </Slide>
             ))}
         </View>

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@Components/Card';
-import { Icon, type IconName } from '@Components/Icon';
-import { Segments } from '@Components/Segments';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { Card } from '@Components/ui/Card';
+import { Icon, type IconName } from '@Components/ui/Icon';
+import { Segments } from '@Components/ui/Segments';
 
 type Props<Value extends string | number> = ComponentProps<typeof Segments<Value>> & {
   icon: IconName;
@@ -15,7 +15,7 @@ export function ChoiceCard<Value extends string | number>({ icon, ...choice }: P
     <Card style={styles.card}>
       <View style={styles.name}>
         <Icon name={icon} />
-        <Words>{choice.name}</Words>
+        <AppText>{choice.name}</AppText>
       </View>
       <Segments {...choice} />
     </Card>

@@ -1,17 +1,17 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@Components/Chip';
-import { layout } from '@Components/layout';
 import { attempt } from '@Components/Toasts/toast';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { Chip } from '@Components/ui/Chip';
+import { layout } from '@Components/ui/layout';
 import { RADIUS } from '@Constants/theme';
-import { useBook } from '@Hooks/useBook';
 import { usePlanner } from '@Hooks/usePlanner';
+import { useTaskQuery } from '@Hooks/useTaskQuery';
 import { useFormats, useTheme, useTints } from '@Hooks/useTheme';
-import type { Book } from '@Planner/Book';
 import { findOccurrence, isPastDue, type Occurrence, refOf, statusOf } from '@Planner/occurrences';
-import { statusWords } from '@Planner/wording';
+import type { TaskIndex } from '@Planner/tasks/TaskIndex';
+import { statusWords } from '@Planner/text/wording';
 import { planner } from '@Stores/planner';
 import { capitalised } from '@Utils/text';
 
@@ -22,8 +22,11 @@ export function AnswerBar({ edited, onAnswered }: { edited: Occurrence; onAnswer
   const tints = useTints(edited.task.colour);
   const now = usePlanner((state) => state.now);
   const snoozeMinutes = usePlanner((state) => state.settings.snoozeMinutes);
-  const occurrence = useBook(
-    useCallback((book: Book) => findOccurrence(book, refOf(edited)) ?? edited, [edited]),
+  const occurrence = useTaskQuery(
+    useCallback(
+      (taskIndex: TaskIndex) => findOccurrence(taskIndex, refOf(edited)) ?? edited,
+      [edited],
+    ),
   );
   const status = statusOf(occurrence, now);
   const plain = { card: theme.background, text: theme.text };
@@ -33,9 +36,9 @@ export function AnswerBar({ edited, onAnswered }: { edited: Occurrence; onAnswer
 
   return (
     <View style={[layout.spread, styles.bar, { backgroundColor: tints.card }]}>
-      <Words size="small" colour={tints.text}>
+      <AppText size="small" colour={tints.text}>
         {capitalised(statusWords(occurrence, now, formats))}
-      </Words>
+      </AppText>
       <View style={[layout.wrap, styles.answers]}>
         {(isPastDue(status) || status === 'snoozed') && (
           <Chip

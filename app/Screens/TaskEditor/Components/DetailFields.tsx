@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Field } from '@Components/Field';
-import { layout } from '@Components/layout';
-import { Notice } from '@Components/Notice';
-import { SwatchGrid } from '@Components/SwatchGrid';
-import { ToggleRow } from '@Components/ToggleRow';
-import { Words } from '@Components/Words';
+import { SwatchGrid } from '@Components/Colours/SwatchGrid';
+import { AppText } from '@Components/ui/AppText';
+import { Field } from '@Components/ui/Field';
+import { layout } from '@Components/ui/layout';
+import { Notice } from '@Components/ui/Notice';
+import { ToggleRow } from '@Components/ui/ToggleRow';
 import { NOTES_LIMIT } from '@Constants/limits';
 import { colourName } from '@Constants/swatches';
 
@@ -24,9 +24,9 @@ export const DetailFields = memo(function DetailFields(props: Props) {
   return (
     <View style={layout.stack}>
       <View>
-        <Words role="heading" aria-level={2} strong>
-          Colour <Words tone="muted">· {colourName(colour)}</Words>
-        </Words>
+        <AppText role="heading" aria-level={2} strong>
+          Colour <AppText tone="muted">· {colourName(colour)}</AppText>
+        </AppText>
         <SwatchGrid
           value={colour}
           disabled={locked}
@@ -44,14 +44,14 @@ export const DetailFields = memo(function DetailFields(props: Props) {
         label="Notes"
         placeholder="Notes"
         multiline
-        value={notes}
+        value={notes ?? ''}
         readOnly={locked}
         colour={colour}
         invalid={problem !== undefined}
-        onChangeText={(text) => onChange({ notes: text })}
+        onChangeText={(text) => onChange({ notes: text || null })}
         style={styles.notes}
       />
-      <LengthCounter text={notes} limit={NOTES_LIMIT} />
+      <LengthCounter text={notes ?? ''} limit={NOTES_LIMIT} />
       {problem !== undefined && <Notice text={problem} />}
     </View>
   );

@@ -2,18 +2,18 @@ import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@Components/Button';
-import { IconButton } from '@Components/IconButton';
-import { layout } from '@Components/layout';
 import { askToDelete } from '@Components/Occurrences/deleting';
-import { useContentPadding } from '@Components/Page';
-import { PageBar } from '@Components/PageBar';
 import { attempt } from '@Components/Toasts/toast';
+import { Button } from '@Components/ui/Button';
+import { IconButton } from '@Components/ui/IconButton';
+import { layout } from '@Components/ui/layout';
+import { useContentPadding } from '@Components/ui/Screen';
+import { ScreenBar } from '@Components/ui/ScreenBar';
 import { GAP } from '@Constants/theme';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useTints } from '@Hooks/useTheme';
-import { isRepeating } from '@Planner/edits';
 import { type Occurrence, refOf } from '@Planner/occurrences';
+import { isRepeating } from '@Planner/recurrence';
 import type { EditorSubject } from '@Types/routes';
 
 import { saveTask } from '../saveTask';
@@ -30,7 +30,7 @@ import { WhenFields } from './WhenFields';
 export function Editor({ subject, edited }: { subject: EditorSubject; edited?: Occurrence }) {
   const navigation = useStackNavigation();
   const form = useTaskForm(subject, edited);
-  const { draft, problems, onlyThis, set, setByHand } = form;
+  const { draft, problems, onlyThis, set, setOverrides } = form;
   const leaveAfter = useLeaving(form.hasChanges);
   const tints = useTints(draft.colour);
   const padding = useContentPadding('nothing');
@@ -60,7 +60,7 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited?: O
   return (
     // The keyboard covers the home bar, whose room the footer would otherwise keep.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={layout.fill}>
-      <PageBar title={edited ? 'Edit task' : 'New task'} colour={tints.text}>
+      <ScreenBar title={edited ? 'Edit task' : 'New task'} colour={tints.text}>
         {edited && (
           <>
             <IconButton icon="copy-outline" label="Duplicate" onPress={duplicate} />
@@ -71,7 +71,7 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited?: O
             />
           </>
         )}
-      </PageBar>
+      </ScreenBar>
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
@@ -97,17 +97,15 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited?: O
           startAt={draft.startAt}
           colour={draft.colour}
           problem={problems.startAt}
-          onChange={setByHand}
+          onChange={setOverrides}
         />
         <RepeatFields
           startAt={draft.startAt}
-          repeat={draft.repeat}
-          repeatUntil={draft.repeatUntil}
-          anchorDay={draft.anchorDay}
+          recurrence={draft.recurrence}
           colour={draft.colour}
           locked={onlyThis}
           problem={problems.repeatUntil}
-          onChange={setByHand}
+          onChange={setOverrides}
         />
         <DetailFields
           colour={draft.colour}
@@ -119,7 +117,7 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited?: O
         />
       </ScrollView>
       <View style={[styles.footer, padding]}>
-        <Summary draft={onlyThis ? { ...draft, repeat: 'none' } : draft} edited={edited} />
+        <Summary draft={onlyThis ? { ...draft, recurrence: null } : draft} edited={edited} />
         <Button label="Save" colours={tints} onPress={save} />
       </View>
     </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
 import { isLongerThan, visibleLength } from '@Utils/text';
 
 const SHOWN_FROM = 0.8;
@@ -11,9 +11,9 @@ export function LengthCounter({ text, limit }: { text: string; limit: number }) 
   if (!isLongerThan(trimmed, limit * SHOWN_FROM)) return null;
   const length = visibleLength(trimmed);
   return (
-    <Words size="caption" tone={length > limit ? 'danger' : 'muted'} style={styles.counter}>
+    <AppText size="caption" tone={length > limit ? 'danger' : 'muted'} style={styles.counter}>
       {length} / {limit}
-    </Words>
+    </AppText>
   );
 }
 

@@ -2,10 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 
-import { Button } from '@Components/Button';
-import { layout } from '@Components/layout';
-import { Sheet } from '@Components/Sheet';
-import { Tap } from '@Components/Tap';
+import { AppPressable } from '@Components/ui/AppPressable';
+import { Button } from '@Components/ui/Button';
+import { layout } from '@Components/ui/layout';
+import { Sheet } from '@Components/ui/Sheet';
 import { isRinging, usePlanner } from '@Hooks/usePlanner';
 import { useFormats, useTheme, useTints } from '@Hooks/useTheme';
 import { MS_PER_MINUTE } from '@Planner/time';
@@ -49,9 +49,9 @@ export function PickerTile(props: PickerTileProps) {
 
   return (
     <>
-      <Tap aria-label={`${label}, ${text}`} onPress={open} style={useTileStyle()}>
+      <AppPressable aria-label={`${label}, ${text}`} onPress={open} style={useTileStyle()}>
         <TileFace {...props} />
-      </Tap>
+      </AppPressable>
       {isOpen && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           <View style={layout.centre}>

@@ -1,10 +1,10 @@
 import { type CSSProperties, useState } from 'react';
 import { View } from 'react-native';
 
-import { textStyle } from '@Components/Words';
+import { textStyle } from '@Components/ui/AppText';
 import { RADIUS } from '@Constants/theme';
 import { useTheme, useTints } from '@Hooks/useTheme';
-import { readWall, wallText } from '@Planner/timeText';
+import { readWall, wallText } from '@Planner/time/text';
 
 import { type PickerTileProps, TileFace, useTileStyle } from './TileFace';
 

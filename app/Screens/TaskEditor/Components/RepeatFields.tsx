@@ -1,44 +1,48 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@Components/Chip';
-import { IconButton } from '@Components/IconButton';
-import { layout } from '@Components/layout';
-import { Notice } from '@Components/Notice';
-import { Tap } from '@Components/Tap';
-import { Words } from '@Components/Words';
+import { AppPressable } from '@Components/ui/AppPressable';
+import { AppText } from '@Components/ui/AppText';
+import { Chip } from '@Components/ui/Chip';
+import { IconButton } from '@Components/ui/IconButton';
+import { layout } from '@Components/ui/layout';
+import { Notice } from '@Components/ui/Notice';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats, useTints } from '@Hooks/useTheme';
-import { dayAfterPaging } from '@Planner/calendar';
-import type { ByHand } from '@Planner/capture';
+import type { ManualOverrides } from '@Planner/editing/capture';
+import { dayAfterPaging } from '@Planner/queries/calendar';
+import { endDayOf, repeatOf, repeatWords } from '@Planner/recurrence';
+import { shortDayWords } from '@Planner/text/wording';
 import { dayOf, timeOn } from '@Planner/time';
-import { repeatWords, shortDayWords } from '@Planner/wording';
-import { REPEATS, type Timing } from '@Types/records';
+import type { Schedule } from '@Types/recurrence';
 import { capitalised } from '@Utils/text';
 
 import { PickerTile } from './PickerTile';
 
+const REPEATS = ['none', 'daily', 'weekly', 'monthly'] as const;
 /** Where a new end date starts out, in months from the first day. */
-const USUAL_MONTHS = { daily: 1, weekly: 3, monthly: 12 };
+const USUAL_MONTHS = { daily: 1, weekly: 3, monthly: 12, yearly: 60 };
 
-interface Props extends Timing {
+interface Props extends Schedule {
   colour: string;
   locked: boolean;
   problem: string | undefined;
-  onChange: (byHand: ByHand) => void;
+  onChange: (overrides: ManualOverrides) => void;
 }
 
 export const RepeatFields = memo(function RepeatFields(props: Props) {
-  const { startAt, repeat, repeatUntil, colour, locked, problem, onChange } = props;
+  const { startAt, colour, locked, problem, onChange } = props;
+  const repeat = repeatOf(props);
+  const repeatUntil = endDayOf(props);
   const formats = useFormats();
   const tints = useTints(colour);
   const today = usePlanner((state) => state.now.day);
   const end = repeatUntil === null ? null : shortDayWords(repeatUntil, today, formats);
   return (
     <View>
-      <Words role="heading" aria-level={2} strong>
+      <AppText role="heading" aria-level={2} strong>
         Repeat
-      </Words>
+      </AppText>
       <View role="group" aria-label="Repeat" style={layout.wrap}>
         {REPEATS.map((choice) => (
           <Chip
@@ -54,19 +58,19 @@ export const RepeatFields = memo(function RepeatFields(props: Props) {
       {repeat !== 'none' && !locked && (
         <>
           <View style={layout.spread}>
-            <Words size="small" tone="muted">
+            <AppText size="small" tone="muted">
               {repeatWords(props, formats)}
-            </Words>
+            </AppText>
             {repeatUntil === null && (
-              <Tap
+              <AppPressable
                 onPress={() =>
                   onChange({ until: dayAfterPaging(dayOf(startAt), 'month', USUAL_MONTHS[repeat]) })
                 }
               >
-                <Words size="small" strong colour={tints.text}>
+                <AppText size="small" strong colour={tints.text}>
                   Add end date
-                </Words>
-              </Tap>
+                </AppText>
+              </AppPressable>
             )}
           </View>
           {repeatUntil !== null && (

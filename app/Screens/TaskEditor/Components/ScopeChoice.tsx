@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Segments } from '@Components/Segments';
-import { Words } from '@Components/Words';
-import type { EditScope } from '@Planner/plans';
+import { AppText } from '@Components/ui/AppText';
+import { Segments } from '@Components/ui/Segments';
+import type { EditScope } from '@Planner/editing/taskCommands';
 
 const SCOPES = ['occurrence', 'future'] as const;
 const LABELS = { occurrence: 'This occurrence', future: 'All future occurrences' };
@@ -28,9 +28,9 @@ export function ScopeChoice({ scope, colour, onChange }: Props) {
         colour={colour}
         onChange={onChange}
       />
-      <Words size="small" tone="muted">
+      <AppText size="small" tone="muted">
         {REASONS[scope]}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,10 +1,10 @@
-import { Notice } from '@Components/Notice';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { Notice } from '@Components/ui/Notice';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
-import { firstRingOf } from '@Planner/capture';
+import { firstRingOf } from '@Planner/editing/capture';
 import type { Occurrence } from '@Planner/occurrences';
-import { ringWords } from '@Planner/wording';
+import { ringWords } from '@Planner/text/wording';
 import type { TaskDraft } from '@Types/records';
 import { quoted, shortened } from '@Utils/text';
 
@@ -24,10 +24,10 @@ export function Summary({ draft, edited }: { draft: TaskDraft; edited?: Occurren
     return <Notice tone="warning" text={`${name} is already past, no alarm`} />;
   }
   return (
-    <Words size="small" tone="muted" centred maxScale={1.5}>
+    <AppText size="small" tone="muted" centred maxScale={1.5}>
       {ringsAt === null
         ? `${name} is done, so it will not ring`
         : `${name} ${areOff ? 'is due' : 'rings'} ${ringWords(ringsAt, now, formats)}`}
-    </Words>
+    </AppText>
   );
 }

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { useCardStyles } from '@Components/Card';
-import { Icon } from '@Components/Icon';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { useCardStyles } from '@Components/ui/Card';
+import { Icon } from '@Components/ui/Icon';
 import { useTints } from '@Hooks/useTheme';
 import type { WallTime } from '@Types/time';
 
@@ -28,7 +28,7 @@ export function TileFace({
   return (
     <>
       <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} colour={tints.text} />
-      <Words>{text}</Words>
+      <AppText>{text}</AppText>
     </>
   );
 }

@@ -1,14 +1,14 @@
 import type { Ref } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { Chip } from '@Components/Chip';
-import { Field } from '@Components/Field';
-import { Icon } from '@Components/Icon';
-import { layout } from '@Components/layout';
-import { Notice } from '@Components/Notice';
+import { Chip } from '@Components/ui/Chip';
+import { Field } from '@Components/ui/Field';
+import { Icon } from '@Components/ui/Icon';
+import { layout } from '@Components/ui/layout';
+import { Notice } from '@Components/ui/Notice';
 import { TITLE_LIMIT } from '@Constants/limits';
 import { useTheme, useTints } from '@Hooks/useTheme';
-import { isOverruled } from '@Planner/capture';
+import { isOverruled } from '@Planner/editing/capture';
 
 import type { TaskForm } from '../useTaskForm';
 import { LengthCounter } from './LengthCounter';
@@ -33,8 +33,8 @@ export function TitleField({ ref, form, autoFocus, showsBlankError, onSubmit }: 
         ref={ref}
         label="Title"
         placeholder="What, and when?"
-        value={fields.text}
-        onChangeText={(text) => set({ text })}
+        value={fields.title}
+        onChangeText={(title) => set({ title })}
         colour={draft.colour}
         invalid={problem !== undefined}
         autoFocus={autoFocus}
@@ -55,7 +55,7 @@ export function TitleField({ ref, form, autoFocus, showsBlankError, onSubmit }: 
       {typed !== null && typed.chips.length > 0 && (
         <View role="group" aria-label="Read from your words" style={layout.wrap}>
           {typed.chips.map(({ text, fields: filled }, index) => {
-            const unused = isOverruled(filled, fields.byHand);
+            const unused = isOverruled(filled, fields.overrides);
             const resting = unused ? { card: theme.card, text: theme.muted } : tints;
             return (
               <Chip

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@Components/Chip';
-import { layout } from '@Components/layout';
-import { Notice } from '@Components/Notice';
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
+import { Chip } from '@Components/ui/Chip';
+import { layout } from '@Components/ui/layout';
+import { Notice } from '@Components/ui/Notice';
 import { GAP } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
-import { type ByHand, timeAfter } from '@Planner/capture';
+import { type ManualOverrides, timeAfter } from '@Planner/editing/capture';
+import { shortDayWords } from '@Planner/text/wording';
 import { comingWeekday, dayOf, minuteOfDay } from '@Planner/time';
-import { shortDayWords } from '@Planner/wording';
 import type { WallTime } from '@Types/time';
 
 import { PickerTile } from './PickerTile';
@@ -24,7 +24,7 @@ interface Props {
   startAt: WallTime;
   colour: string;
   problem: string | undefined;
-  onChange: (byHand: ByHand) => void;
+  onChange: (overrides: ManualOverrides) => void;
 }
 
 export const WhenFields = memo(function WhenFields({ startAt, colour, problem, onChange }: Props) {
@@ -41,9 +41,9 @@ export const WhenFields = memo(function WhenFields({ startAt, colour, problem, o
 
   return (
     <View>
-      <Words role="heading" aria-level={2} strong>
+      <AppText role="heading" aria-level={2} strong>
         When
-      </Words>
+      </AppText>
       <View role="group" aria-label="Usual days" style={layout.wrap}>
         {days.map(({ label, date }) => (
           <Chip

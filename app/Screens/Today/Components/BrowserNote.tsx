@@ -1,13 +1,13 @@
 import { Platform, StyleSheet } from 'react-native';
 
-import { Words } from '@Components/Words';
+import { AppText } from '@Components/ui/AppText';
 
 export function BrowserNote() {
   if (Platform.OS !== 'web') return null;
   return (
-    <Words size="caption" tone="muted" style={styles.note}>
+    <AppText size="caption" tone="muted" style={styles.note}>
       In a browser, alarms ring only while this page is open.
-    </Words>
+    </AppText>
   );
 }
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Button } from '@Components/Button';
-import { EmptyState } from '@Components/EmptyState';
-import { layout } from '@Components/layout';
+import { Button } from '@Components/ui/Button';
+import { EmptyState } from '@Components/ui/EmptyState';
+import { layout } from '@Components/ui/layout';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useView } from '@Stores/view';
@@ -11,7 +11,7 @@ import { RestingClock, TrailToAdd } from './drawings';
 
 export function NothingDue() {
   const navigation = useStackNavigation();
-  const hasTasks = usePlanner((state) => state.book.size > 0);
+  const hasTasks = usePlanner((state) => state.taskIndex.size > 0);
   const isFiltered = useView((view) => view.colours.length > 0);
   return (
     <View style={layout.fill}>

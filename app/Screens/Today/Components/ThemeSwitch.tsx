@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Icon } from '@Components/Icon';
-import { Tap } from '@Components/Tap';
+import { AppPressable } from '@Components/ui/AppPressable';
+import { Icon } from '@Components/ui/Icon';
 import { PILL } from '@Constants/theme';
 import { changeSettings } from '@Hooks/useSettings';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
@@ -10,7 +10,7 @@ export function ThemeSwitch() {
   const styles = useStyles();
   const isDark = useTheme().name === 'dark';
   return (
-    <Tap
+    <AppPressable
       role="switch"
       aria-label="Dark theme"
       aria-checked={isDark}
@@ -24,7 +24,7 @@ export function ThemeSwitch() {
           <Icon name="sunny-outline" size={17} />
         </View>
       </View>
-    </Tap>
+    </AppPressable>
   );
 }
 

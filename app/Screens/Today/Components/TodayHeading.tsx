@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ColourFilterButton } from '@Components/ColourFilter';
-import { Count } from '@Components/Count';
-import { layout } from '@Components/layout';
-import { Words } from '@Components/Words';
+import { ColourFilterButton } from '@Components/Colours/ColourFilter';
+import { AppText } from '@Components/ui/AppText';
+import { Count } from '@Components/ui/Count';
+import { layout } from '@Components/ui/layout';
 import { useFormats } from '@Hooks/useTheme';
-import { longDayWords } from '@Planner/wording';
+import { longDayWords } from '@Planner/text/wording';
 import type { Day } from '@Types/time';
 
 import { ThemeSwitch } from './ThemeSwitch';
@@ -22,16 +22,16 @@ export const TodayHeading = memo(function TodayHeading({ day, toDo, done }: Prop
   return (
     <View style={[layout.gutters, styles.heading]}>
       <View style={layout.tight}>
-        <Words size="heading" tone="muted" maxScale={1.4} style={styles.word}>
+        <AppText size="heading" tone="muted" maxScale={1.4} style={styles.word}>
           Today
-        </Words>
+        </AppText>
         <ColourFilterButton />
         <ThemeSwitch />
       </View>
       <View style={layout.spread}>
-        <Words role="heading" size="display" maxScale={1.4}>
+        <AppText role="heading" size="display" maxScale={1.4}>
           {longDayWords(day, day, formats)}
-        </Words>
+        </AppText>
         {toDo + done > 0 && (
           <View style={layout.legend}>
             <Count value={toDo} label="to do" tone="accentText" />

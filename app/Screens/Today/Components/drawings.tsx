@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { layout } from '@Components/layout';
+import { layout } from '@Components/ui/layout';
 import { SWATCHES } from '@Constants/swatches';
 import { useTheme } from '@Hooks/useTheme';
 import { tintsOf } from '@Utils/tints';

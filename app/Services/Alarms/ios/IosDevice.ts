@@ -6,29 +6,28 @@ import {
 import { Linking } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '@Constants/defaults';
-import { ALARM_LIMIT } from '@Constants/limits';
+import { ON_TIME_MS } from '@Constants/ringing';
 import type { IosAlarms, IosPress } from '@Modules/planner-alarms';
-import { ringKey } from '@Planner/alarmChoice';
-import { refKey } from '@Planner/states';
+import { refKey } from '@Planner/occurrences/states';
+import { fireAtOf, ringKey } from '@Planner/reminders/rings';
 import type { KeyValue } from '@Services/Storage/keyValue';
 import type {
-  Alarm,
   AlarmAction,
   AlarmDevice,
+  AlarmPlan,
   AlarmPreferences,
   Alert,
   PermissionState,
-  Reserve,
 } from '@Types/alarms';
 import type { OccurrenceRef } from '@Types/records';
 import type { Clock } from '@Types/time';
-import { takeTurns } from '@Utils/turns';
+import { serialQueue } from '@Utils/serialQueue';
 
-import { GRANTED } from '../InMemoryScheduler';
-import { JournalDelivery } from '../JournalDelivery';
-import type { NotificationPermission } from '../notificationPermission';
-import { findAlarm, findHeir, fireAtOf, ON_TIME_MS } from '../reserveAlarms';
-import { newTestReserve } from '../testAlarm';
+import { GRANTED } from '../shared/InMemoryDevice';
+import { JournalDelivery } from '../shared/JournalDelivery';
+import type { NotificationPermission } from '../shared/notificationPermission';
+import { findSameRing } from '../shared/planRings';
+import { newTestPlan } from '../shared/testAlarm';
 import { deliveredSlots, RequestQueue, unsavedAnswers } from './RequestQueue';
 import { isQuiet, payloadOf, registerButtons, requestRing, slotFrom, slotOf } from './requests';
 import { RingLedger } from './RingLedger';
@@ -45,35 +44,24 @@ function entryOf({ id, action, at, snoozedUntil, payload }: IosPress) {
 
 /** Arms through expo-notifications. The module's Swift journals the buttons and arms snoozes. */
 export class IosDevice implements AlarmDevice {
-  readonly reserve = {
-    held: () => this.inTurn(() => this.queue.held()),
-    replace: (reserves: Reserve[], droppedTaskIds: string[]) =>
-      this.inTurn(async () => {
-        const taskIds = new Set([...droppedTaskIds, ...reserves.map(({ taskId }) => taskId)]);
-        this.queue.take(reserves, taskIds);
-        await this.fill();
-        await this.settleAlerts(reserves, taskIds);
-      }),
-  };
-
   private readonly delivery = new JournalDelivery(
     {
       read: async () => (await this.native.presses()).map(entryOf),
       acknowledge: ({ id, action }) =>
-        this.inTurn(async () => {
+        this.enqueue(async () => {
           if (action.action === 'open') this.screen.remove(action);
           await this.native.forgetPress(id);
           if (action.action === 'snooze') await this.fill();
         }),
     },
-    this.reserve,
+    this,
   );
 
-  private readonly inTurn = takeTurns();
+  private readonly enqueue = serialQueue();
   private readonly screen = new ScreenAlerts();
   private readonly ledger: RingLedger;
   private readonly queue: RequestQueue;
-  private sound = DEFAULT_SETTINGS.sound;
+  private preferences: AlarmPreferences = DEFAULT_SETTINGS;
 
   constructor(
     private readonly native: IosAlarms,
@@ -86,45 +74,41 @@ export class IosDevice implements AlarmDevice {
   }
 
   readonly requestPermission = () => this.permission.request();
-  readonly openSystemPage = () => Linking.openSettings();
+  readonly openSystemSetting = () => Linking.openSettings();
 
   async permissionState(): Promise<PermissionState> {
     const notifications = await this.permission.state();
     return { ...GRANTED, notifications, canRing: notifications === 'granted' };
   }
 
-  configure({ snoozeMinutes, sound }: AlarmPreferences): Promise<void> {
-    return this.inTurn(async () => {
-      this.sound = sound;
+  configure(preferences: AlarmPreferences): Promise<void> {
+    return this.enqueue(async () => {
+      this.preferences = preferences;
       await registerButtons();
-      await this.native.configureSnooze(snoozeMinutes, sound);
+      await this.native.configureSnooze(preferences.snoozeMinutes, preferences.sound);
       await this.fill();
     });
   }
 
-  schedule(alarm: Alarm): Promise<string | null> {
-    return this.inTurn(async () => {
-      const key = ringKey(alarm);
-      const { scheduled } = this.queue;
-      const isFull = !scheduled.has(key) && scheduled.size >= ALARM_LIMIT;
-      if (isFull || !(await this.permissionState()).canRing) return null;
-      scheduled.set(key, alarm);
-      const isArmedOrRung = this.ledger.dueAt(this.queue.slotFor(alarm)) !== undefined;
-      if (!isArmedOrRung || !this.isInReserve(alarm)) await this.fill();
-      return key;
+  planVersions(): Promise<Record<string, string>> {
+    return this.enqueue(() => this.queue.planVersions());
+  }
+
+  replacePlans(plans: AlarmPlan[], droppedTaskIds: string[]): Promise<void> {
+    return this.enqueue(async () => {
+      const taskIds = new Set([...droppedTaskIds, ...plans.map(({ taskId }) => taskId)]);
+      this.queue.take(plans, taskIds);
+      await this.fill();
+      await this.settleAlerts(plans, taskIds);
     });
   }
 
-  cancel(systemNotificationId: string): Promise<void> {
-    return this.inTurn(async () => {
-      const alarm = this.queue.scheduled.get(systemNotificationId);
-      this.queue.scheduled.delete(systemNotificationId);
-      if (alarm && !this.isInReserve(alarm)) await this.fill();
-    });
+  unsavedActions(): Promise<AlarmAction[]> {
+    return this.delivery.unsaved();
   }
 
   cancelAll(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       for (const alert of this.screen.all()) this.screen.remove(alert);
       await this.queue.clear();
       for (const { id } of await this.native.presses()) await this.native.forgetPress(id);
@@ -146,16 +130,20 @@ export class IosDevice implements AlarmDevice {
 
   async catchUp(): Promise<void> {
     try {
-      await this.inTurn(() => this.fill());
+      await this.enqueue(() => this.fill());
       this.ledger.prune(this.clock.now().instant);
     } finally {
       await this.delivery.deliver();
     }
   }
 
-  async answer(alert: OccurrenceRef, action: AlarmAction['action']): Promise<void> {
+  async answer(
+    alert: OccurrenceRef,
+    action: AlarmAction['action'],
+    minutes: number = this.preferences.snoozeMinutes,
+  ): Promise<void> {
     const [slot] = await this.shownFor(alert);
-    if (slot) await this.native.recordPress(action, payloadOf(slot));
+    if (slot) await this.native.recordPress(action, payloadOf(slot), minutes);
     await this.dismiss(alert);
     await this.delivery.deliver();
   }
@@ -170,16 +158,12 @@ export class IosDevice implements AlarmDevice {
   }
 
   sendTest(): Promise<void> {
-    return this.reserve.replace([newTestReserve(this.clock.now())], []);
-  }
-
-  private isInReserve(alarm: Alarm): boolean {
-    return findAlarm(this.queue.reserves.get(alarm.taskId), alarm) !== undefined;
+    return this.replacePlans([newTestPlan(this.clock.now())], []);
   }
 
   private async fill(): Promise<void> {
     const { canRing } = await this.permissionState();
-    await this.queue.fill(() => this.native.presses(), this.sound, canRing);
+    await this.queue.fill(() => this.native.presses(), this.preferences.sound, canRing);
   }
 
   private async shownFor(alert: OccurrenceRef): Promise<Slot[]> {
@@ -195,31 +179,32 @@ export class IosDevice implements AlarmDevice {
     if (slot.fullScreen && now.instant - fireAtOf(slot, now.zone) <= ON_TIME_MS) {
       this.screen.show({ ...slot, takesScreen: true, shownAt: now.instant });
     }
-    this.inTurn(() => this.fill()).catch(console.warn);
+    this.enqueue(() => this.fill()).catch(console.warn);
   }
 
-  /** An alert that the new reserves lack is over; one that they changed comes back silently. */
-  private async settleAlerts(reserves: Reserve[], taskIds: Set<string>): Promise<void> {
+  /** An alert that the new plans lack is over; one that they changed comes back silently. */
+  private async settleAlerts(plans: AlarmPlan[], taskIds: Set<string>): Promise<void> {
     const answers = unsavedAnswers(await this.native.presses());
     const isAffected = (slot: Slot) =>
       taskIds.has(slot.taskId) && answers.get(refKey(slot))?.snoozedUntil !== slot.snoozedUntil;
-    const heirOf = (slot: Slot) => {
-      const heir = findHeir(slot, slot.seriesId, reserves);
-      return heir && this.queue.slotFor(heir);
+    const successorOf = (slot: Slot) => {
+      const successor = findSameRing(slot, slot.seriesId, plans);
+      return successor && this.queue.slotFor(successor);
     };
-    const isUnchanged = (slot: Slot, heir?: Slot) => heir && payloadOf(heir) === payloadOf(slot);
+    const isUnchanged = (slot: Slot, successor?: Slot) =>
+      successor && payloadOf(successor) === payloadOf(slot);
 
     for (const alert of this.screen.all().filter(isAffected)) {
-      const heir = heirOf(alert);
-      if (isUnchanged(alert, heir)) continue;
+      const successor = successorOf(alert);
+      if (isUnchanged(alert, successor)) continue;
       this.screen.remove(alert);
-      if (heir) this.screen.show({ ...alert, ...heir });
+      if (successor) this.screen.show({ ...alert, ...successor });
     }
     for (const slot of (await deliveredSlots()).filter(isAffected)) {
-      const heir = heirOf(slot);
-      if (isUnchanged(slot, heir)) continue;
+      const successor = successorOf(slot);
+      if (isUnchanged(slot, successor)) continue;
       await dismissNotificationAsync(ringKey(slot));
-      if (heir) await requestRing(heir, 'quiet', this.clock.now());
+      if (successor) await requestRing(successor, 'quiet', this.clock.now());
     }
   }
 }

@@ -10,15 +10,14 @@ import {
 
 import { VISIBLE_ALERT_LIMIT } from '@Constants/limits';
 import type { IosPress } from '@Modules/planner-alarms';
-import { ringKey } from '@Planner/alarmChoice';
-import { refKey } from '@Planner/states';
+import { refKey } from '@Planner/occurrences/states';
+import { fireAtOf, ringKey } from '@Planner/reminders/rings';
 import { MS_PER_MINUTE } from '@Planner/time';
-import type { Alarm, Reserve } from '@Types/alarms';
+import type { AlarmPlan, Ring } from '@Types/alarms';
 import type { Clock } from '@Types/time';
 
-import { findAlarm, fireAtOf } from '../reserveAlarms';
 import {
-  lookOf,
+  fingerprintOf,
   OPEN_APP_ID,
   requestMore,
   requestOpenApp,
@@ -26,7 +25,6 @@ import {
   slotFrom,
   slotOf,
 } from './requests';
-import { ReserveIndex } from './ReserveIndex';
 import { ledgerKey, type RingLedger } from './RingLedger';
 import { planSlots, type Slot, type Standing, type Timed } from './slots';
 
@@ -50,12 +48,11 @@ export function unsavedAnswers(presses: IosPress[]): Map<string, Slot | null> {
 }
 
 /**
- * Keeps the system's pending requests in line with the reserves. Those live only in memory, so
- * after a launch a task's requests stand until its reserve has been handed over again.
+ * Keeps the system's pending requests in line with the plans. Those live only in memory, so
+ * after a launch a task's requests stand until its plan has been handed over again.
  */
 export class RequestQueue {
-  readonly reserves = new ReserveIndex();
-  readonly scheduled = new Map<string, Alarm>();
+  readonly plans = new Map<string, AlarmPlan>();
 
   private readonly heard = new Set<string>();
 
@@ -64,33 +61,28 @@ export class RequestQueue {
     private readonly clock: Clock,
   ) {}
 
-  slotFor(alarm: Alarm): Slot {
-    return { ...alarm, seriesId: this.reserves.get(alarm.taskId)?.seriesId ?? alarm.taskId };
+  slotFor(alarm: Ring): Slot {
+    return { ...alarm, seriesId: this.plans.get(alarm.taskId)?.seriesId ?? alarm.taskId };
   }
 
-  async held(): Promise<Record<string, string>> {
-    const stamps = new Map<string, string>();
+  async planVersions(): Promise<Record<string, string>> {
+    const versions = new Map<string, string>();
     const pending = slotsOf(await getAllScheduledNotificationsAsync());
-    for (const { taskId } of [...pending, ...(await deliveredSlots())]) stamps.set(taskId, '');
-    for (const { taskId, stamp } of this.reserves.all()) stamps.set(taskId, stamp);
-    return Object.fromEntries(stamps);
+    for (const { taskId } of [...pending, ...(await deliveredSlots())]) versions.set(taskId, '');
+    for (const { taskId, version } of this.plans.values()) versions.set(taskId, version);
+    return Object.fromEntries(versions);
   }
 
-  take(reserves: Reserve[], taskIds: Set<string>): void {
+  take(plans: AlarmPlan[], taskIds: Set<string>): void {
     for (const taskId of taskIds) {
       this.heard.add(taskId);
-      this.reserves.delete(taskId);
+      this.plans.delete(taskId);
     }
-    for (const reserve of reserves) this.reserves.set(reserve);
-    this.scheduled.forEach((alarm, key) => {
-      const isOver = !findAlarm(this.reserves.get(alarm.taskId), alarm);
-      if (taskIds.has(alarm.taskId) && isOver) this.scheduled.delete(key);
-    });
+    for (const plan of plans) this.plans.set(plan.taskId, plan);
   }
 
   async clear(): Promise<void> {
-    this.reserves.clear();
-    this.scheduled.clear();
+    this.plans.clear();
     this.ledger.prune(Infinity);
     await cancelAllScheduledNotificationsAsync();
     await dismissAllNotificationsAsync();
@@ -110,7 +102,9 @@ export class RequestQueue {
     const now = this.clock.now();
     const pending = slotsOf(requests);
     const pendingKeys = new Set(pending.map(ledgerKey));
-    const looks = new Map(requests.map((each) => [each.identifier, each.content.data?.look]));
+    const fingerprints = new Map(
+      requests.map((each) => [each.identifier, each.content.data?.fingerprint]),
+    );
     const snoozes = [...answers.values()].filter((slot) => slot !== null);
     const unheard = pending.filter(({ taskId }) => !this.heard.has(taskId));
 
@@ -128,9 +122,8 @@ export class RequestQueue {
       const rangBy = Math.min(dueAt, fireAtOf(slot, now.zone));
       return rangBy > now.instant + IN_FLIGHT_MS.before ? 'unarmed' : 'rung';
     };
-    const scheduled = [...this.scheduled.values()].map((alarm) => this.slotFor(alarm));
-    const loose = [...scheduled, ...snoozes, ...unheard];
-    const { ahead, overdue, askToOpenAt } = planSlots(this.reserves, loose, standingOf, now);
+    const loose = [...snoozes, ...unheard];
+    const { ahead, overdue, askToOpenAt } = planSlots(this.plans.values(), loose, standingOf, now);
     const wanted = new Set([...ahead, ...overdue].map(({ id }) => id));
 
     // The ledger is struck before and noted after, so that a death between never loses a ring.
@@ -144,14 +137,15 @@ export class RequestQueue {
     const late = overdue.filter(
       ({ id, fireAt, slot }) =>
         this.heard.has(slot.taskId) &&
-        (!looks.has(id) || now.instant - fireAt > IN_FLIGHT_MS.after),
+        (!fingerprints.has(id) || now.instant - fireAt > IN_FLIGHT_MS.after),
     );
     await this.postLate(late, sound);
 
     for (const { id, fireAt, slot } of ahead) {
       const isSettled = !this.heard.has(slot.taskId) || fireAt - now.instant < IN_FLIGHT_MS.before;
       const stands =
-        looks.has(id) && (isSettled || looks.get(id) === lookOf(slot, sound, now.zone));
+        fingerprints.has(id) &&
+        (isSettled || fingerprints.get(id) === fingerprintOf(slot, sound, now.zone));
       if (!stands) await requestRing(slot, sound, this.clock.now());
       ledger.note(slot, fireAt);
     }

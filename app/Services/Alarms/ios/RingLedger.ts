@@ -1,8 +1,8 @@
-import { ringKey } from '@Planner/alarmChoice';
+import { REMEMBER_MS } from '@Constants/ringing';
+import { ringKey } from '@Planner/reminders/rings';
 import type { KeyValue } from '@Services/Storage/keyValue';
 import type { Instant } from '@Types/time';
 
-import { REMEMBER_MS } from '../reserveAlarms';
 import type { Slot } from './slots';
 
 const PREFIX = 'ring/';

@@ -1,8 +1,8 @@
-import { refKey } from '@Planner/states';
+import { RINGING_MS } from '@Constants/ringing';
+import { refKey } from '@Planner/occurrences/states';
 import type { Alert } from '@Types/alarms';
 import type { OccurrenceRef } from '@Types/records';
 
-import { RINGING_MS } from '../RingEngine';
 import type { Slot } from './slots';
 
 export type ScreenAlert = Alert & Slot;

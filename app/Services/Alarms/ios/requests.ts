@@ -7,13 +7,12 @@ import {
   setNotificationCategoryAsync,
 } from 'expo-notifications';
 
-import { ringKey } from '@Planner/alarmChoice';
+import { fireAtOf, ringKey } from '@Planner/reminders/rings';
 import { MS_PER_MINUTE } from '@Planner/time';
-import { toWall } from '@Planner/zone';
+import { toWall } from '@Planner/time/zone';
 import type { Instant, Moment, WallTime, Zone } from '@Types/time';
 import { counted } from '@Utils/text';
 
-import { fireAtOf } from '../reserveAlarms';
 import type { Slot } from './slots';
 
 export const OPEN_APP_ID = 'open-app';
@@ -29,24 +28,24 @@ export const registerButtons = () =>
     { identifier: 'done', buttonTitle: 'Done', options: { opensAppToForeground: false } },
   ]);
 
-/** The snooze is left to the request's identifier, the one thing that Swift rewrites. */
+/** The snooze is a field of its own in the request, which Swift sets when Snooze is pressed. */
 export function payloadOf(slot: Slot): string {
   const { taskId, seriesId, occurrenceAt, dueAt, title, colour, fullScreen } = slot;
   return JSON.stringify({ taskId, seriesId, occurrenceAt, dueAt, title, colour, fullScreen });
 }
 
 export const slotFrom = (payload: string, snoozedUntil: Instant | null): Slot => ({
-  ...(JSON.parse(payload) as Omit<Slot, 'snoozedUntil'>),
+  ...(JSON.parse(payload) as Omit<Slot, 'kind' | 'snoozedUntil'>),
+  kind: snoozedUntil === null ? 'due' : 'snooze',
   snoozedUntil,
 });
 
 /** Undefined for a request that stands for no one alarm. */
 export function slotOf({ identifier, content }: NotificationRequest): Slot | undefined {
-  const payload = content.data?.payload;
-  const snooze = identifier.slice(identifier.lastIndexOf('|') + 1);
-  return typeof payload === 'string'
-    ? slotFrom(payload, snooze ? Number(snooze) : null)
-    : undefined;
+  const { payload, snoozedUntil } = content.data ?? {};
+  if (typeof payload !== 'string') return undefined;
+  // Release 1.0.0 kept the snooze only at the end of the identifier.
+  return slotFrom(payload, Number(snoozedUntil ?? identifier.split('|').at(-1)) || null);
 }
 
 export const isQuiet = ({ content }: NotificationRequest): boolean =>
@@ -56,7 +55,7 @@ export const isQuiet = ({ content }: NotificationRequest): boolean =>
  * Differs when a pending request must be made again. That includes a new zone: expo-notifications
  * attaches a calendar to the trigger, and Apple does not say that such a trigger follows the phone.
  */
-export function lookOf(slot: Slot, sound: boolean, zone: Zone): string {
+export function fingerprintOf(slot: Slot, sound: boolean, zone: Zone): string {
   const trigger =
     slot.snoozedUntil === null ? `${toWall(fireAtOf(slot, zone), zone)} ${zone.id}` : '';
   return `${sound}|${trigger}|${payloadOf(slot)}`;
@@ -102,7 +101,12 @@ export function requestRing(slot: Slot, sound: boolean | 'quiet', now: Moment): 
       sound: sound === true,
       categoryIdentifier: CATEGORY,
       interruptionLevel: sound === 'quiet' ? 'passive' : 'timeSensitive',
-      data: { payload: payloadOf(slot), look: lookOf(slot, sound === true, now.zone) },
+      data: {
+        payload: payloadOf(slot),
+        snoozedUntil: slot.snoozedUntil ?? 0,
+        snoozeIdPrefix: ringKey({ ...slot, snoozedUntil: null }),
+        fingerprint: fingerprintOf(slot, sound === true, now.zone),
+      },
     },
     trigger: sound === 'quiet' ? null : triggerFor(fireAt, slot.snoozedUntil === null, now),
   });

@@ -1,17 +1,17 @@
 import { ALARM_LIMIT } from '@Constants/limits';
-import { ringKey } from '@Planner/alarmChoice';
+import { CATCH_UP_MS } from '@Constants/ringing';
+import { fireAtOf, ringKey } from '@Planner/reminders/rings';
 import { MS_PER_MINUTE } from '@Planner/time';
-import { toInstant } from '@Planner/zone';
-import type { Alarm, Reserve } from '@Types/alarms';
+import { toInstant } from '@Planner/time/zone';
+import type { AlarmPlan, Ring } from '@Types/alarms';
 import type { Instant, Moment } from '@Types/time';
 import { compareText, insertSorted, type Order } from '@Utils/sorted';
 
-import { alarmsFrom, CATCH_UP_MS, fireAtOf } from '../reserveAlarms';
-import { TEST_TASK_ID } from '../testAlarm';
-import type { ReserveIndex } from './ReserveIndex';
+import { visitRings } from '../shared/planRings';
+import { TEST_TASK_ID } from '../shared/testAlarm';
 
 /** An alarm as a notification carries it. */
-export interface Slot extends Alarm {
+export interface Slot extends Ring {
   seriesId: string;
 }
 
@@ -29,15 +29,15 @@ export interface SlotPlan {
   ahead: Timed[];
   /** Fell due in the last 24 hours and never rang, earliest first. */
   overdue: Timed[];
-  /** When the first alarm without a slot is due, or a reserve has just run dry. */
+  /** When the first alarm without a slot is due, or a plan has just run out. */
   askToOpenAt: Instant | null;
 }
 
 const earliestFirst: Order<Timed> = (a, b) => a.fireAt - b.fireAt || compareText(a.id, b.id);
 
-/** Chooses, from the reserves and the `loose` alarms, which of those still owed get a slot. */
+/** Chooses, from the plans and the `loose` alarms, which of those still owed get a slot. */
 export function planSlots(
-  reserves: ReserveIndex,
+  plans: Iterable<AlarmPlan>,
   loose: Slot[],
   standingOf: (slot: Slot) => Standing,
   now: Moment,
@@ -50,41 +50,35 @@ export function planSlots(
   const horizon = () => earliest[ALARM_LIMIT]?.fireAt ?? Infinity;
   let dryAt = Infinity;
 
-  /** Returns when the alarm is due, or Infinity if it will never need a slot. */
-  const consider = (slot: Slot, quietUntil: Instant): Instant => {
-    const fireAt = fireAtOf(slot, now.zone);
+  /** Returns true once the ring is too far off to get a slot. */
+  const consider = (slot: Slot, quietUntil: Instant): boolean => {
+    const timed = { id: ringKey(slot), fireAt: fireAtOf(slot, now.zone), slot };
+    const { id, fireAt } = timed;
+    const isTest = slot.taskId === TEST_TASK_ID;
+    if (fireAt > horizon() && !isTest) return true;
     const standing = standingOf(slot);
     // A pending request was still to come when it was made, whatever a flight has done since.
     const isQuiet = standing === 'unarmed' && fireAt <= Math.min(quietUntil, now.instant);
-    if (standing === 'rung' || isQuiet || fireAt < since) return Infinity;
-    const timed = { id: ringKey(slot), fireAt, slot };
-    if (standing === 'answered' || seen.has(timed.id)) return fireAt;
-    seen.add(timed.id);
+    const isOver = standing === 'rung' || standing === 'answered' || fireAt < since;
+    if (isOver || isQuiet || seen.has(id)) return false;
+    seen.add(id);
     if (fireAt <= now.instant) {
       overdue.push(timed);
-    } else if (slot.taskId === TEST_TASK_ID) {
+    } else if (isTest) {
       tests.push(timed);
     } else {
       insertSorted(earliest, timed, earliestFirst);
       earliest.length = Math.min(earliest.length, ALARM_LIMIT + 1);
     }
-    return fireAt;
+    return false;
   };
 
-  const visit = (reserve: Reserve): Instant => {
-    const { taskId, seriesId, quietUntil, times, runsDry } = reserve;
-    const last = runsDry ? times.at(-1) : undefined;
-    let notBefore = last === undefined ? Infinity : toInstant(last, now.zone) + MS_PER_MINUTE;
-    dryAt = Math.min(dryAt, notBefore);
-    alarmsFrom(reserve, since, now.zone, (alarm) => {
-      const dueAt = consider({ ...alarm, seriesId }, quietUntil);
-      notBefore = Math.min(notBefore, dueAt);
-      return dueAt > horizon() && dueAt < Infinity;
-    });
-    return taskId === TEST_TASK_ID ? -Infinity : notBefore;
-  };
-
-  reserves.scan(now, horizon, visit);
+  for (const plan of plans) {
+    const { seriesId, quietUntil } = plan;
+    const last = plan.continuesAfter ? plan.groups.at(-1)?.occurrences.at(-1) : undefined;
+    if (last !== undefined) dryAt = Math.min(dryAt, toInstant(last, now.zone) + MS_PER_MINUTE);
+    visitRings(plan, since, now.zone, (ring) => consider({ ...ring, seriesId }, quietUntil));
+  }
   for (const slot of loose) consider(slot, -Infinity);
 
   const askAt = Math.min(dryAt, horizon());

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Modal, Platform } from 'react-native';
 
-import { GRANTED } from '@Services/Alarms/InMemoryScheduler';
+import { GRANTED } from '@Services/Alarms/shared/InMemoryDevice';
 import { clock } from '@Services/Clock/clock';
 import { createPlanner } from '@Stores/createPlanner';
 import { planner } from '@Stores/planner';
@@ -29,7 +29,7 @@ export async function newPhone(permission = {}) {
   const world = await openWorld('2027-01-06T10:20');
   const { device } = world;
   device.permission = { ...HEALTHY, ...permission };
-  device.openSystemPage = jest.fn(async () => {});
+  device.openSystemSetting = jest.fn(async () => {});
   // As on a phone, ordinary notifications stay in the system's shade.
   const onAlerts = device.onAlerts.bind(device);
   device.onAlerts = (listener) =>

@@ -1,0 +1,142 @@
+import type { OccurrenceRef, OccurrenceState, Task } from '@Types/records';
+import type { Day, Instant, Moment, WallTime, Zone } from '@Types/time';
+import { compareText, insertSorted, type Order } from '@Utils/sorted';
+
+import { occursAt, timesBetween, timesPerDay } from '../recurrence';
+import { chunkOf, DAYS_PER_CHUNK, type HistoryChunk, type TaskHistory } from '../tasks/TaskHistory';
+import type { TaskIndex } from '../tasks/TaskIndex';
+import { dayOf, minuteOfDay, MINUTES_PER_DAY, MS_PER_DAY, timeOn } from '../time';
+import { toInstant } from '../time/zone';
+import { dueAtOf, isActiveAt, isRescheduled, outlivesRule } from './states';
+
+export interface Occurrence {
+  task: Task;
+  occurrenceAt: WallTime;
+  /** Its moved time, or else its original one. */
+  dueAt: WallTime;
+  state: OccurrenceState | undefined;
+}
+
+export type Status =
+  | 'upcoming'
+  | 'snoozed'
+  | 'overdue'
+  | 'missed'
+  | 'done'
+  | 'skipped'
+  /** A repeat's occurrence from before the task was made. */
+  | 'inactive';
+
+export const MISSED_AFTER_MS = MS_PER_DAY;
+
+export const occurrenceOf = (
+  task: Task,
+  occurrenceAt: WallTime,
+  state: OccurrenceState | undefined,
+): Occurrence => ({ task, occurrenceAt, dueAt: state?.overrideAt ?? occurrenceAt, state });
+
+export const refOf = ({ task, occurrenceAt }: Occurrence): OccurrenceRef => ({
+  taskId: task.id,
+  occurrenceAt,
+});
+
+export const titleOf = ({ task, state }: Occurrence): string => state?.overrideTitle ?? task.title;
+
+export const isDone = ({ state }: Occurrence): boolean => state?.status === 'done';
+
+/** When it rings: its snooze, else its moved time, else its original one. */
+export const effectiveAt = ({ state, dueAt }: Occurrence, zone: Zone): Instant =>
+  state?.snoozedUntil ?? toInstant(dueAt, zone);
+
+export function statusOf(occurrence: Occurrence, now: Moment): Status {
+  const { task, state, occurrenceAt } = occurrence;
+  if (state?.status === 'done' || state?.status === 'skipped') return state.status;
+  const lateBy = now.instant - effectiveAt(occurrence, now.zone);
+  if (lateBy < 0) return state?.snoozedUntil ? 'snoozed' : 'upcoming';
+  if (!isActiveAt(task, occurrenceAt) && !(state && isRescheduled(task, state))) return 'inactive';
+  return lateBy > MISSED_AFTER_MS ? 'missed' : 'overdue';
+}
+
+export const isPastDue = (status: Status): boolean => status === 'overdue' || status === 'missed';
+
+/** Undefined when the task is gone or no longer has that occurrence. */
+export function findOccurrence(taskIndex: TaskIndex, ref: OccurrenceRef): Occurrence | undefined {
+  const history = taskIndex.get(ref.taskId);
+  if (!history) return undefined;
+  const state = history.stateAt(ref.occurrenceAt);
+  const exists = (state && outlivesRule(state)) || occursAt(history.task, ref.occurrenceAt);
+  return exists ? occurrenceOf(history.task, ref.occurrenceAt, state) : undefined;
+}
+
+const byCreation: Order<Task> = (a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id);
+
+export const byDueTime: Order<Occurrence> = (a, b) =>
+  a.dueAt - b.dueAt || byCreation(a.task, b.task) || a.occurrenceAt - b.occurrenceAt;
+
+/** One list per day, each in time order. Moved ones are on their new day; skipped are left out. */
+export function occurrencesByDay(
+  histories: readonly TaskHistory[],
+  firstDay: Day,
+  dayCount: number,
+): Occurrence[][] {
+  const days = Array.from({ length: dayCount }, (): Occurrence[] => []);
+  const from = timeOn(firstDay);
+  const to = timeOn(firstDay + dayCount);
+  const offRule: Occurrence[] = [];
+
+  // A track is one task at one time of day. Sorting the tracks leaves every day's list sorted.
+  const tracks: { history: TaskHistory; minute: number; times: WallTime[] }[] = [];
+  for (const history of histories) {
+    collectOffRule(history, from, to, offRule);
+    const all = timesBetween(history.task, from, to);
+    const perDay = timesPerDay(history.task);
+    for (let nth = 0; nth < perDay && nth < all.length; nth++) {
+      const times = perDay === 1 ? all : all.filter((_, index) => index % perDay === nth);
+      tracks.push({ history, minute: minuteOfDay(all[nth] as WallTime), times });
+    }
+  }
+  tracks.sort((a, b) => a.minute - b.minute || byCreation(a.history.task, b.history.task));
+
+  for (const { history, minute, times } of tracks) {
+    const { task } = history;
+    const first = from + minute;
+    let chunk: HistoryChunk | undefined;
+    let chunkEnd = -Infinity;
+    for (let index = 0; index < times.length; index++) {
+      const occurrenceAt = times[index] as WallTime;
+      if (occurrenceAt >= chunkEnd) {
+        const number = chunkOf(dayOf(occurrenceAt));
+        chunk = history.chunk(number);
+        chunkEnd = timeOn((number + 1) * DAYS_PER_CHUNK);
+      }
+      const state = chunk?.get(occurrenceAt);
+      if (state && (state.status === 'skipped' || state.overrideAt !== null)) continue;
+      const day = days[(occurrenceAt - first) / MINUTES_PER_DAY] as Occurrence[];
+      day.push({ task, occurrenceAt, dueAt: occurrenceAt, state });
+    }
+  }
+  for (const occurrence of offRule) {
+    insertSorted(days[dayOf(occurrence.dueAt) - firstDay] as Occurrence[], occurrence, byDueTime);
+  }
+  return days;
+}
+
+/** The occurrences due in the window that the task's rule does not put there. */
+function collectOffRule(
+  history: TaskHistory,
+  from: WallTime,
+  to: WallTime,
+  found: Occurrence[],
+): void {
+  if (!history.hasStates) return;
+  const { task } = history;
+  for (let number = chunkOf(dayOf(from)); number <= chunkOf(dayOf(to - 1)); number++) {
+    history.chunk(number)?.forEach((state) => {
+      const dueAt = dueAtOf(state);
+      if (dueAt < from || dueAt >= to || chunkOf(dayOf(dueAt)) !== number) return;
+      if (outlivesRule(state) && (state.overrideAt !== null || !occursAt(task, dueAt))) {
+        found.push(occurrenceOf(task, state.occurrenceAt, state));
+      }
+    });
+  }
+}

@@ -1,0 +1,44 @@
+import type { OccurrenceRef, OccurrenceState, Task } from '@Types/records';
+import type { WallTime } from '@Types/time';
+
+import { isRepeating, occursAt } from '../recurrence';
+
+export const refKey = (ref: OccurrenceRef): string => `${ref.taskId}@${ref.occurrenceAt}`;
+
+/** The state of an occurrence that nobody has touched. */
+export const blankState = (ref: OccurrenceRef): OccurrenceState => ({
+  id: refKey(ref),
+  taskId: ref.taskId,
+  occurrenceAt: ref.occurrenceAt,
+  status: 'pending',
+  snoozedUntil: null,
+  completedAt: null,
+  overrideTitle: null,
+  overrideAt: null,
+});
+
+export const isAnswered = (state: OccurrenceState | undefined): boolean =>
+  state !== undefined && (state.status === 'done' || state.status === 'skipped');
+
+export const dueAtOf = (state: OccurrenceState): WallTime => state.overrideAt ?? state.occurrenceAt;
+
+/** A Done or a move is still an occurrence when the task's rule no longer has its time. */
+export const outlivesRule = (state: OccurrenceState): boolean =>
+  state.status === 'done' || (state.overrideAt !== null && state.status !== 'skipped');
+
+export const isActiveAt = (task: Task, time: WallTime): boolean =>
+  !isRepeating(task) || time >= task.activeFrom;
+
+/** Unanswered, and not where the task's rule alone would put it. */
+export function isRescheduled(task: Task, state: OccurrenceState): boolean {
+  if (isAnswered(state)) return false;
+  if (state.overrideAt !== null) return true;
+  const recordedMiss = state.status === 'missed' && !isActiveAt(task, state.occurrenceAt);
+  return (state.snoozedUntil !== null || recordedMiss) && occursAt(task, state.occurrenceAt);
+}
+
+/** Whether it answers or reschedules one of the rule's occurrences since the task was added. */
+export const settlesOccurrence = (task: Task, state: OccurrenceState): boolean =>
+  (isAnswered(state) || isRescheduled(task, state)) &&
+  isActiveAt(task, state.occurrenceAt) &&
+  occursAt(task, state.occurrenceAt);

@@ -1,0 +1,4 @@
+export * from './describe';
+export * from './rules';
+export * from './split';
+export * from './times';

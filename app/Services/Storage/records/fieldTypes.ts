@@ -1,0 +1,108 @@
+// The kinds of value that a record holds, each as the store keeps it and as a backup writes it.
+import * as v from 'valibot';
+
+import { isBlank, isLongerThan } from '@Utils/text';
+
+import {
+  dayFrom,
+  dayToText,
+  FILE_YEARS,
+  instantFrom,
+  instantToText,
+  minuteFrom,
+  minuteToText,
+  wallFrom,
+  wallToText,
+} from './fileTimes';
+
+export type Schema<Value> = v.GenericSchema<unknown, Value>;
+
+/** Where a record is read from. */
+export type Source = 'store' | 'file';
+
+export interface FieldType<Value> extends Record<Source, Schema<Value>> {
+  /** Completes the sentence "This field must be …". */
+  wanted: string;
+  /** The value for a backup. Undefined leaves the field out. */
+  toFile(value: Value): unknown;
+}
+
+/** The compiler objects when a field of `Shape` is missing from its list. */
+export type FieldList<Shape> = { [Name in keyof Shape]-?: FieldType<Shape[Name]> };
+
+/** A value that is the same in the store and in a file. */
+export const plain = <Value>(wanted: string, schema: Schema<Value>): FieldType<Value> => ({
+  wanted,
+  store: schema,
+  file: schema,
+  toFile: (value) => value,
+});
+
+/** A value that a file holds as text. `read` returns null for text that is not what is wanted. */
+export function asText<Value>(
+  wanted: string,
+  store: Schema<Value>,
+  read: (text: string) => Value | null,
+  toFile: (value: Value) => unknown = (value) => value,
+): FieldType<Value> {
+  const file = v.pipe(v.string(), v.transform(read), store as v.GenericSchema<Value | null, Value>);
+  return { wanted, store, file, toFile };
+}
+
+/** A field that may be null or left out, which is how a new field reads in older records. */
+export function withDefault<Value>(type: FieldType<Value>, fallback: Value): FieldType<Value> {
+  const lenient = (schema: Schema<Value>) => v.nullish(schema, fallback as never) as Schema<Value>;
+  return {
+    wanted: type.wanted,
+    store: lenient(type.store),
+    file: lenient(type.file),
+    toFile: (value) => (value === fallback ? undefined : type.toFile(value)),
+  };
+}
+
+export const optional = <Value>(type: FieldType<Value>) => withDefault<Value | null>(type, null);
+
+export const oneOf = <const Choice extends string | number>(choices: readonly Choice[]) =>
+  plain<Choice>(`one of ${choices.join(', ')}`, v.picklist(choices));
+
+export const wholeNumber = (least: number, most: number) =>
+  plain<number>(
+    `a whole number from ${least} to ${most}`,
+    v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most)),
+  );
+
+/** Trimmed. With `least` 0 it may be empty. */
+export const text = (least: 0 | 1, most: number) =>
+  asText(`text of ${least === 0 ? 'up' : least} to ${most} characters`, v.string(), (typed) => {
+    const trimmed = typed.trim();
+    return (least > 0 && isBlank(trimmed)) || isLongerThan(trimmed, most) ? null : trimmed;
+  });
+
+const INTEGER = v.custom<number>(Number.isInteger);
+
+export const FLAG = plain('true or false', v.boolean());
+export const ID = plain<string>('text that is not empty', v.pipe(v.string(), v.nonEmpty()));
+export const COLOUR = asText<string>(
+  'a hex colour such as #FD4E43',
+  v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/)),
+  (hex) => (hex.length === 4 ? hex.replace(/\w/g, '$&$&') : hex).toUpperCase(),
+);
+export const MINUTE = asText('a time of day such as 09:00', INTEGER, minuteFrom, minuteToText);
+export const DAY = asText<number>(
+  `a real date from ${FILE_YEARS}, written as 2027-01-31`,
+  INTEGER,
+  dayFrom,
+  dayToText,
+);
+export const WALL_TIME = asText<number>(
+  `a real date and time from ${FILE_YEARS} with no zone, written as 2027-01-31T09:00`,
+  INTEGER,
+  wallFrom,
+  wallToText,
+);
+export const INSTANT = asText<number>(
+  `a real date and time from ${FILE_YEARS} with its zone, written as 2027-01-31T09:00:00Z`,
+  INTEGER,
+  instantFrom,
+  instantToText,
+);

@@ -1,0 +1,33 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { BACKUP_MIME_TYPE, type PickedBackup, refuseIfTooLarge } from './backup/format';
+
+let lastDownload: string | undefined;
+
+/** Lets go of the last export, which a download may go on reading after the click. */
+export function clearCachedBackups(): void {
+  if (lastDownload) URL.revokeObjectURL(lastDownload);
+  lastDownload = undefined;
+}
+
+/** Always true: a page is not told what becomes of a download. */
+export async function shareBackup(text: string, fileName: string): Promise<boolean> {
+  clearCachedBackups();
+  lastDownload = URL.createObjectURL(new Blob([text], { type: BACKUP_MIME_TYPE }));
+  const link = document.createElement('a');
+  link.href = lastDownload;
+  link.download = fileName;
+  link.click();
+  return true;
+}
+
+/** Null when the person cancels. */
+export async function pickBackup(): Promise<PickedBackup | null> {
+  // Without `base64: false` the picker would read the whole file before its size is checked.
+  const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+  const asset = assets?.[0];
+  if (!asset?.file) return null;
+  URL.revokeObjectURL(asset.uri);
+  refuseIfTooLarge(asset.file.size);
+  return { name: asset.name, text: await asset.file.text() };
+}

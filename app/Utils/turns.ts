@@ -1,9 +1,0 @@
-/** Runs each piece of work after the one before has settled. */
-export function takeTurns() {
-  let last: Promise<unknown> = Promise.resolve();
-  return <Result>(work: () => Promise<Result>): Promise<Result> => {
-    const result = last.then(work, work);
-    last = result;
-    return result;
-  };
-}
