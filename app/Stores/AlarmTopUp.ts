@@ -6,7 +6,8 @@ import { RowScheduler } from '@Services/Alarms/shared/RowScheduler';
 import { TEST_TASK_ID } from '@Services/Alarms/shared/testAlarm';
 import type { AlarmRows } from '@Services/Storage/AlarmRows';
 import type { Repository } from '@Services/Storage/Repository';
-import type { AlarmDevice, AlarmPreferences, PermissionState, TimedRing } from '@Types/alarms';
+import type { AlarmDevice, AlarmPreferences, TimedRing } from '@Types/alarms';
+import type { PermissionState } from '@Types/permissions';
 import type { Clock } from '@Types/time';
 import { serialQueue } from '@Utils/serialQueue';
 

@@ -118,6 +118,12 @@ export function createPlanner(dependencies: Dependencies) {
       return catchUp();
     },
 
+    /** Adds imported tasks and their states, all or nothing. */
+    addTasks(records: Pick<Change, 'tasks' | 'states'>): Promise<boolean> {
+      core.currentIndex();
+      return core.commit(records);
+    },
+
     dismissUnreadable(): void {
       repository.unreadable.dismiss();
       core.publish();

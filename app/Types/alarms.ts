@@ -1,3 +1,4 @@
+import type { PermissionState, SystemSetting } from './permissions';
 import type { OccurrenceRef, Settings } from './records';
 import type { Instant, WallTime } from './time';
 
@@ -51,21 +52,6 @@ export interface Alert extends Ring {
 export type AlarmAction = OccurrenceRef & { at: Instant } & (
     { action: 'done' | 'open' } | { action: 'snooze'; snoozedUntil: Instant }
   );
-
-export interface PermissionState {
-  notifications: 'granted' | 'denied' | 'undetermined';
-  /** False while alarms are off: denied, or not yet asked on a platform that must ask first. */
-  canRing: boolean;
-  /** The rest are null on a platform that has no such thing. */
-  exact: boolean | null;
-  channelOpen: boolean | null;
-  fullScreen: boolean | null;
-  batteryUnrestricted: boolean | null;
-  /** The platform's last failure to arm or post. */
-  lastFailure: { at: Instant; message: string } | null;
-}
-
-export type SystemSetting = 'notifications' | 'channel' | 'exact' | 'fullScreen' | 'battery';
 
 export type AlarmPreferences = Pick<Settings, 'snoozeMinutes' | 'sound' | 'vibrate'>;
 

@@ -4,8 +4,11 @@ import type { Instant, WallTime } from './time';
 export const STORED_STATUSES = ['pending', 'snoozed', 'done', 'missed', 'skipped'] as const;
 export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
 export const SNOOZE_CHOICES = [5, 10, 15, 30] as const;
+export const RING_AGAIN_CHOICES = [5, 10, 15, 30, 60] as const;
 export const WEEK_STARTS = ['mon', 'sun'] as const;
 
+/** Minutes between the rings of an unanswered occurrence. Null rings once. */
+export type RingAgain = (typeof RING_AGAIN_CHOICES)[number] | null;
 export type WeekStart = (typeof WEEK_STARTS)[number];
 
 /** What a person fills in, apart from when it occurs. */
@@ -15,6 +18,11 @@ export interface TaskDetails {
   /** `#RRGGBB` in upper case. */
   colour: string;
   fullScreen: boolean;
+  /** It has a day and no hour. Its time is `ANY_TIME_MINUTE`, and it never rings. */
+  anyTime: boolean;
+  /** Minutes before the due time, ascending. */
+  earlyAlerts: number[];
+  ringAgain: RingAgain;
 }
 
 export interface TaskDraft extends TaskDetails, Schedule {}
@@ -31,6 +39,8 @@ export interface TaskMetadata {
   createdAt: Instant;
   updatedAt: Instant;
   deletedAt: Instant | null;
+  /** The UID of the calendar item that it was imported from. */
+  calendarUid: string | null;
 }
 
 export interface Task extends TaskDraft, TaskMetadata {}
@@ -46,6 +56,10 @@ export interface OccurrenceState extends OccurrenceRef {
   status: (typeof STORED_STATUSES)[number];
   snoozedUntil: Instant | null;
   completedAt: Instant | null;
+  /** What the clock showed at the tick, so that no later zone moves it. */
+  completedLocal: WallTime | null;
+  /** The snooze that a tick ended, which unticking brings back. */
+  snoozeBeforeDone: Instant | null;
   overrideTitle: string | null;
   overrideAt: WallTime | null;
 }
@@ -63,6 +77,11 @@ export interface Settings {
   defaultColour: string;
   weekStart: WeekStart;
   fullScreenDefault: boolean;
+  /** For new tasks. A new full-screen task rings again even when this is null. */
+  ringAgainDefault: RingAgain;
+  /** The names that the person gave to colours, by `#RRGGBB`. */
+  colourNames: Record<string, string>;
+  lastExportAt: Instant | null;
   sound: boolean;
   vibrate: boolean;
   /** The first save has asked for notification permission. */

@@ -12,7 +12,7 @@ const found = (text, pattern) => [...text.matchAll(pattern)].map((match) => matc
 
 const types = ts.createSourceFile(
   'types.ts',
-  read(`${MODULE}/src/types.ts`),
+  ['common', 'android', 'ios'].map((name) => read(`${MODULE}/src/${name}.ts`)).join(''),
   ts.ScriptTarget.Latest,
   true,
 );
@@ -63,7 +63,7 @@ describe.each([
   });
 });
 
-const alarmTypes = read('app/Types/alarms.ts');
+const alarmTypes = read('app/Types/permissions.ts');
 
 test('Android reports every field of the permission state', () => {
   const [state] = found(alarmTypes, /interface PermissionState \{(.*?)\n\}/gs);

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import type { PermissionState, SystemSetting } from '@Types/alarms';
+import type { PermissionState, SystemSetting } from '@Types/permissions';
 
 import type { IconName } from '../ui/Icon';
 

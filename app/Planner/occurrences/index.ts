@@ -1,3 +1,4 @@
+import { ANY_TIME_MINUTE } from '@Constants/limits';
 import type { OccurrenceRef, OccurrenceState, Task } from '@Types/records';
 import type { Day, Instant, Moment, WallTime, Zone } from '@Types/time';
 import { compareText, insertSorted, type Order } from '@Utils/sorted';
@@ -43,6 +44,10 @@ export const refOf = ({ task, occurrenceAt }: Occurrence): OccurrenceRef => ({
 export const titleOf = ({ task, state }: Occurrence): string => state?.overrideTitle ?? task.title;
 
 export const isDone = ({ state }: Occurrence): boolean => state?.status === 'done';
+
+/** One that was moved to an hour of its own is timed, whatever its task. */
+export const isAnyTime = ({ task, dueAt }: Occurrence): boolean =>
+  task.anyTime && minuteOfDay(dueAt) === ANY_TIME_MINUTE;
 
 /** When it rings: its snooze, else its moved time, else its original one. */
 export const effectiveAt = ({ state, dueAt }: Occurrence, zone: Zone): Instant =>

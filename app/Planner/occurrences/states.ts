@@ -13,6 +13,8 @@ export const blankState = (ref: OccurrenceRef): OccurrenceState => ({
   status: 'pending',
   snoozedUntil: null,
   completedAt: null,
+  completedLocal: null,
+  snoozeBeforeDone: null,
   overrideTitle: null,
   overrideAt: null,
 });

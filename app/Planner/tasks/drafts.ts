@@ -10,11 +10,22 @@ export const newTask = (draft: TaskDraft, id: string, now: Moment): Task => ({
   createdAt: now.instant,
   updatedAt: now.instant,
   deletedAt: null,
+  calendarUid: null,
 });
 
 /** Naming what is left out means that a new field is edited and duplicated with no change here. */
 export function draftFields(task: Task): TaskDraft {
-  const { id, seriesId, timezone, activeFrom, createdAt, updatedAt, deletedAt, ...draft } = task;
+  const {
+    id,
+    seriesId,
+    timezone,
+    activeFrom,
+    createdAt,
+    updatedAt,
+    deletedAt,
+    calendarUid,
+    ...draft
+  } = task;
   return draft;
 }
 

@@ -36,7 +36,7 @@ function fromRow(task: Task, row: unknown[], version: number): OccurrenceState {
   COLUMNS.forEach((name, index) => (values[name] = row[index]));
   values.id ??= `${task.id}@${values.occurrenceAt}`;
   values.status = STORED_STATUSES[values.status as number];
-  return readState(values, version);
+  return readState(values, version, () => task);
 }
 
 const CHUNK = v.object({ version: VERSION, states: ROWS });

@@ -1,13 +1,6 @@
 import type { AndroidAlarms, SentPlan } from '@Modules/planner-alarms';
-import type {
-  AlarmAction,
-  AlarmDevice,
-  AlarmPlan,
-  AlarmPreferences,
-  Alert,
-  PermissionState,
-  SystemSetting,
-} from '@Types/alarms';
+import type { AlarmAction, AlarmDevice, AlarmPlan, AlarmPreferences, Alert } from '@Types/alarms';
+import type { PermissionState, SystemSetting } from '@Types/permissions';
 import type { OccurrenceRef } from '@Types/records';
 import type { Clock } from '@Types/time';
 

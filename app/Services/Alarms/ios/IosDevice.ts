@@ -11,14 +11,8 @@ import type { IosAlarms, IosPress } from '@Modules/planner-alarms';
 import { refKey } from '@Planner/occurrences/states';
 import { fireAtOf, ringKey } from '@Planner/reminders/rings';
 import type { KeyValue } from '@Services/Storage/keyValue';
-import type {
-  AlarmAction,
-  AlarmDevice,
-  AlarmPlan,
-  AlarmPreferences,
-  Alert,
-  PermissionState,
-} from '@Types/alarms';
+import type { AlarmAction, AlarmDevice, AlarmPlan, AlarmPreferences, Alert } from '@Types/alarms';
+import type { PermissionState } from '@Types/permissions';
 import type { OccurrenceRef } from '@Types/records';
 import type { Clock } from '@Types/time';
 import { serialQueue } from '@Utils/serialQueue';

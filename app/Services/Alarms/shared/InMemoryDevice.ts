@@ -1,12 +1,6 @@
 import { DEFAULT_SETTINGS } from '@Constants/defaults';
-import type {
-  AlarmAction,
-  AlarmDevice,
-  AlarmPlan,
-  AlarmPreferences,
-  Alert,
-  PermissionState,
-} from '@Types/alarms';
+import type { AlarmAction, AlarmDevice, AlarmPlan, AlarmPreferences, Alert } from '@Types/alarms';
+import type { PermissionState } from '@Types/permissions';
 import type { OccurrenceRef } from '@Types/records';
 import type { Clock, Moment } from '@Types/time';
 
@@ -21,6 +15,12 @@ export const GRANTED: PermissionState = {
   channelOpen: null,
   fullScreen: null,
   batteryUnrestricted: null,
+  alarmVolumeOn: null,
+  alarmsBreakThrough: null,
+  exemptFromHibernation: null,
+  soundsAllowed: null,
+  showsOnLockScreen: null,
+  timeSensitive: null,
   lastFailure: null,
 };
 

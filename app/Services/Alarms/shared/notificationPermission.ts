@@ -1,7 +1,7 @@
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 
 import type { KeyValue } from '@Services/Storage/keyValue';
-import type { PermissionState } from '@Types/alarms';
+import type { PermissionState } from '@Types/permissions';
 
 const ASKED_KEY = 'askedToNotify';
 

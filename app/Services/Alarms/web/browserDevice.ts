@@ -1,6 +1,7 @@
 import { MS_PER_HOUR } from '@Planner/time';
 import { ignoreErrors, type KeyValue } from '@Services/Storage/keyValue';
-import type { AlarmDevice, PermissionState } from '@Types/alarms';
+import type { AlarmDevice } from '@Types/alarms';
+import type { PermissionState } from '@Types/permissions';
 import type { Clock } from '@Types/time';
 
 import { GRANTED, InMemoryDevice } from '../shared/InMemoryDevice';

@@ -1,4 +1,5 @@
 // The kinds of value that a record holds, each as the store keeps it and as a backup writes it.
+import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 
 import { isBlank, isLongerThan } from '@Utils/text';
@@ -56,7 +57,8 @@ export function withDefault<Value>(type: FieldType<Value>, fallback: Value): Fie
     wanted: type.wanted,
     store: lenient(type.store),
     file: lenient(type.file),
-    toFile: (value) => (value === fallback ? undefined : type.toFile(value)),
+    toFile: (value) =>
+      value === fallback || isEqual(value, fallback) ? undefined : type.toFile(value),
   };
 }
 
@@ -77,6 +79,20 @@ export const text = (least: 0 | 1, most: number) =>
     const trimmed = typed.trim();
     return (least > 0 && isBlank(trimmed)) || isLongerThan(trimmed, most) ? null : trimmed;
   });
+
+/** A list in any order, read as a sorted one with no doubles. */
+export const setOf = (
+  item: Schema<number>,
+  least: number,
+  most: number,
+  rank = (value: number) => value,
+): Schema<number[]> =>
+  v.pipe(
+    v.array(item),
+    v.minLength(least),
+    v.maxLength(most),
+    v.transform((items) => [...new Set(items)].sort((a, b) => rank(a) - rank(b))),
+  );
 
 const INTEGER = v.custom<number>(Number.isInteger);
 

@@ -3,7 +3,7 @@ import type { OccurrenceState, Settings, Task } from '@Types/records';
 import { SETTINGS_FIELDS, STATE_FIELDS, TASK_FIELDS } from './fields';
 import type { FieldList, Source } from './fieldTypes';
 import { parserFor } from './parse';
-import { VERSION_1 } from './version1';
+import { type TaskFinder, VERSION_1 } from './version1';
 
 interface Records {
   task: Task;
@@ -14,7 +14,7 @@ interface Records {
 /** One kind of record in a released version: its fields then, and the step to the next version. */
 interface Migration {
   fields: object;
-  upgrade: (record: never) => object;
+  upgrade: (record: never, findTask: TaskFinder) => object;
 }
 
 /** Oldest first. A kind that a version leaves out was the same as in the next. */
@@ -39,12 +39,12 @@ export function readerFor<Kind extends keyof Records, Loosened extends object = 
     const steps = RELEASED.slice(index).flatMap((version) => version[kind] ?? []);
     const fields = { ...(steps[0]?.fields ?? FIELDS[kind]), ...loosened };
     const parse = parserFor<object>(fields, source);
-    return (record: unknown) =>
-      steps.reduce((old, { upgrade }) => upgrade(old as never), parse(record)) as Result;
+    return (record: unknown, findTask: TaskFinder) =>
+      steps.reduce((old, { upgrade }) => upgrade(old as never, findTask), parse(record)) as Result;
   });
-  return (record: unknown, version: number): Result => {
+  return (record: unknown, version: number, findTask: TaskFinder = () => undefined): Result => {
     const read = readers[version - 1];
     if (!read) throw new Error(`Unknown version of a record: ${version}`);
-    return read(record);
+    return read(record, findTask);
   };
 }

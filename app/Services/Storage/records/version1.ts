@@ -4,7 +4,9 @@ import * as v from 'valibot';
 import { NOTES_LIMIT, TITLE_LIMIT } from '@Constants/limits';
 import { simpleSchedule } from '@Planner/recurrence';
 import { clampedDay, dayOf, monthOf } from '@Planner/time';
-import type { OccurrenceState } from '@Types/records';
+import { zoneNamed } from '@Planner/time/namedZone';
+import { toWall } from '@Planner/time/zone';
+import type { OccurrenceState, Task } from '@Types/records';
 import type { Repeat } from '@Types/recurrence';
 import { isBlank, shortened, visibleLength } from '@Utils/text';
 
@@ -57,10 +59,17 @@ function upgradeTask({ repeat, repeatUntil, anchorDay, title, notes, ...task }: 
   };
 }
 
-function upgradeState(state: OccurrenceState): OccurrenceState {
-  const title = state.overrideTitle;
-  if (title === null) return state;
-  return { ...state, overrideTitle: isBlank(title) ? null : shortened(title, TITLE_LIMIT) };
+export type TaskFinder = (taskId: string) => Pick<Task, 'timezone'> | undefined;
+
+function upgradeState(state: OccurrenceState, findTask: TaskFinder): OccurrenceState {
+  const { completedAt, overrideTitle: title } = state;
+  // Version 1 kept no local time for a tick, so it is taken to be from where the task was made.
+  const zone = completedAt !== null && zoneNamed(findTask(state.taskId)?.timezone ?? '');
+  return {
+    ...state,
+    completedLocal: zone ? toWall(completedAt, zone) : null,
+    overrideTitle: title === null || isBlank(title) ? null : shortened(title, TITLE_LIMIT),
+  };
 }
 
 export const VERSION_1 = {

@@ -48,6 +48,8 @@ export function stateFrom(record: OccurrenceState, taskId: string): OccurrenceSt
     status: status === 'snoozed' && snoozedUntil === null ? 'pending' : status,
     snoozedUntil,
     completedAt: status === 'done' ? record.completedAt : null,
+    completedLocal: status === 'done' ? record.completedLocal : null,
+    snoozeBeforeDone: status === 'done' ? record.snoozeBeforeDone : null,
     overrideTitle: record.overrideTitle || null,
   };
 }

@@ -112,7 +112,11 @@ export async function readBackup(
 
   function readState(raw: unknown, index: number): void {
     const name = () => recordName('Occurrence state', index, raw);
-    const record = checked(parseState, raw, name);
+    const record = checked(
+      (state) => parseState(state, version, (id) => owners.get(id)?.task),
+      raw,
+      name,
+    );
     const owner = owners.get(record.taskId);
     if (!owner) throw refusal(name(), raw, ['taskId'], 'the id of a task in the file');
     const twin = owner.stateIndexes.get(record.occurrenceAt);

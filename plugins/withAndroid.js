@@ -5,7 +5,6 @@ const {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
-  withEntitlementsPlist,
   withPlugins,
 } = require('expo/config-plugins');
 
@@ -58,13 +57,6 @@ const withoutExtraction = (config) =>
     return mod;
   });
 
-/** expo-notifications adds this entitlement even to an app with only local notifications. */
-const withoutPush = (config) =>
-  withEntitlementsPlist(config, (mod) => {
-    delete mod.modResults['aps-environment'];
-    return mod;
-  });
-
-/** List this plugin first in app.json: the first listed edits each file last. */
+/** List this plugin before the libraries' in app.json: the first listed edits each file last. */
 module.exports = (config) =>
-  withPlugins(config, [withOfflineRelease, withoutBadges, withoutExtraction, withoutPush]);
+  withPlugins(config, [withOfflineRelease, withoutBadges, withoutExtraction]);
