@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { PickerTile } from '@Components/Pickers/PickerTile';
 import { AppPressable } from '@Components/ui/AppPressable';
 import { AppText } from '@Components/ui/AppText';
 import { Chip } from '@Components/ui/Chip';
@@ -16,8 +17,6 @@ import { shortDayWords } from '@Planner/text/wording';
 import { dayOf, timeOn } from '@Planner/time';
 import type { Schedule } from '@Types/recurrence';
 import { capitalised } from '@Utils/text';
-
-import { PickerTile } from './PickerTile';
 
 const REPEATS = ['none', 'daily', 'weekly', 'monthly'] as const;
 /** Where a new end date starts out, in months from the first day. */

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PickerTile } from '@Components/Pickers/PickerTile';
 import { AppText } from '@Components/ui/AppText';
 import { Chip } from '@Components/ui/Chip';
 import { layout } from '@Components/ui/layout';
@@ -12,8 +13,6 @@ import { type ManualOverrides, timeAfter } from '@Planner/editing/capture';
 import { shortDayWords } from '@Planner/text/wording';
 import { comingWeekday, dayOf, minuteOfDay } from '@Planner/time';
 import type { WallTime } from '@Types/time';
-
-import { PickerTile } from './PickerTile';
 
 const SATURDAY = 6;
 const MONDAY = 1;
