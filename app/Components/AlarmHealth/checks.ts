@@ -56,7 +56,7 @@ export const EXACT: Check = {
   steps: ['Go to system settings.', 'Allow Planner to set alarms and reminders.', COME_BACK],
 };
 
-const FULL_SCREEN: Check = {
+export const FULL_SCREEN: Check = {
   setting: 'fullScreen',
   icon: 'phone-portrait-outline',
   name: 'Full-screen permission',

@@ -7,11 +7,9 @@ import { ScreenBar } from '@Components/ui/ScreenBar';
 import { ToggleRow } from '@Components/ui/ToggleRow';
 import { changeSettings, useSettings } from '@Hooks/useSettings';
 
-import { DeleteAllRow } from './Components/DeleteAllRow';
-import { ExportRow } from './Components/ExportRow';
 import { HealthRows } from './Components/HealthRows';
-import { ImportRow } from './Components/ImportRow';
 import { UnreadableNote } from './Components/UnreadableNote';
+import { YourData } from './Components/YourData';
 
 const Section = ({ name }: { name: string }) => (
   <AppText role="heading" aria-level={2} size="small" tone="muted" style={{ marginTop: 6 }}>
@@ -51,13 +49,7 @@ export function AdvancedSettingsScreen() {
         <Section name="Alarm health" />
         <HealthRows />
         <Section name="Your data" />
-        <ExportRow />
-        <ImportRow />
-        <DeleteAllRow />
-        <AppText size="small" tone="muted">
-          Your tasks stay on this device. An exported file is not encrypted, so keep it somewhere
-          private.
-        </AppText>
+        <YourData />
       </ScrollView>
     </Screen>
   );
