@@ -29,6 +29,9 @@ export const inWeekOf = (day: Day, weekday: number): Day =>
 export const dayAfter = (day: Day, { months, days }: Length): Day =>
   clampedDay(monthOf(day) + months, dayOfMonth(day)) + days;
 
+/** The last day of a repeat that lasts that long. */
+export const lastDayOf = (start: Day, length: Length): Day => dayAfter(start, length) - 1;
+
 /** The first day from `from` on that fits the name. Null for a date that no year has. */
 export function firstFitting(named: NamedDay, from: Day): Day | null {
   if (named.kind === 'fixed') return named.day;

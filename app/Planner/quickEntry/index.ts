@@ -1,7 +1,9 @@
-import { dayOf, timeOn } from '../time';
-import { dayText, minuteText, readWall } from '../time/text';
+import { simpleSchedule } from '../recurrence';
+import { dayOf, minuteOfDay, nextFullHour, timeOn } from '../time';
+import { dayText, minuteText, readDay, readMinute, readWall, wallText } from '../time/text';
 import { choose, meaningOf } from './choose';
 import { believable } from './context';
+import type { ReadOptions, TypedEntry } from './entry';
 import { findPhrases } from './findPhrases';
 import { minutesOf } from './hours';
 import { withoutKept } from './kept';
@@ -10,7 +12,9 @@ import { scheduleOf } from './schedule';
 import { requestWords, titleWithout } from './title';
 import type { DateOrder, Meaning, QuickEntry, QuickEntryField } from './types';
 
-export type { DateOrder, QuickEntry, QuickEntryChip, QuickEntryField } from './types';
+export { lastDayOf } from './days';
+export type * from './entry';
+export type { QuickEntry, QuickEntryChip, QuickEntryField } from './types';
 
 function fieldsOf(means: Meaning, whole: Meaning): QuickEntryField[] {
   const fields: QuickEntryField[] = [];
@@ -29,7 +33,7 @@ function fieldsOf(means: Meaning, whole: Meaning): QuickEntryField[] {
  * @param now A wall-clock time such as `2027-01-06T10:20`.
  * @param keptInTitle The text of chips that the person removed. Those words are not read.
  */
-export function readQuickEntry(
+function readSimply(
   text: string,
   now: string,
   dateOrder: DateOrder = 'dmy',
@@ -71,4 +75,50 @@ export function readQuickEntry(
     anchorDay,
     chips: removed.map(({ start, end, fields }) => ({ text: typed.slice(start, end), fields })),
   };
+}
+
+function readEntry(text: string, options: ReadOptions): TypedEntry {
+  const { wall } = options.typedAt;
+  const read = readSimply(text, wallText(wall), options.dateOrder, options.keptInTitle);
+  const named = read.date ? readDay(read.date) : null;
+  const stated = read.time ? readMinute(read.time) : null;
+  const repeats = read.repeat !== 'none';
+  const usual = named !== null && named !== dayOf(wall) ? 9 * 60 : null;
+  const time = stated ?? usual ?? (repeats ? minuteOfDay(nextFullHour(wall)) : null);
+  const day =
+    named ?? (repeats ? dayOf(wall) + (timeOn(dayOf(wall), time ?? 0) > wall ? 0 : 1) : null);
+  const ends = { until: read.until ? readDay(read.until) : null, date: read.anchorDay };
+  return {
+    title: read.title || (read.chips.length > 0 ? 'Reminder' : ''),
+    day,
+    time,
+    isDefaultTime: time !== stated,
+    anyTime: false,
+    recurrence: simpleSchedule(timeOn(day ?? 0, time ?? 0), read.repeat, ends).recurrence,
+    repeatLength: null,
+    earlyAlerts: [],
+    colour: null,
+    chips: read.chips,
+    doubts: read.unsupportedText
+      ? [{ kind: 'unsupported', text: read.unsupportedText, offers: [] }]
+      : [],
+  };
+}
+
+export function readQuickEntry(text: string, options: ReadOptions): TypedEntry;
+export function readQuickEntry(
+  text: string,
+  now: string,
+  dateOrder?: DateOrder,
+  keptInTitle?: readonly string[],
+): QuickEntry;
+export function readQuickEntry(
+  text: string,
+  at: ReadOptions | string,
+  dateOrder?: DateOrder,
+  keptInTitle?: readonly string[],
+) {
+  return typeof at === 'string'
+    ? readSimply(text, at, dateOrder, keptInTitle)
+    : readEntry(text, at);
 }
