@@ -7,7 +7,6 @@ import { CrashGuard } from '@Components/ui/CrashGuard';
 import { ICON_FONT } from '@Components/ui/Icon';
 import { FONTS } from '@Constants/theme';
 import { AppRoutes } from '@Routes/AppRoutes';
-import { LockScreenRoutes } from '@Routes/LockScreenRoutes';
 import { keepCurrent } from '@Stores/keepCurrent';
 
 import regular from './assets/fonts/SpaceGrotesk-Medium.ttf';
@@ -28,27 +27,14 @@ function WhenReady({ children }: { children: ReactNode }) {
   return isOpen && (hasFonts || fontError) ? children : null;
 }
 
-function Root({ children }: { children: ReactNode }) {
-  return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <CrashGuard>
-          <WhenReady>{children}</WhenReady>
-        </CrashGuard>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  );
-}
-
 export const App = () => (
-  <Root>
-    <AppRoutes />
-  </Root>
-);
-
-/** What Android shows over the lock screen. No other screen can be reached from it. */
-export const LockScreenApp = () => (
-  <Root>
-    <LockScreenRoutes />
-  </Root>
+  <GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <CrashGuard>
+        <WhenReady>
+          <AppRoutes />
+        </WhenReady>
+      </CrashGuard>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
 );

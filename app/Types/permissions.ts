@@ -16,6 +16,8 @@ export interface PermissionState {
   soundsAllowed: boolean | null;
   showsOnLockScreen: boolean | null;
   timeSensitive: boolean | null;
+  /** iOS's permission for alarms that sound through the silent switch. Null until first asked. */
+  systemAlarms?: boolean | null;
   /** The platform's last failure to arm or post. */
   lastFailure: { at: Instant; message: string } | null;
 }

@@ -7,7 +7,7 @@ import { themedStyles } from '@Hooks/useTheme';
 import { counted } from '@Utils/text';
 
 import { LinkRow } from '../ui/LinkRow';
-import { CHANNEL, type Check, EXACT, NOTIFICATIONS } from './checks';
+import { type Check, CHECKS, NOTIFICATIONS, resultOf } from './checks';
 import { CheckSheet } from './CheckSheet';
 
 /** Shown only while something stands between a task and its alarm. */
@@ -23,8 +23,8 @@ export function Banners() {
   // Before the first save nobody has been asked, so nothing is wrong yet.
   const areOff =
     permission?.canRing === false && (hasTasks || permission.notifications !== 'undetermined');
-  const failing = [CHANNEL, EXACT].filter(
-    (check) => permission?.canRing && check.passes(permission) === false,
+  const failing = CHECKS.filter(
+    (check) => check.isUrgent && permission && resultOf(check, permission)?.state === 'fails',
   );
   const troubles = [
     armingFails && 'Alarms could not be armed',
@@ -45,7 +45,7 @@ export function Banners() {
       )}
       {failing.map((check) => (
         <LinkRow
-          key={check.setting}
+          key={check.name}
           icon={check.icon}
           label={check.bad}
           detail="Change this in system settings"

@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { AppText } from '@Components/ui/AppText';
 import { layout } from '@Components/ui/layout';
@@ -46,6 +46,12 @@ export function AdvancedSettingsScreen() {
           value={settings.vibrate}
           onChange={(vibrate) => changeSettings({ vibrate })}
         />
+        {Platform.OS === 'ios' && (
+          <AppText size="small" tone="muted">
+            With Alarm sound off, reminders vibrate only if this is on. With it on, iOS decides by
+            its own Sounds &amp; Haptics setting.
+          </AppText>
+        )}
         <Section name="Alarm health" />
         <HealthRows />
         <Section name="Your data" />

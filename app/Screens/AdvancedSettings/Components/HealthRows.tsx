@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { type Check, CHECKS, EXACT, NOTIFICATIONS } from '@Components/AlarmHealth/checks';
+import { type Check, CHECKS, NOTIFICATIONS, resultOf } from '@Components/AlarmHealth/checks';
 import { CheckSheet } from '@Components/AlarmHealth/CheckSheet';
 import { attempt, toast } from '@Components/Toasts/toast';
 import { AppText } from '@Components/ui/AppText';
@@ -64,23 +64,21 @@ export function HealthRows() {
   const [explained, explain] = useState<Check | null>(null);
   useEffect(() => void planner().catchUp(), [explained]);
   if (!permission) return null;
-  // Where exact alarms need no permission, that is itself the answer to the check.
-  const checks = CHECKS.filter((check) => check === EXACT || check.passes(permission) !== null);
-  const isUnasked = permission.notifications === 'undetermined';
   return (
     <>
-      {checks.map((check) => {
-        const fails = check.passes(permission) === false;
-        const needsAttention = fails && !(check === NOTIFICATIONS && isUnasked);
+      {CHECKS.map((check) => {
+        const result = resultOf(check, permission);
+        if (!result) return null;
+        const fails = result.state === 'fails';
         return (
           <LinkRow
-            key={check.setting}
+            key={check.name}
             icon={check.icon}
             label={check.name}
-            detail={needsAttention ? check.bad : fails ? 'Not asked yet' : check.good}
-            tone={needsAttention ? 'warning' : undefined}
-            style={needsAttention && { backgroundColor: theme.warningCard }}
-            onPress={() => explain(check)}
+            detail={result.words}
+            tone={fails ? 'warning' : undefined}
+            style={fails && { backgroundColor: theme.warningCard }}
+            onPress={() => explain(result.state === 'waiting' ? NOTIFICATIONS : check)}
           />
         );
       })}
