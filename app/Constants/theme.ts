@@ -23,6 +23,8 @@ const dark = {
   success: '#44CA3D',
   warning: '#FFB454',
   warningCard: '#53412B',
+  /** The streak's icon. Not for text. */
+  flame: '#FF9A47',
   toast: '#151616',
   /** How much of a task's colour its card takes. */
   tintShare: 0.2,
@@ -44,6 +46,7 @@ const light: Theme = {
   success: '#037B00',
   warning: '#8F4B00',
   warningCard: '#FCEBD2',
+  flame: '#F2540B',
   toast: '#303334',
   tintShare: 0.15,
 };

@@ -4,7 +4,10 @@ import type { Theme } from '@Constants/theme';
 import { useAppearance } from '@Stores/appearance';
 import { accentTints, type Tints, tintsOf } from '@Utils/tints';
 
-export const useTheme = (): Theme => useAppearance((appearance) => appearance.theme);
+// Declared once, since a new selector costs every text on the screen an effect at each render.
+const selectTheme = ({ theme }: { theme: Theme }) => theme;
+
+export const useTheme = (): Theme => useAppearance(selectTheme);
 
 export const useFormats = () => useAppearance((appearance) => appearance.formats);
 

@@ -11,8 +11,8 @@ export class App {
 
   button = (name, within = this.page) =>
     within.getByRole('button', { name, exact: typeof name === 'string' });
-  tap = (name, within) => this.button(name, within).click();
-  tab = (name) => this.page.getByTestId(`tab-${name}`).click();
+  tap = (name, within) => this.press(this.button(name, within));
+  tab = (name) => this.press(this.page.getByTestId(`tab-${name}`));
   text = (text) => this.page.getByText(text).filter({ visible: true });
   rows = (text = '') => this.page.getByTestId('occurrence-row').filter({ hasText: text });
   day = (date) => this.page.getByTestId(`day-${date}`);
@@ -31,8 +31,29 @@ export class App {
     return this.page.getByTestId('alarm-screen');
   }
 
+  /** A deliberate click. It waits where the app would take it for the second half of a double tap. */
+  async press(control) {
+    const isWhereTheLastWas = await control.evaluate((element) => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      const last = window.lastClick;
+      const distance = last && Math.hypot(last.x - x - width / 2, last.y - y - height / 2);
+      // A sheet's button may still be on its way up.
+      const isSliding = element.closest('[role=dialog]') !== null;
+      return last && performance.now() - last.at < 1500 && (distance < 8 || isSliding);
+    });
+    if (isWhereTheLastWas) await this.pause();
+    await control.click();
+  }
+
+  /** Lets the half second pass in which a tap can be taken for a stray one. */
+  pause = () => this.page.clock.fastForward(600);
+
   async open(time = START) {
     await this.page.clock.install({ time: new Date(`${time}Z`) });
+    await this.page.addInitScript(() => {
+      const note = ({ x, y }) => (window.lastClick = { x, y, at: performance.now() });
+      addEventListener('click', note, true);
+    });
     await this.page.goto('/');
     await this.page.getByTestId('tab-today').waitFor();
   }
@@ -60,8 +81,8 @@ export class App {
     await expect(this.title).toBeHidden();
   }
 
-  edit = (text) => this.rows(text).first().getByRole('button').first().click();
-  tick = (text) => this.rows(text).first().getByRole('checkbox').click();
+  edit = (text) => this.press(this.rows(text).first().getByRole('button').first());
+  tick = (text) => this.press(this.rows(text).first().getByRole('checkbox'));
 
   async swipe(target, distance) {
     const box = await target.boundingBox();

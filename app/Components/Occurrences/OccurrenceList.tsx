@@ -28,6 +28,8 @@ interface Props {
   top: number;
   header?: ReactElement;
   footer?: ReactElement | null;
+  /** False where a sideways swipe means something else. A long press still opens Later. */
+  swipes?: boolean;
   testID?: string;
 }
 

@@ -1,4 +1,5 @@
-import { showMessage } from 'react-native-flash-message';
+import { Keyboard } from 'react-native';
+import { hideMessage, showMessage } from 'react-native-flash-message';
 
 import { messageOf } from '@Utils/text';
 
@@ -9,7 +10,14 @@ export type ToastKind = keyof typeof DURATIONS_MS;
 export const toast = (message: string, kind: ToastKind = 'success'): void =>
   showMessage({ message, type: kind, duration: DURATIONS_MS[kind] });
 
-export const toastFailure = (error: unknown): void => toast(messageOf(error), 'danger');
+/** Takes down the last message, which would otherwise cover a screen that it is not about. */
+export const hideToast = (): void => hideMessage();
+
+export function toastFailure(error: unknown): void {
+  // The keyboard would cover the toast.
+  Keyboard.dismiss();
+  toast(messageOf(error), 'danger');
+}
 
 /** Runs a command, and says why if it fails. False when it failed at once. */
 export function attempt(command: () => unknown): boolean {

@@ -5,6 +5,7 @@ import { RADIUS } from '@Constants/theme';
 import { themedStyles, useTheme, useTints } from '@Hooks/useTheme';
 
 import { textStyle } from './AppText';
+import { noteTyping } from './strayTaps';
 
 interface Props extends TextInputProps {
   label: string;
@@ -25,6 +26,7 @@ export function Field({ label, colour, invalid, style, ...rest }: Props) {
       aria-invalid={invalid}
       placeholderTextColor={theme.muted}
       selectionColor={tints.text}
+      onChange={noteTyping}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       style={[styles.field, rest.readOnly && styles.locked, { borderColor }, style]}

@@ -1,3 +1,4 @@
+import { Fragment, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
@@ -12,22 +13,21 @@ interface Question {
   cancelLabel?: string;
 }
 
-const useQuestion = create<{ question: Question | null }>(() => ({ question: null }));
-const close = () => useQuestion.setState({ question: null });
+const useQuestion = create<{ sheet: ReactNode; key: number }>(() => ({ sheet: null, key: 0 }));
+const close = () => useQuestion.setState({ sheet: null });
 
-/** Asks in a bottom sheet. Closing the sheet answers nothing. */
-export function ask(question: Question): void {
+/** Shows a sheet from an event handler, in place of any that was shown this way. */
+export function showSheet(render: (close: () => void) => ReactNode): void {
   Keyboard.dismiss();
-  useQuestion.setState({ question });
+  useQuestion.setState(({ key }) => ({ sheet: render(close), key: key + 1 }));
 }
 
-export function Questions() {
-  const { question } = useQuestion();
-  if (!question) return null;
-  return (
-    <Sheet title={question.title} onClose={close}>
-      {question.detail !== undefined && <AppText tone="muted">{question.detail}</AppText>}
-      {question.answers.map(({ label, kind, onPress }) => (
+/** Asks in a bottom sheet. Closing the sheet answers nothing. */
+export function ask({ title, detail, answers, cancelLabel = 'Cancel' }: Question): void {
+  showSheet(() => (
+    <Sheet title={title} onClose={close}>
+      {detail !== undefined && <AppText tone="muted">{detail}</AppText>}
+      {answers.map(({ label, kind, onPress }) => (
         <Button
           key={label}
           label={label}
@@ -38,7 +38,13 @@ export function Questions() {
           }}
         />
       ))}
-      <Button label={question.cancelLabel ?? 'Cancel'} kind="plain" onPress={close} />
+      <Button label={cancelLabel} kind="plain" onPress={close} />
     </Sheet>
-  );
+  ));
+}
+
+/** Where `ask` and `showSheet` draw. */
+export function Questions() {
+  const { sheet, key } = useQuestion();
+  return <Fragment key={key}>{sheet}</Fragment>;
 }

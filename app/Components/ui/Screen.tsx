@@ -5,12 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER, TAB_BAR_ROOM } from '@Constants/theme';
 import { useTheme } from '@Hooks/useTheme';
 
+import { noteTouch } from './strayTaps';
+
 /** A screen's ground, clear of the status bar. */
 export function Screen({ children, ground }: { children: ReactNode; ground?: ColorValue }) {
   const { top } = useSafeAreaInsets();
   const { background } = useTheme();
   return (
-    <View style={{ flex: 1, paddingTop: top + GAP, backgroundColor: ground ?? background }}>
+    <View
+      onTouchStart={noteTouch}
+      style={{ flex: 1, paddingTop: top + GAP, backgroundColor: ground ?? background }}
+    >
       {children}
     </View>
   );

@@ -21,7 +21,7 @@ export function ScreenBar({ title, colour, children }: Props) {
   return (
     <View style={layout.tight}>
       <View style={styles.end}>
-        <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
+        <IconButton icon="chevron-back" label="Back" identity="Back" onPress={navigation.goBack} />
       </View>
       <AppText role="heading" size="title" strong centred colour={colour} maxScale={1.4}>
         {title}

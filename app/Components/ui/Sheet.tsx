@@ -3,17 +3,22 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect } from 'react';
-import { Modal, View } from 'react-native';
+import { createContext, type ReactNode, use, useEffect } from 'react';
+import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
-import { FRAME_WIDTH, GUTTER, PILL } from '@Constants/theme';
+import { FRAME_WIDTH, GAP, GUTTER, PILL } from '@Constants/theme';
 import { isRinging, usePlanner } from '@Hooks/usePlanner';
 import { themedStyles } from '@Hooks/useTheme';
+import { touchOf } from '@Services/Display/touchOf';
 
 import { AppText } from './AppText';
+import { layout } from './layout';
+import { pressUnlessStray } from './strayTaps';
 
 interface Props {
   title: string;
@@ -21,8 +26,16 @@ interface Props {
   onClose?: () => void;
   /** For a sheet with a text field, which must stay above the keyboard. */
   tall?: boolean;
+  /** For a sheet that the Alarm screen opens. Any other is hidden while an alarm rings. */
+  overAlarm?: boolean;
   children: ReactNode;
 }
+
+/** How many sheets are open. */
+export const useSheetCount = create(() => 0);
+
+/** A sheet inside a sheet, such as a date picker, shows whenever the outer one does. */
+const InsideSheet = createContext(false);
 
 const OPENING = { duration: 200 };
 const TALL = { snapPoints: ['85%'], enableDynamicSizing: false };
@@ -31,6 +44,7 @@ const TALL = { snapPoints: ['85%'], enableDynamicSizing: false };
 const UNSPOKEN = { accessible: null, accessibilityRole: null, accessibilityLabel: null };
 
 function Backdrop(props: BottomSheetBackdropProps) {
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
@@ -38,7 +52,15 @@ function Backdrop(props: BottomSheetBackdropProps) {
       accessibilityHint={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-    />
+      pressBehavior="none"
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={(event) => pressUnlessStray(touchOf(event), 'backdrop', close)}
+        style={layout.fill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 
@@ -50,16 +72,21 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
-/** A bottom sheet, open for as long as it is rendered. A full-screen alarm closes it. */
-export function Sheet({ title, onClose, tall, children }: Props) {
+/** A bottom sheet, open for as long as it is rendered. Opening a notification closes it. */
+export function Sheet({ title, onClose, tall, overAlarm, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const ringing = usePlanner(isRinging);
-  // Closed rather than hidden: on Android, a sheet that came back could show over the lock screen.
+  const isInsideSheet = use(InsideSheet);
+  const isInTheWay = usePlanner((state) => state.openRequest !== null);
   useEffect(() => {
-    if (ringing) onClose?.();
-  }, [ringing, onClose]);
-  if (ringing) return null;
+    useSheetCount.setState((count) => count + 1);
+    return () => useSheetCount.setState((count) => count - 1);
+  }, []);
+  useEffect(() => {
+    if (isInTheWay) onClose?.();
+  }, [isInTheWay, onClose]);
+  if (ringing && !overAlarm && !isInsideSheet) return null;
   return (
     <Modal
       transparent
@@ -85,11 +112,11 @@ export function Sheet({ title, onClose, tall, children }: Props) {
           handleComponent={Handle}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: bottom + GUTTER }]}>
+            <View style={[styles.content, { paddingBottom: bottom + GUTTER + GAP }]}>
               <AppText role="heading" size="title" strong>
                 {title}
               </AppText>
-              {children}
+              <InsideSheet value>{children}</InsideSheet>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

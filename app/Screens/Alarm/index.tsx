@@ -12,6 +12,7 @@ import { Notice } from '@Components/ui/Notice';
 import { Screen, useContentPadding } from '@Components/ui/Screen';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats, useTheme, useTints } from '@Hooks/useTheme';
+import { refKey } from '@Planner/occurrences/states';
 import { longDayWords } from '@Planner/text/wording';
 import { dayOf } from '@Planner/time';
 import { planner } from '@Stores/planner';
@@ -61,7 +62,11 @@ export function AlarmScreen() {
   return (
     <Screen ground={fill}>
       <StatusBar style={onFill === theme.ink ? 'dark' : 'light'} />
-      <ScrollView testID="alarm-screen" contentContainerStyle={[styles.content, padding]}>
+      <ScrollView
+        key={refKey(alert)}
+        testID="alarm-screen"
+        contentContainerStyle={[styles.content, padding]}
+      >
         <View role="alert" style={[layout.centre, styles.face]}>
           {total > 1 && (
             <AppText strong colour={onFill}>
