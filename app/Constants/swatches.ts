@@ -16,8 +16,9 @@ export const DEFAULT_COLOUR = SWATCHES[6].colour;
 
 export const swatchOf = (colour: string) => SWATCHES.find((swatch) => swatch.colour === colour);
 
-/** An imported colour that is not a swatch goes by its hex code. */
-export const colourName = (colour: string): string => swatchOf(colour)?.name ?? colour;
+/** The name it was given, or else its swatch's. An imported colour goes by its hex code. */
+export const colourName = (colour: string, givenNames: Record<string, string> = {}): string =>
+  givenNames[colour] ?? swatchOf(colour)?.name ?? colour;
 
 const rankOf = (colour: string) => {
   const index = SWATCHES.findIndex((swatch) => swatch.colour === colour);

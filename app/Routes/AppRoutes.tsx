@@ -11,6 +11,8 @@ import { layout } from '@Components/ui/layout';
 import { Questions } from '@Components/ui/Questions';
 import { AdvancedSettingsScreen } from '@Screens/AdvancedSettings';
 import { AlarmScreen } from '@Screens/Alarm';
+import { SeriesHistoryScreen } from '@Screens/History';
+import { SearchScreen } from '@Screens/Search';
 import { TaskEditorScreen } from '@Screens/TaskEditor';
 import type { StackRoutes } from '@Types/routes';
 
@@ -43,6 +45,8 @@ export function AppRoutes() {
         <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
           <Stack.Screen name="Tabs" getComponent={() => Tabs} />
           <Stack.Screen name="TaskEditor" getComponent={() => TaskEditorScreen} />
+          <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+          <Stack.Screen name="History" getComponent={() => SeriesHistoryScreen} />
           <Stack.Screen name="AdvancedSettings" getComponent={() => AdvancedSettingsScreen} />
           <Stack.Screen
             name="Alarm"

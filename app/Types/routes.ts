@@ -9,6 +9,8 @@ export type EditorSubject = { ref: OccurrenceRef } | { copyOf: TaskDraft } | { d
 export type StackRoutes = {
   Tabs: { screen: TabName } | undefined;
   TaskEditor: EditorSubject;
+  Search: undefined;
+  History: { seriesId: string };
   AdvancedSettings: undefined;
   Alarm: undefined;
 };

@@ -54,7 +54,11 @@ export function ColourFilter() {
       ) : (
         <View style={layout.row}>
           <AppText size="small" style={layout.fill}>
-            Showing only {[...chosen].sort(inSwatchOrder).map(colourName).join(', ')}
+            Showing only{' '}
+            {[...chosen]
+              .sort(inSwatchOrder)
+              .map((colour) => colourName(colour))
+              .join(', ')}
           </AppText>
           <Chip
             label="Clear filter"

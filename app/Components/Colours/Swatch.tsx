@@ -1,12 +1,12 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { colourName } from '@Constants/swatches';
 import { PILL } from '@Constants/theme';
 import { useTints } from '@Hooks/useTheme';
 
 import { AppPressable } from '../ui/AppPressable';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
+import { useColourName } from './useColourName';
 
 interface Props {
   colour: string;
@@ -19,9 +19,10 @@ interface Props {
 
 export function Swatch({ colour, onPress, size = 36, style, ...rest }: Props) {
   const { fill, onFill } = useTints(colour);
+  const nameOf = useColourName();
   return (
     <AppPressable
-      aria-label={colourName(colour)}
+      aria-label={nameOf(colour)}
       onPress={() => onPress(colour)}
       style={[layout.centre, style]}
       {...rest}
