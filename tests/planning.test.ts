@@ -151,7 +151,7 @@ describe('Today', () => {
     const [row] = world.agenda().overdue;
     expect([world.describe(row), row.earlier]).toEqual(['2027-03-07T08:00 Drops overdue', 6]);
     expect(world.agenda().today).toEqual([]);
-    await world.planner.skipEarlier(refOf(row));
+    await world.planner.clearEarlier(refOf(row));
     expect(world.agenda().overdue.map((each) => each.earlier)).toEqual([0]);
     await world.planner.undo();
     expect(world.agenda().overdue.map((each) => each.earlier)).toEqual([6]);
@@ -349,7 +349,7 @@ describe('deleting', () => {
     const keys = () => world.keyValue.getAllKeys().filter((key) => key.includes(id));
     expect(keys()).toHaveLength(2);
     await pass(world);
-    expect([keys(), world.state.undoable]).toEqual([[], []]);
+    expect([keys(), world.state.undoMessage]).toEqual([[], null]);
   });
 
   test('all future keeps the history, and Undo brings the rest back', async () => {

@@ -15,6 +15,7 @@ export const SHORTEST_LEAD_MINUTES = 5;
 export const LONGEST_LEAD_MINUTES = 4 * 7 * 24 * 60;
 /** How many times an unanswered occurrence rings again. */
 export const RING_AGAIN_LIMIT = 12;
+export const SKIP_LIMIT_DAYS = 366;
 export const COLOUR_NAME_LIMIT = 20;
 
 /** The minute of the day at which an any-time task falls due: its last. */

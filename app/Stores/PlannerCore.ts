@@ -33,7 +33,8 @@ export interface PlannerState {
   armingFails: boolean;
   lastFailure: PermissionState['lastFailure'];
   alerts: Alert[];
-  /** A sentence for each deletion that Undo would take back. */
+  /** What Undo would take back, while it is on offer. */
+  undoMessage: string | null;
   undoable: string[];
   /** The occurrence that a notification asked to open. */
   openRequest: OccurrenceRef | null;
@@ -67,6 +68,7 @@ export class PlannerCore {
       armingFails: false,
       lastFailure: null,
       alerts: [],
+      undoMessage: null,
       undoable: [],
       openRequest: null,
     }));

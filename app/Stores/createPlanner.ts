@@ -1,31 +1,31 @@
-import { type EditTarget, planSave, requireOccurrence } from '@Planner/editing/taskCommands';
+import { previewSave } from '@Planner/editing/preview';
+import type { EditTarget } from '@Planner/editing/taskCommands';
 import { findOccurrence, type Occurrence } from '@Planner/occurrences';
-import { markDone, markOpen, snooze } from '@Planner/occurrences/statusChanges';
-import { nextAlarms } from '@Planner/reminders/nextAlarms';
+import { markDone, snooze } from '@Planner/occurrences/statusChanges';
 import { deletedTaskIds } from '@Planner/tasks/changes';
-import { MS_PER_MINUTE } from '@Planner/time';
+import { afterFlyingWest } from '@Planner/tasks/drafts';
+import { toWall } from '@Planner/time/zone';
+import { ignoreErrors } from '@Services/Storage/keyValue';
 import type { AlarmAction } from '@Types/alarms';
-import type { Change, Contents, OccurrenceRef, Settings, TaskDraft } from '@Types/records';
-import { newId } from '@Utils/newId';
+import type { Change, Contents, Settings, TaskDraft } from '@Types/records';
+import type { Zone } from '@Types/time';
 
-import { Deletions } from './Deletions';
+import { occurrenceCommands } from './occurrenceCommands';
 import { type Dependencies, PlannerCore } from './PlannerCore';
+import { UndoList } from './UndoList';
 
 export type Planner = ReturnType<typeof createPlanner>;
 
-const changeFor = (action: AlarmAction, occurrence: Occurrence): Change =>
+const changeFor = (action: AlarmAction, occurrence: Occurrence, zone: Zone): Change =>
   action.action === 'snooze'
     ? snooze(occurrence, action.snoozedUntil)
-    : markDone(occurrence, action.at);
+    : markDone(occurrence, action.at, toWall(action.at, zone));
 
 /** The state and every command. A command that cannot write throws, and has changed nothing. */
 export function createPlanner(dependencies: Dependencies) {
   const core = new PlannerCore(dependencies);
   const { clock, device, repository, store } = core;
-  const deletions = new Deletions(core);
-
-  const change = (ref: OccurrenceRef, plan: (occurrence: Occurrence) => Change) =>
-    core.commit(plan(requireOccurrence(core.currentIndex(), ref)));
+  const undoList = new UndoList(core);
 
   /** Resolving acknowledges the action, so it waits until the platform has the new plan. */
   async function applyAction(action: AlarmAction): Promise<void> {
@@ -36,15 +36,31 @@ export function createPlanner(dependencies: Dependencies) {
       store.setState({ openRequest: { taskId, occurrenceAt } });
       return;
     }
-    // Dated to the tap, so that a snooze which has run out since still rings.
-    const inLine = await core.commit(changeFor(action, occurrence), { at: action.at });
+    let topUp: Promise<boolean>;
+    try {
+      // Dated to the tap, so that a snooze which has run out since still rings.
+      topUp = core.commit(changeFor(action, occurrence, clock.now().zone), { at: action.at });
+    } catch (cause) {
+      const reason = (cause as Error).message.startsWith('Storage is full')
+        ? 'Storage is full'
+        : 'Storage could not be written';
+      throw new Error(`${reason}. Your answer is kept, and will be saved as soon as it can be.`, {
+        cause,
+      });
+    }
+    undoList.settleOccurrence(action);
+    const inLine = await topUp;
     if (!inLine) throw new Error('Saved, but the alarms could not be updated');
   }
 
   /** Takes in the time, other tabs' writes and the journal, then tops up. */
   async function catchUp(): Promise<boolean> {
-    core.currentIndex();
     core.tick();
+    for (const { task, summary } of core.currentIndex().all()) {
+      const moved = afterFlyingWest(task, store.getState().now);
+      if (moved)
+        ignoreErrors(() => void core.commit({ tasks: [moved] }, { at: summary.changedAt }));
+    }
     await device.catchUp().catch((error: unknown) => core.noteFailure(error));
     return core.topUp();
   }
@@ -55,7 +71,7 @@ export function createPlanner(dependencies: Dependencies) {
   }
 
   async function replaceData(replace: () => Promise<void>): Promise<boolean> {
-    deletions.settle();
+    undoList.settle();
     core.currentIndex();
     await replace();
     core.publish();
@@ -85,30 +101,22 @@ export function createPlanner(dependencies: Dependencies) {
       };
     },
 
-    /** `armed` resolves once the top-up has run, to whether it succeeded. */
+    /** Returns what was saved. `armed` resolves once the top-up has run, to whether it succeeded. */
     save(draft: TaskDraft, target: EditTarget | null = null) {
       const taskIndex = core.currentIndex();
-      const id = newId();
-      const seriesId = (target && taskIndex.get(target.ref.taskId)?.task.seriesId) ?? id;
-      const records = planSave(taskIndex, draft, target, id, clock.now());
-      const armed = core.commit(records);
-      deletions.settle(seriesId);
-      const replaced = deletedTaskIds(records);
-      if (replaced.length > 0) repository.purge(replaced);
-      const [next] = nextAlarms(repository.taskIndex.series(seriesId), clock.now());
-      return { seriesId, next, armed };
+      const saved = previewSave(taskIndex, draft, target, clock.now());
+      const [problem] = Object.values(saved.problems);
+      if (problem) throw new Error(problem);
+      const edited = target ? taskIndex.get(target.ref.taskId)?.task : saved.change.tasks?.[0];
+      const armed = core.commit(saved.change);
+      undoList.settleSeries(edited?.seriesId);
+      repository.purge(deletedTaskIds(saved.change));
+      const next = saved.nextRing === null ? undefined : { fireAt: saved.nextRing };
+      return { ...saved, seriesId: edited?.seriesId, next, armed };
     },
 
-    markDone: (ref: OccurrenceRef) => change(ref, (each) => markDone(each, clock.now().instant)),
-    markOpen: (ref: OccurrenceRef) => change(ref, markOpen),
-    snooze: (ref: OccurrenceRef) =>
-      change(ref, (each) =>
-        snooze(each, clock.now().instant + repository.settings.snoozeMinutes * MS_PER_MINUTE),
-      ),
-
-    remove: deletions.remove.bind(deletions),
-    skipEarlier: deletions.skipEarlier.bind(deletions),
-    undo: deletions.undo.bind(deletions),
+    ...occurrenceCommands(core, undoList),
+    undo: () => undoList.undo(),
 
     updateSettings: (fields: Partial<Settings>) => core.updateSettings(fields),
 
@@ -136,7 +144,8 @@ export function createPlanner(dependencies: Dependencies) {
       let taskIndex = core.currentIndex();
       for (const action of actions) {
         const occurrence = action.action === 'open' ? undefined : findOccurrence(taskIndex, action);
-        if (occurrence) taskIndex = taskIndex.preview(changeFor(action, occurrence), action.at);
+        if (occurrence)
+          taskIndex = taskIndex.preview(changeFor(action, occurrence, clock.now().zone), action.at);
       }
       return {
         tasks: taskIndex.all().map(({ task }) => task),

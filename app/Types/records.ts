@@ -1,5 +1,5 @@
 import type { Schedule } from './recurrence';
-import type { Instant, WallTime } from './time';
+import type { Day, Instant, WallTime } from './time';
 
 export const STORED_STATUSES = ['pending', 'snoozed', 'done', 'missed', 'skipped'] as const;
 export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
@@ -39,6 +39,9 @@ export interface TaskMetadata {
   createdAt: Instant;
   updatedAt: Instant;
   deletedAt: Instant | null;
+  /** The days that "Skip until…" last covered. The skips themselves are states. */
+  skipFrom: WallTime | null;
+  skipUntil: Day | null;
   /** The UID of the calendar item that it was imported from. */
   calendarUid: string | null;
 }

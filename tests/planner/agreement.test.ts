@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { occurrencesByDay, statusOf, titleOf } from '@Planner/occurrences';
+import { isCleared, occurrencesByDay, statusOf, titleOf } from '@Planner/occurrences';
 import { analyticsOf } from '@Planner/queries/analytics';
 import { agendaOf, agendaTasks } from '@Planner/queries/today';
 import { inColours } from '@Planner/tasks/TaskIndex';
@@ -160,7 +160,7 @@ test('Calendar, Today and Analytics agree with each other after every step', () 
 
     const everything = calendar(day - 300, 500);
     expect(overdue.reduce((sum, row) => sum + 1 + row.earlier, 0)).toBe(
-      having(everything, 'overdue', 'missed').length,
+      having(everything, 'overdue', 'missed').filter((each) => !isCleared(each)).length,
     );
 
     const [week, month] = PERIODS.map(screens.analytics);

@@ -5,6 +5,7 @@ import {
   byDueTime,
   effectiveAt,
   findOccurrence,
+  isCleared,
   isPastDue,
   occurrencesByDay,
   refOf,
@@ -72,7 +73,7 @@ test('the backlog, the calendar and the alarms agree with a walk over every occu
       for (const taskHistory of taskIndex.all()) {
         const all = everyOccurrence(taskIndex, taskHistory, now);
         const having = (status) => all.filter((each) => statusOf(each, now) === status);
-        const overdue = all.filter((each) => isPastDue(statusOf(each, now)));
+        const overdue = all.filter((each) => isPastDue(statusOf(each, now)) && !isCleared(each));
         const { count, latest } = backlogOf(taskHistory, now, Infinity);
         expect([count, keysOf(latest.sort(byDueTime))]).toEqual([overdue.length, keysOf(overdue)]);
         if (overdue.length > 0) expect(taskIndex.unfinished()).toContain(taskHistory);

@@ -55,11 +55,13 @@ function entryOf(task, at, state, { instant, clock }) {
     tickDay: null,
   };
   if (state?.status === 'done') {
-    const tickDay = dayOf(clock.wallAt(state.completedAt));
-    const isLate = !task.recurrence && state.completedAt - clock.instantOf(dueAt) > DAY;
-    const countsOn = tickDay < entry.day || isLate ? tickDay : entry.day;
+    const tickDay = dayOf(state.completedLocal);
+    const isOffItsDay = tickDay < entry.day || state.completedLocal - dueAt > 1440;
+    const countsOn = !task.recurrence && isOffItsDay ? tickDay : entry.day;
     return { ...entry, status: 'done', tickDay, countsOn };
   }
+  if (state?.status === 'missed')
+    return { ...entry, status: 'missed', isCleared: true, countsOn: entry.day };
   const lateBy = instant - (state?.snoozedUntil ?? clock.instantOf(dueAt));
   // Snoozing or moving an occurrence from before the task was made takes it on.
   const isUntouched = !state?.snoozedUntil && dueAt === at;
@@ -74,7 +76,9 @@ function entriesOf({ task, states }, now) {
   const byRule = span(first, Math.max(first, now.today) + DAYS_AHEAD)
     .filter((day) => fallsOn(task, day))
     .map((day) => task.startAt + (day - first) * 1440);
-  const kept = states.filter((state) => state.status === 'done' || state.overrideAt !== null);
+  const kept = states.filter(
+    (state) => /done|missed/.test(state.status) || state.overrideAt !== null,
+  );
   const stateAt = new Map(states.map((state) => [state.occurrenceAt, state]));
   return [...new Set([...byRule, ...kept.map((state) => state.occurrenceAt)])]
     .filter((at) => stateAt.get(at)?.status !== 'skipped')
@@ -94,7 +98,7 @@ const tallyOf = (entries) => ({
 });
 
 function agendaOf(entries, today) {
-  const overdue = having(entries, 'overdue', 'missed');
+  const overdue = having(entries, 'overdue', 'missed').filter(({ isCleared }) => !isCleared);
   const rest = having(entries, 'upcoming', 'snoozed', 'done');
   const isCarried = ({ day, status, tickDay }) =>
     day < today && (status === 'snoozed' || tickDay === today);
@@ -108,9 +112,10 @@ function agendaOf(entries, today) {
 function streakOf(entries, today) {
   let streak = 0;
   for (let day = today; ; day--) {
-    const { done, missed } = tallyOf(entries.filter(({ countsOn }) => countsOn === day));
+    const own = entries.filter(({ countsOn }) => countsOn === day);
+    const { done, missed } = tallyOf(own);
     if (done > 0 && missed === 0) streak += 1;
-    else if (missed > 0 || day < today) return streak;
+    else if (missed > 0 || (day < today && own.length === 0)) return streak;
   }
 }
 

@@ -28,7 +28,7 @@ test('Undo after any run of deletes and skips restores every record, screen and 
       const before = everything(world);
       const rung = world.rings.length;
       for (const step of steps) await takeStep(world, step);
-      if (world.state.undoable.length > 0) restored += 1;
+      if (world.state.undoMessage) restored += 1;
       await world.planner.undo();
       expect(everything(world)).toEqual(before);
       jest.runOnlyPendingTimers();

@@ -188,7 +188,7 @@ const COMMANDS = {
   },
   skipEarlier(world, { nth }) {
     const row = nthOf(world.agenda().overdue, nth);
-    return row && world.planner.skipEarlier(refOf(row));
+    return row && world.planner.clearEarlier(refOf(row));
   },
   answerAlert(world, { action }) {
     const alert = [...world.device.engine.shown.values()].at(-1);

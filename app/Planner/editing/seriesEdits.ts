@@ -1,204 +1,110 @@
 import isEqual from 'fast-deep-equal';
 
-import type { Change, OccurrenceState, Task, TaskDetails, TaskDraft } from '@Types/records';
-import type { Moment, WallTime } from '@Types/time';
+import type { Change, Task, TaskDetails, TaskDraft } from '@Types/records';
+import type { Moment } from '@Types/time';
 
-import { type Occurrence, occurrenceOf } from '../occurrences';
-import { dueAtOf, isAnswered, outlivesRule } from '../occurrences/states';
-import { NO_CHANGE, skippedState, stateWith, writeState } from '../occurrences/statusChanges';
-import {
-  counterpart,
-  isRepeating,
-  isSameSchedule,
-  previousTime,
-  startedFrom,
-  timesPerDay,
-} from '../recurrence';
+import { findOccurrence, type Occurrence, occurrenceOf, refOf } from '../occurrences';
+import { dueAtOf, isAnswered } from '../occurrences/states';
+import { dismissedState } from '../occurrences/statusChanges';
+import { endDayOf, endOf, isRepeating, isSameSchedule, withEnd } from '../recurrence';
 import { mergeChanges } from '../tasks/changes';
-import { detailsOf, newTask } from '../tasks/drafts';
-import type { TaskHistory } from '../tasks/TaskHistory';
+import { detailsOf } from '../tasks/drafts';
+import { PendingChange } from '../tasks/PendingChange';
 import type { TaskIndex } from '../tasks/TaskIndex';
+import { DraftError, END_BEFORE_START } from '../tasks/validation';
 import { dayOf, timeOn } from '../time';
-import { deleted, endPart, liesAfter } from './seriesParts';
-import { draftOf, refiled, withoutSnooze } from './singleEdits';
+import { changeDetails } from './changeDetails';
+import { cutOf, endAt, removeEnd } from './changeEnd';
+import { changeRule, type RuleChange } from './changeRule';
+import { deleted, endPart, isHistory } from './seriesParts';
+import { type PlannedEdit, seriesDraftOf } from './singleEdits';
+import { skipAgain } from './skipping';
 
-/** The details that an edit changed. */
-type Details = Partial<TaskDetails>;
+const changedDetails = (before: TaskDraft, after: TaskDraft): Partial<TaskDetails> =>
+  Object.fromEntries(
+    Object.entries(detailsOf(after)).filter(
+      ([field, value]) => !isEqual(value, before[field as keyof TaskDetails]),
+    ),
+  );
 
-/** What has already counted toward a day's figures. */
-const isHistory = (state: OccurrenceState, now: Moment) =>
-  outlivesRule(state) && (state.status === 'done' || dayOf(dueAtOf(state)) < now.day);
-
-/** Where a change of times takes hold: at this occurrence, but never before today. */
-const cutFor = (occurrence: Occurrence, now: Moment): WallTime =>
-  Math.max(occurrence.occurrenceAt, timeOn(now.day));
-
-/** The occurrence by itself under a new title, for when its part of the series keeps the old one. */
-const retitled = (occurrence: Occurrence, { title }: Details): Change =>
-  title === undefined
-    ? NO_CHANGE
-    : writeState(
-        stateWith(occurrence, { overrideTitle: title === occurrence.task.title ? null : title }),
-      );
-
+/**
+ * Whatever `draft` has differently from the series at this occurrence applies from there on: first
+ * its details, then its rule, then its end.
+ */
 export function editAllFuture(
   taskIndex: TaskIndex,
   occurrence: Occurrence,
   draft: TaskDraft,
-  newId: string,
   now: Moment,
-): Change {
-  const before = draftOf(taskIndex, occurrence);
-  const details: Details = Object.fromEntries(
-    Object.entries(detailsOf(draft)).filter(
-      ([field, value]) => !isEqual(value, before[field as keyof TaskDetails]),
-    ),
+): PlannedEdit {
+  const { occurrenceAt, dueAt, task } = occurrence;
+  const before = seriesDraftOf(taskIndex, occurrence);
+  const series = new PendingChange(taskIndex, task.seriesId, now);
+  const end = endOf(draft);
+  const isNewEnd = !isEqual(end, endOf(before));
+  const lastDay = endDayOf(draft) ?? Infinity;
+
+  if (isNewEnd && lastDay < Math.min(dayOf(occurrenceAt), dayOf(draft.startAt))) {
+    if (series.tasks.every((part) => dayOf(part.startAt) > lastDay)) {
+      throw new DraftError('repeatUntil', END_BEFORE_START);
+    }
+    series.add(endAt(series.parts, timeOn(lastDay + 1), end, now));
+    return { change: series.net(), subject: { seriesId: task.seriesId, from: occurrenceAt } };
+  }
+  // An occurrence may have been moved past the end by itself. The series cannot follow it there.
+  const isPastEnd = lastDay < dayOf(draft.startAt);
+  if (isPastEnd && (isNewEnd || draft.startAt !== dueAt)) {
+    throw new DraftError('repeatUntil', END_BEFORE_START);
+  }
+
+  series.add(
+    changeDetails(series.parts, occurrence, draft.title, changedDetails(before, draft), now),
   );
-  if (!isSameSchedule(draft, before)) {
-    return retime(taskIndex, occurrence, draft, details, newId, now);
-  }
-  return Object.keys(details).length > 0
-    ? restyle(taskIndex, occurrence, details, newId, now)
-    : NO_CHANGE;
-}
-
-/** Changes details from this occurrence on, and leaves every time and outcome alone. */
-function restyle(
-  taskIndex: TaskIndex,
-  occurrence: Occurrence,
-  details: Details,
-  newId: string,
-  now: Moment,
-): Change {
-  const cut = occurrence.occurrenceAt;
-  const renamed = (state: OccurrenceState) =>
-    state === occurrence.state && details.title ? { ...state, overrideTitle: null } : state;
-
-  let splitCount = 0;
-  const changes = taskIndex.series(occurrence.task.seriesId).map((history): Change => {
-    const task = { ...history.task, ...details, updatedAt: now.instant };
-    const isOwn = task.id === occurrence.task.id;
-    if (liesAfter(history, cut)) {
-      const own = isOwn ? occurrence.state : undefined;
-      return { tasks: [task], ...(own && writeState(renamed(own))) };
+  let rule: RuleChange | undefined;
+  const keepsRule = isSameSchedule(withEnd(draft, null), withEnd(before, null));
+  if (!isPastEnd && !(keepsRule && draft.startAt === dueAt)) {
+    const own = [task, ...series.addedTasks]
+      .map(({ id }) => findOccurrence(series.index, { ...refOf(occurrence), taskId: id }))
+      .find((each) => each !== undefined) as Occurrence;
+    rule = changeRule({ parts: series.parts, occurrence: own, before, after: draft, now });
+    if (rule.startAt === null && dayOf(dueAt) >= now.day) {
+      throw new DraftError(
+        'startAt',
+        'Choose a later date: days that have passed stay as they were',
+      );
     }
-    const rest = startedFrom(task, cut);
-    if (!rest) return isOwn ? retitled(occurrence, details) : NO_CHANGE;
-    // Parts can overlap, so more than one may need a new id.
-    const id = splitCount++ === 0 ? newId : `${newId}-${splitCount}`;
-    const part: Task = { ...task, ...rest, id };
-    const states = history
-      .statesFrom(cut)
-      .map((state) => refiled(renamed(state), id, state.occurrenceAt));
-    return mergeChanges([
-      endPart(history, cut, [], now),
-      { tasks: [part] },
-      ...states.map(writeState),
-    ]);
-  });
-  return mergeChanges(changes);
-}
-
-/** Ends the series and starts a linked one, which takes over the later states that it has a place for. */
-function retime(
-  taskIndex: TaskIndex,
-  occurrence: Occurrence,
-  draft: TaskDraft,
-  details: Details,
-  newId: string,
-  now: Moment,
-): Change {
-  const parts = taskIndex.series(occurrence.task.seriesId);
-  const cut = cutFor(occurrence, now);
-  const successor = successorOf(parts, occurrence, draft, details, newId, cut, now);
-  const isBeforeCut = occurrence.occurrenceAt < cut;
-  const isMovedAhead =
-    isBeforeCut && occurrence.state && !isHistory(occurrence.state, now) && occurrence.dueAt >= cut;
-  if (!successor && (!isBeforeCut || isMovedAhead)) {
-    throw new Error('Choose a later date: days that have passed stay as they were');
+    series.add(rule.change);
   }
-  const movedHere = draft.startAt !== occurrence.dueAt;
-  const taken = new Set<WallTime>();
 
-  const carry = (part: Task, state: OccurrenceState): OccurrenceState | null => {
-    if (!successor) return null;
-    const isOwn = state === occurrence.state;
-    const followsDraft = isOwn && movedHere && !isHistory(state, now);
-    const at = followsDraft ? successor.startAt : counterpart(part, successor, state.occurrenceAt);
-    if (at === null || taken.has(at)) return null;
-    if (isHistory(state, now) && !isRepeating(successor) && dayOf(dueAtOf(state)) < now.day) {
-      return null;
-    }
-    taken.add(at);
-    const next = {
-      ...refiled(state, newId, at),
-      ...(followsDraft && { overrideAt: null }),
-      ...(isOwn && details.title && { overrideTitle: null }),
-    };
-    return dueAtOf(next) === dueAtOf(state) ? next : withoutSnooze(next);
-  };
-
-  const carried: Change[] = [];
-  const endings = parts.map((history) => {
-    const kept: OccurrenceState[] = [];
-    for (const state of history.statesFrom(cut)) {
-      const next = carry(history.task, state);
-      if (next) carried.push(writeState(next));
-      else if (isHistory(state, now)) kept.push(state);
-    }
-    return endPart(history, cut, kept, now);
-  });
-  // A past occurrence that was moved to a day still to come gives way to the new start.
-  if (isMovedAhead) {
-    carried.push(
-      movedHere ? { states: [skippedState(occurrence)] } : retitled(occurrence, details),
-    );
+  const from = Math.min(occurrenceAt, draft.startAt);
+  let cut = Infinity;
+  if (isRepeating(draft) && (rule || isNewEnd)) {
+    series.add(removeEnd(series.parts, now));
+    cut = cutOf(series.tasks, end, dayOf(from) < now.day ? from : (rule?.startAt ?? from));
+    series.add(endAt(series.parts, cut, end, now));
+    series.add(skipAgain(series.parts, now));
   }
-  const started = { tasks: successor ? [successor] : [] };
-  return mergeChanges([...endings, ...carried, started]);
-}
-
-/** Null when the new schedule leaves nothing to occur from today on. */
-function successorOf(
-  parts: TaskHistory[],
-  occurrence: Occurrence,
-  draft: TaskDraft,
-  details: Details,
-  newId: string,
-  cut: WallTime,
-  now: Moment,
-): Task | null {
-  const { task } = occurrence;
-  const lastKept = Math.max(...parts.map((part) => previousTime(part.task, cut) ?? -Infinity));
-  // A task that comes once a day must not come twice on the day where its two parts meet.
-  const afterKept = timesPerDay(draft) > 1 ? lastKept + 1 : timeOn(dayOf(lastKept) + 1);
-  const schedule = startedFrom(draft, Math.max(timeOn(now.day), afterKept));
-  if (!schedule) return null;
   return {
-    ...newTask({ ...task, ...details }, newId, now),
-    ...schedule,
-    seriesId: task.seriesId,
-    // The series keeps its place among tasks that are due on the same minute.
-    createdAt: task.createdAt,
-    activeFrom: Math.max(Math.min(task.activeFrom, now.wall), timeOn(now.day)),
+    change: series.net(),
+    subject: { seriesId: task.seriesId, from: rule?.startAt ?? Math.min(occurrenceAt, dueAt) },
+    droppedCount: rule?.dropped.filter((state) => state.occurrenceAt < cut).length,
   };
 }
 
+/** Past days keep their outcomes. The chosen occurrence stops waiting for an answer too. */
 export function deleteAllFuture(taskIndex: TaskIndex, occurrence: Occurrence, now: Moment): Change {
-  const cut = cutFor(occurrence, now);
+  const cut = Math.max(occurrence.occurrenceAt, timeOn(now.day));
   const parts = taskIndex.series(occurrence.task.seriesId);
-  const isKept = (state: OccurrenceState) =>
-    isHistory(state, now) && (state !== occurrence.state || isAnswered(state));
-  const endings = parts.map((part) => endPart(part, cut, part.statesFrom(cut).filter(isKept), now));
-  // Past days stay as they were, but for the chosen occurrence and later ones moved out of them.
+  const endings = parts.map((part) => endPart(part, cut, (state) => isHistory(state, now), now));
   const movedAhead = parts.flatMap(({ task, summary }) =>
     summary.rescheduled
       .filter((state) => state.occurrenceAt >= occurrence.occurrenceAt && dueAtOf(state) >= cut)
       .map((state) => occurrenceOf(task, state.occurrenceAt, state)),
   );
   const states = [occurrence, ...movedAhead]
-    .filter((each) => each.occurrenceAt < cut && !isAnswered(each.state))
-    .map(skippedState);
+    .filter(({ occurrenceAt, state }) => occurrenceAt < cut || (state && isHistory(state, now)))
+    .filter(({ state }) => !isAnswered(state))
+    .map((each) => dismissedState(each, now));
   return mergeChanges([...endings, { states }]);
 }
 

@@ -1,14 +1,14 @@
 import type { Change, OccurrenceRef, TaskDraft } from '@Types/records';
 import type { Moment } from '@Types/time';
 
-import { findOccurrence, type Occurrence } from '../occurrences';
+import { findOccurrence, type Occurrence, statusOf } from '../occurrences';
 import { skippedState } from '../occurrences/statusChanges';
-import { fitted, isRepeating, isSameSchedule, withEnd } from '../recurrence';
-import { newTask } from '../tasks/drafts';
+import { fitted, isRepeating, withEnd } from '../recurrence';
 import type { TaskIndex } from '../tasks/TaskIndex';
-import { type DraftProblems, draftProblems, tidyDraft } from '../tasks/validation';
+import { type DraftProblems, draftProblems, requireValid, tidyDraft } from '../tasks/validation';
 import { deleteAllFuture, deleteSeries, editAllFuture } from './seriesEdits';
-import { draftOf, editOneOff, editThisOccurrence } from './singleEdits';
+import { deleted } from './seriesParts';
+import { addTask, editOneOff, editThisOccurrence, type PlannedEdit } from './singleEdits';
 
 export type EditScope = 'occurrence' | 'future';
 export type DeleteScope = EditScope | 'task';
@@ -25,39 +25,32 @@ export function requireOccurrence(taskIndex: TaskIndex, ref: OccurrenceRef): Occ
   return occurrence;
 }
 
-/**
- * One occurrence may move past the end of its series, so the end date is checked only when the
- * series' schedule differs from `before`.
- */
-export function problemsWith(
+export const problemsWith = (
   draft: TaskDraft,
   before: TaskDraft | null,
-  onlyThisOccurrence: boolean,
-): DraftProblems {
-  const keepsSeries = onlyThisOccurrence || (before !== null && isSameSchedule(draft, before));
-  return draftProblems(tidyDraft(keepsSeries ? { ...draft, ...withEnd(draft, null) } : draft));
-}
+  _only: boolean,
+): DraftProblems =>
+  draftProblems(tidyDraft(before && _only ? { ...draft, ...withEnd(draft, null) } : draft));
 
-/** The records for saving `draft`: a new task, or an edit of `target`. Throws on a bad draft. */
+/** What saving `draft` does: a new task, or an edit of `target`. A bad schedule throws `DraftError`. */
 export function planSave(
   taskIndex: TaskIndex,
-  rawDraft: TaskDraft,
+  draft: TaskDraft,
   target: EditTarget | null,
-  newId: string,
   now: Moment,
-): Change {
+): PlannedEdit {
   const occurrence = target && requireOccurrence(taskIndex, target.ref);
-  const repeats = occurrence !== null && isRepeating(occurrence.task);
-  const onlyThis = repeats && target?.scope === 'occurrence';
-  const before = occurrence && draftOf(taskIndex, occurrence);
-  const [problem] = Object.values(problemsWith(rawDraft, before, onlyThis));
-  if (problem) throw new Error(problem);
-
-  const draft = tidyDraft(rawDraft);
-  if (!occurrence) return { tasks: [newTask({ ...draft, ...fitted(draft) }, newId, now)] };
-  if (!repeats) return editOneOff(occurrence, { ...draft, ...fitted(draft) }, now);
-  if (onlyThis) return editThisOccurrence(occurrence, draft);
-  return editAllFuture(taskIndex, occurrence, draft, newId, now);
+  if (!occurrence || !isRepeating(occurrence.task)) {
+    requireValid(draft);
+    return occurrence ? editOneOff(taskIndex, occurrence, draft, now) : addTask(draft, now);
+  }
+  if (target.scope === 'occurrence') {
+    requireValid({ startAt: draft.startAt, recurrence: null });
+    return editThisOccurrence(taskIndex, occurrence, draft, now);
+  }
+  // An end before this occurrence ends the series, so only `editAllFuture` can judge it.
+  requireValid(draft, { mayEndEarlier: true });
+  return editAllFuture(taskIndex, occurrence, { ...draft, ...fitted(draft) }, now);
 }
 
 export function planDelete(
@@ -67,9 +60,20 @@ export function planDelete(
   now: Moment,
 ): Change {
   const { task } = occurrence;
-  // A one-off that ends a split series goes alone: the earlier parts are history.
-  if (!isRepeating(task)) return { tasks: [{ ...task, deletedAt: now.instant }] };
+  // A one-off in a series goes alone: the other parts are history.
+  if (!isRepeating(task)) return { tasks: [deleted(task, now)] };
   if (scope === 'task') return deleteSeries(taskIndex, task, now);
   if (scope === 'future') return deleteAllFuture(taskIndex, occurrence, now);
   return { states: [skippedState(occurrence)] };
+}
+
+/** What the sheet that asks before deleting says will happen. */
+export function deleteWarning(occurrence: Occurrence, now: Moment): string {
+  const status = statusOf(occurrence, now);
+  const outcome = status === 'done' ? 'Done' : status === 'missed' ? 'miss' : null;
+  if (!isRepeating(occurrence.task)) {
+    return outcome ? `Its ${outcome} will be taken out of your figures.` : 'It will not ring.';
+  }
+  const own = outcome ? `takes its ${outcome} out of your figures` : 'skips it';
+  return `Deleting this occurrence ${own}. Deleting all future ones keeps what was done and missed.`;
 }

@@ -3,11 +3,11 @@ import type { OccurrenceRef, OccurrenceState, Task } from '@Types/records';
 import type { Day, Instant, Moment, WallTime, Zone } from '@Types/time';
 import { compareText, insertSorted, type Order } from '@Utils/sorted';
 
-import { occursAt, timesBetween, timesPerDay } from '../recurrence';
+import { isRepeating, occursAt, timesBetween, timesPerDay } from '../recurrence';
 import { chunkOf, DAYS_PER_CHUNK, type HistoryChunk, type TaskHistory } from '../tasks/TaskHistory';
 import type { TaskIndex } from '../tasks/TaskIndex';
 import { dayOf, minuteOfDay, MINUTES_PER_DAY, MS_PER_DAY, timeOn } from '../time';
-import { toInstant } from '../time/zone';
+import { toInstant, toWall } from '../time/zone';
 import { dueAtOf, isActiveAt, isRescheduled, outlivesRule } from './states';
 
 export interface Occurrence {
@@ -55,11 +55,29 @@ export const effectiveAt = ({ state, dueAt }: Occurrence, zone: Zone): Instant =
 
 export function statusOf(occurrence: Occurrence, now: Moment): Status {
   const { task, state, occurrenceAt } = occurrence;
-  if (state?.status === 'done' || state?.status === 'skipped') return state.status;
+  if (state && state.status !== 'pending' && state.status !== 'snoozed') return state.status;
   const lateBy = now.instant - effectiveAt(occurrence, now.zone);
   if (lateBy < 0) return state?.snoozedUntil ? 'snoozed' : 'upcoming';
   if (!isActiveAt(task, occurrenceAt) && !(state && isRescheduled(task, state))) return 'inactive';
   return lateBy > MISSED_AFTER_MS ? 'missed' : 'overdue';
+}
+
+/** A miss that was cleared: it has left Today, and still counts. */
+export const isCleared = ({ state }: Occurrence): boolean => state?.status === 'missed';
+
+/** What the clock showed when it was ticked, wherever the phone is now. Null unless it is done. */
+export function tickTimeOf({ state }: Occurrence, zone: Zone): WallTime | null {
+  if (state?.status !== 'done' || state.completedAt === null) return null;
+  return state.completedLocal ?? toWall(state.completedAt, zone);
+}
+
+/** Its due day, but the day of the tick for a one-off ticked before its day or over 24 h late. */
+export function dayCounted(occurrence: Occurrence, zone: Zone): Day {
+  const { task, dueAt } = occurrence;
+  const tickedAt = isRepeating(task) ? null : tickTimeOf(occurrence, zone);
+  const isOffItsDay =
+    tickedAt !== null && (dayOf(tickedAt) < dayOf(dueAt) || tickedAt - dueAt > MINUTES_PER_DAY);
+  return dayOf(isOffItsDay ? tickedAt : dueAt);
 }
 
 export const isPastDue = (status: Status): boolean => status === 'overdue' || status === 'missed';

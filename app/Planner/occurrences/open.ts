@@ -3,16 +3,26 @@ import type { Day, Moment, WallTime } from '@Types/time';
 
 import { countAll, countBefore, isRepeating, nthTime, timesBetween } from '../recurrence';
 import { chunkOf, type TaskHistory } from '../tasks/TaskHistory';
+import type { TaskIndex } from '../tasks/TaskIndex';
 import { CLOCK_CHANGE_MINUTES, dayOf, MS_PER_DAY } from '../time';
-import { toWall } from '../time/zone';
-import { effectiveAt, isPastDue, type Occurrence, occurrenceOf, statusOf } from './index';
+import {
+  byDueTime,
+  effectiveAt,
+  isPastDue,
+  type Occurrence,
+  occurrenceOf,
+  statusOf,
+  tickTimeOf,
+} from './index';
 import { isAnswered, isRescheduled, settlesOccurrence } from './states';
 
 export const isOpenInPlace = (task: Task, state: OccurrenceState | undefined): boolean =>
   state === undefined || !(isAnswered(state) || isRescheduled(task, state));
 
 export const rescheduledOf = ({ task, summary }: TaskHistory): Occurrence[] =>
-  summary.rescheduled.map((state) => occurrenceOf(task, state.occurrenceAt, state));
+  summary.rescheduled
+    .filter((state) => !isAnswered(state))
+    .map((state) => occurrenceOf(task, state.occurrenceAt, state));
 
 /** Up to `limit` unanswered occurrences at their own time, from number `index` by `step`. */
 function openInPlace(
@@ -95,6 +105,20 @@ export function backlogOf(history: TaskHistory, now: Moment, limit: number): Bac
   return { count: inPlace + others.length, latest: latest.concat(others) };
 }
 
+/** Up to `limit` of a series' overdue occurrences, latest first. */
+export function overdueOf(
+  taskIndex: TaskIndex,
+  seriesId: string,
+  now: Moment,
+  limit: number,
+): Occurrence[] {
+  return taskIndex
+    .series(seriesId)
+    .flatMap((history) => backlogOf(history, now, limit).latest)
+    .sort((a, b) => byDueTime(b, a))
+    .slice(0, limit);
+}
+
 /** The occurrences whose Done was ticked on these days, with the time of the tick. */
 export function tickedBetween(
   history: TaskHistory,
@@ -109,9 +133,10 @@ export function tickedBetween(
       if (state.status !== 'done' || state.completedAt === null) return;
       const utcDay = Math.floor(state.completedAt / MS_PER_DAY);
       if (utcDay < firstDay - 1 || utcDay > lastDay + 1 || chunkOf(utcDay) !== number) return;
-      const tickedAt = toWall(state.completedAt, now.zone);
-      if (dayOf(tickedAt) < firstDay || dayOf(tickedAt) > lastDay) return;
-      ticks.push({ occurrence: occurrenceOf(history.task, state.occurrenceAt, state), tickedAt });
+      const occurrence = occurrenceOf(history.task, state.occurrenceAt, state);
+      const tickedAt = tickTimeOf(occurrence, now.zone) as WallTime;
+      if (dayOf(tickedAt) >= firstDay && dayOf(tickedAt) <= lastDay)
+        ticks.push({ occurrence, tickedAt });
     });
   }
   return ticks;

@@ -2,6 +2,7 @@ import type { OccurrenceRef, OccurrenceState, Task } from '@Types/records';
 import type { WallTime } from '@Types/time';
 
 import { isRepeating, occursAt } from '../recurrence';
+import { dayOf } from '../time';
 
 export const refKey = (ref: OccurrenceRef): string => `${ref.taskId}@${ref.occurrenceAt}`;
 
@@ -19,14 +20,19 @@ export const blankState = (ref: OccurrenceRef): OccurrenceState => ({
   overrideAt: null,
 });
 
+/** Done, skipped, or missed and cleared: it waits for nothing and does not ring. */
 export const isAnswered = (state: OccurrenceState | undefined): boolean =>
-  state !== undefined && (state.status === 'done' || state.status === 'skipped');
+  state !== undefined && state.status !== 'pending' && state.status !== 'snoozed';
 
 export const dueAtOf = (state: OccurrenceState): WallTime => state.overrideAt ?? state.occurrenceAt;
 
-/** A Done or a move is still an occurrence when the task's rule no longer has its time. */
+/** An outcome or a move is still an occurrence when the task's rule no longer has its time. */
 export const outlivesRule = (state: OccurrenceState): boolean =>
-  state.status === 'done' || (state.overrideAt !== null && state.status !== 'skipped');
+  state.status !== 'skipped' && (isAnswered(state) || state.overrideAt !== null);
+
+/** Whether "Skip until…" covers that time. */
+export const isSkipping = ({ skipFrom, skipUntil }: Task, time: WallTime): boolean =>
+  time >= (skipFrom ?? Infinity) && dayOf(time) <= (skipUntil ?? -Infinity);
 
 export const isActiveAt = (task: Task, time: WallTime): boolean =>
   !isRepeating(task) || time >= task.activeFrom;
@@ -35,8 +41,7 @@ export const isActiveAt = (task: Task, time: WallTime): boolean =>
 export function isRescheduled(task: Task, state: OccurrenceState): boolean {
   if (isAnswered(state)) return false;
   if (state.overrideAt !== null) return true;
-  const recordedMiss = state.status === 'missed' && !isActiveAt(task, state.occurrenceAt);
-  return (state.snoozedUntil !== null || recordedMiss) && occursAt(task, state.occurrenceAt);
+  return state.snoozedUntil !== null && occursAt(task, state.occurrenceAt);
 }
 
 /** Whether it answers or reschedules one of the rule's occurrences since the task was added. */

@@ -1,9 +1,7 @@
 import type { Change, OccurrenceState } from '@Types/records';
-import type { Instant, Moment } from '@Types/time';
+import type { Instant, Moment, WallTime } from '@Types/time';
 
-import type { TaskIndex } from '../tasks/TaskIndex';
-import { type Occurrence, refOf } from './index';
-import { backlogOf } from './open';
+import { type Occurrence, refOf, statusOf } from './index';
 import { blankState, isAnswered } from './states';
 
 export const NO_CHANGE: Change = {};
@@ -13,6 +11,23 @@ export const stateWith = (
   fields: Partial<OccurrenceState>,
 ): OccurrenceState => ({ ...(occurrence.state ?? blankState(refOf(occurrence))), ...fields });
 
+/** Unanswered again, with only its own title and time left. */
+export const openState = (state: OccurrenceState): OccurrenceState => ({
+  ...blankState(state),
+  id: state.id,
+  overrideAt: state.overrideAt,
+  overrideTitle: state.overrideTitle,
+});
+
+/** A new time ends a snooze, which belonged to the old one. */
+export const withoutSnooze = (state: OccurrenceState): OccurrenceState =>
+  isAnswered(state) ? { ...state, snoozeBeforeDone: null } : openState(state);
+
+const withStatus = (occurrence: Occurrence, fields: Partial<OccurrenceState>) => ({
+  ...openState(stateWith(occurrence, {})),
+  ...fields,
+});
+
 /** A state that says nothing is cleared rather than kept. */
 export function writeState(state: OccurrenceState): Change {
   const isBlank =
@@ -20,33 +35,42 @@ export function writeState(state: OccurrenceState): Change {
   return isBlank ? { clearedStates: [state] } : { states: [state] };
 }
 
-/** The first Done stands. */
-export function markDone(occurrence: Occurrence, at: Instant): Change {
-  if (isAnswered(occurrence.state)) return NO_CHANGE;
-  return writeState(stateWith(occurrence, { status: 'done', completedAt: at, snoozedUntil: null }));
-}
+/** A miss can still be ticked or snoozed, even after it was cleared. */
+const isFinal = ({ state }: Occurrence) => isAnswered(state) && state?.status !== 'missed';
 
-export function markOpen(occurrence: Occurrence): Change {
-  if (occurrence.state?.status !== 'done') return NO_CHANGE;
+/** The first Done stands. */
+export function markDone(occurrence: Occurrence, at: Instant, local: WallTime): Change {
+  if (isFinal(occurrence)) return NO_CHANGE;
   return writeState(
-    stateWith(occurrence, { status: 'pending', completedAt: null, snoozedUntil: null }),
+    withStatus(occurrence, {
+      status: 'done',
+      completedAt: at,
+      completedLocal: local,
+      snoozeBeforeDone: occurrence.state?.snoozedUntil ?? null,
+    }),
   );
 }
 
+/** Takes back a Done or a skip. A snooze that the Done ended comes back. */
+export function markOpen(occurrence: Occurrence): Change {
+  if (!isFinal(occurrence)) return NO_CHANGE;
+  const snoozedUntil = occurrence.state?.snoozeBeforeDone ?? null;
+  const status = snoozedUntil === null ? 'pending' : 'snoozed';
+  return writeState(withStatus(occurrence, { status, snoozedUntil }));
+}
+
 export function snooze(occurrence: Occurrence, snoozedUntil: Instant): Change {
-  if (isAnswered(occurrence.state)) return NO_CHANGE;
-  return writeState(stateWith(occurrence, { status: 'snoozed', snoozedUntil }));
+  if (isFinal(occurrence)) return NO_CHANGE;
+  return writeState(withStatus(occurrence, { status: 'snoozed', snoozedUntil }));
 }
 
 export const skippedState = (occurrence: Occurrence): OccurrenceState =>
-  stateWith(occurrence, { status: 'skipped', snoozedUntil: null, completedAt: null });
+  withStatus(occurrence, { status: 'skipped' });
 
-/** Skips every overdue occurrence of the series but `kept`. */
-export function skipEarlier(taskIndex: TaskIndex, kept: Occurrence, now: Moment): Change {
-  const states = taskIndex
-    .series(kept.task.seriesId)
-    .flatMap((history) => backlogOf(history, now, Infinity).latest)
-    .filter((each) => each.task.id !== kept.task.id || each.occurrenceAt !== kept.occurrenceAt)
-    .map(skippedState);
-  return { states };
-}
+/** A miss that has left Today, and still counts. */
+export const clearedState = (occurrence: Occurrence): OccurrenceState =>
+  withStatus(occurrence, { status: 'missed' });
+
+/** Takes an occurrence off Today without changing the figures. */
+export const dismissedState = (occurrence: Occurrence, now: Moment): OccurrenceState =>
+  statusOf(occurrence, now) === 'missed' ? clearedState(occurrence) : skippedState(occurrence);

@@ -1,11 +1,17 @@
 import type { Day, Moment } from '@Types/time';
 
-import { MISSED_AFTER_MS, type Occurrence, occurrencesByDay, statusOf } from '../occurrences';
+import {
+  dayCounted,
+  MISSED_AFTER_MS,
+  type Occurrence,
+  occurrencesByDay,
+  statusOf,
+} from '../occurrences';
 import { backlogOf, tickedBetween } from '../occurrences/open';
 import { isRepeating } from '../recurrence';
 import type { TaskIndex } from '../tasks/TaskIndex';
 import { dayOf } from '../time';
-import { momentAt, toInstant, toWall } from '../time/zone';
+import { momentAt } from '../time/zone';
 
 /** The occurrences that count on one day, and those due on it that are still open. */
 export interface DayOutcomes {
@@ -13,18 +19,6 @@ export interface DayOutcomes {
   done: Occurrence[];
   missed: Occurrence[];
   open: Occurrence[];
-}
-
-/** A Done counts on its due day, unless ticked before that day or, for a one-off, over 24 h late. */
-function dayCounted({ task, state, dueAt }: Occurrence, now: Moment): Day {
-  const dueDay = dayOf(dueAt);
-  const completedAt = state?.completedAt ?? null;
-  if (completedAt === null) return dueDay;
-  const tickDay = dayOf(toWall(completedAt, now.zone));
-  if (tickDay <= dueDay) return tickDay;
-  const isLongOverdue =
-    !isRepeating(task) && completedAt - toInstant(dueAt, now.zone) > MISSED_AFTER_MS;
-  return isLongOverdue ? tickDay : dueDay;
 }
 
 /** Reads only the history near these days. */
@@ -40,21 +34,40 @@ export function outcomesByDay(
     for (const occurrence of due) {
       const status = statusOf(occurrence, now);
       if (status === 'done') {
-        if (dayCounted(occurrence, now) === outcomes.day) outcomes.done.push(occurrence);
+        if (dayCounted(occurrence, now.zone) === outcomes.day) outcomes.done.push(occurrence);
       } else if (status === 'missed') outcomes.missed.push(occurrence);
       else if (status !== 'inactive') outcomes.open.push(occurrence);
     }
     return outcomes;
   });
   for (const history of histories) {
+    if (isRepeating(history.task)) continue;
     for (const { occurrence, tickedAt } of tickedBetween(history, firstDay, lastDay, now)) {
       const tickDay = dayOf(tickedAt);
-      if (tickDay !== dayOf(occurrence.dueAt) && dayCounted(occurrence, now) === tickDay) {
+      if (tickDay !== dayOf(occurrence.dueAt) && dayCounted(occurrence, now.zone) === tickDay) {
         days[tickDay - firstDay]?.done.push(occurrence);
       }
     }
   }
   return days;
+}
+
+/**
+ * Days in a row with a Done and no miss. A day with neither, whose tasks can still be done in time,
+ * is passed over. `recent` ends today, and older days are read only while the streak lasts.
+ */
+export function streakOf(taskIndex: TaskIndex, recent: DayOutcomes[], now: Moment): number {
+  let streak = 0;
+  for (let days = recent; ;) {
+    let earliest = now.day;
+    for (const { day, done, missed, open } of [...days].reverse()) {
+      const isUndecided = day === now.day || open.length > 0;
+      if (missed.length > 0 || (done.length === 0 && !isUndecided)) return streak;
+      if (done.length > 0) streak += 1;
+      earliest = day;
+    }
+    days = outcomesByDay(taskIndex, earliest - streak - 1, earliest - 1, now);
+  }
 }
 
 /** Whether anything has ever been done or missed. */
@@ -64,6 +77,10 @@ export function hasEverHadOutcome(taskIndex: TaskIndex, now: Moment): boolean {
   const hasMiss = taskIndex.unfinished().some((each) => backlogOf(each, dayAgo, 0).count > 0);
   return (
     hasMiss ||
-    taskIndex.all().some((history) => history.statesFrom().some((s) => s.status === 'done'))
+    taskIndex
+      .all()
+      .some((history) =>
+        history.statesFrom().some(({ status }) => status === 'done' || status === 'missed'),
+      )
   );
 }

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { COUNT_LIMIT, INTERVAL_LIMIT, TIMES_PER_DAY_LIMIT } from '@Constants/limits';
 import type {
   DayPattern,
   Frequency,
@@ -11,7 +12,7 @@ import type {
 } from '@Types/recurrence';
 import type { Day, WallTime } from '@Types/time';
 
-import { clampedDay, dayOf, dayOfMonth, minuteOfDay, monthOf, weekdayOf } from '../time';
+import { clampedDay, dayOf, dayOfMonth, minuteOfDay, monthOf, timeOn, weekdayOf } from '../time';
 import { dayInMonth } from './days';
 import { nthTime } from './times';
 
@@ -33,6 +34,40 @@ export const withEnd = ({ startAt, recurrence }: Schedule, end: RepeatEnd): Sche
 
 export const isSameSchedule = (a: Schedule, b: Schedule): boolean =>
   a.startAt === b.startAt && isEqual(a.recurrence, b.recurrence);
+
+const daysOf = ({ startAt, recurrence }: Schedule) => [
+  dayOf(startAt),
+  recurrence && { ...recurrence, times: null, end: null },
+];
+
+const timesOf = ({ startAt, recurrence }: Schedule) => recurrence?.times ?? [minuteOfDay(startAt)];
+
+export const hasSameDays = (a: Schedule, b: Schedule): boolean => isEqual(daysOf(a), daysOf(b));
+
+export const hasSameTimes = (a: Schedule, b: Schedule): boolean => isEqual(timesOf(a), timesOf(b));
+
+/** The days of one schedule, at the times of day of another. */
+export function withTimesOf(days: Schedule, other: Schedule): Schedule {
+  const times = timesOf(other);
+  return {
+    startAt: timeOn(dayOf(days.startAt), times[0]),
+    recurrence: days.recurrence && { ...days.recurrence, times },
+  };
+}
+
+const isFromOneTo = (most: number, value: number) =>
+  Number.isInteger(value) && value >= 1 && value <= most;
+
+/** Why the rule cannot be saved, if it cannot. */
+export function ruleProblem({ recurrence: rule }: Schedule): string | null {
+  if (!rule) return null;
+  if (!isFromOneTo(INTERVAL_LIMIT, rule.interval)) return `Repeat every 1 to ${INTERVAL_LIMIT}`;
+  if (!isFromOneTo(TIMES_PER_DAY_LIMIT, rule.times.length))
+    return `Choose 1 to ${TIMES_PER_DAY_LIMIT} times of day`;
+  if (rule.frequency === 'weekly' && rule.weekdays.length === 0) return 'Choose at least one day';
+  const count = rule.end && 'count' in rule.end ? rule.end.count : 1;
+  return isFromOneTo(COUNT_LIMIT, count) ? null : `End after 1 to ${COUNT_LIMIT} times`;
+}
 
 function patternOn(frequency: Frequency, day: Day, date = dayOfMonth(day)): DayPattern {
   if (frequency === 'daily') return { frequency };

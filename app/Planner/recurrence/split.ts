@@ -4,7 +4,15 @@ import type { WallTime } from '@Types/time';
 
 import { dayOf, timeOn } from '../time';
 import { endOf, isRepeating, withEnd } from './rules';
-import { countAll, countBefore, nextTime, occursAt, previousTime, timesBetween } from './times';
+import {
+  countAll,
+  countBefore,
+  nextTime,
+  nthTime,
+  occursAt,
+  previousTime,
+  timesBetween,
+} from './times';
 
 /** Only the occurrences before `cut`. A cut between two times of one day needs a count. */
 export function endedBefore(schedule: Schedule, cut: WallTime): Schedule {
@@ -28,14 +36,27 @@ export function startedFrom(schedule: Schedule, cut: WallTime): Schedule | null 
   );
 }
 
-/** How a series of these parts, earliest first, ends for someone who looks from `from` on. */
+const lastTimeOf = (part: Schedule) =>
+  countAll(part) === Infinity ? Infinity : nthTime(part, countAll(part) - 1);
+
+/** The part whose last occurrence is the series' last. */
+export function lastPart<Part extends Schedule>(parts: readonly Part[]): Part | undefined {
+  const live = parts.filter((part) => countAll(part) > 0);
+  return live.reduce<Part | undefined>(
+    (a, b) => (a && lastTimeOf(a) > lastTimeOf(b) ? a : b),
+    undefined,
+  );
+}
+
+/** How a series of these parts ends, for someone who looks from `from` on. */
 export function seriesEnd(parts: readonly Schedule[], from: WallTime): RepeatEnd {
-  const last = parts.findLast((part) => countAll(part) > 0);
+  const last = lastPart(parts);
   if (!last) return { until: dayOf(from) };
   if (!isRepeating(last)) return { until: dayOf(last.startAt) };
   const end = endOf(last);
   if (!end || 'until' in end) return end;
-  return { count: parts.reduce((sum, part) => sum + countAll(part) - countBefore(part, from), 0) };
+  const count = parts.reduce((sum, part) => sum + countAll(part) - countBefore(part, from), 0);
+  return count > 0 ? { count } : { until: dayOf(lastTimeOf(last)) };
 }
 
 /**

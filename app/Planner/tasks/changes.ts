@@ -1,20 +1,20 @@
 import type { Change, OccurrenceRef, OccurrenceState, Task } from '@Types/records';
-import type { WallTime } from '@Types/time';
+import type { Instant, WallTime } from '@Types/time';
 
 import { type EditedHistory, type LastChange, TaskHistory } from './TaskHistory';
 import type { TaskIndex } from './TaskIndex';
 
-/** The change that takes back `change`, which must add no task and not yet be in the index. */
-export function inverseOf(taskIndex: TaskIndex, change: Change): Change {
+/** The change that takes back `change`, which must not yet be in the index. */
+export function inverseOf(taskIndex: TaskIndex, change: Change, at: Instant): Change {
   const tasks: Task[] = [];
   const states: OccurrenceState[] = [];
   const clearedStates: OccurrenceRef[] = [];
   for (const task of change.tasks ?? []) {
     const history = taskIndex.get(task.id);
-    if (!history) continue;
-    tasks.push(history.task);
+    tasks.push(history?.task ?? { ...task, deletedAt: at });
     // Another browser tab may purge a deleted task while Undo is still on offer here.
-    if (task.deletedAt !== null) for (const state of history.statesFrom()) states.push(state);
+    if (task.deletedAt !== null)
+      for (const state of history?.statesFrom() ?? []) states.push(state);
   }
   for (const ref of [...(change.states ?? []), ...(change.clearedStates ?? [])]) {
     const old = taskIndex.get(ref.taskId)?.stateAt(ref.occurrenceAt);
@@ -29,6 +29,9 @@ export const mergeChanges = (changes: readonly Change[]): Change => ({
   states: changes.flatMap((change) => change.states ?? []),
   clearedStates: changes.flatMap((change) => change.clearedStates ?? []),
 });
+
+export const isEmpty = ({ tasks = [], states = [], clearedStates = [] }: Change): boolean =>
+  tasks.length + states.length + clearedStates.length === 0;
 
 export const deletedTaskIds = (change: Change): string[] =>
   (change.tasks ?? []).filter((task) => task.deletedAt !== null).map((task) => task.id);

@@ -10,6 +10,8 @@ export const newTask = (draft: TaskDraft, id: string, now: Moment): Task => ({
   createdAt: now.instant,
   updatedAt: now.instant,
   deletedAt: null,
+  skipFrom: null,
+  skipUntil: null,
   calendarUid: null,
 });
 
@@ -23,6 +25,8 @@ export function draftFields(task: Task): TaskDraft {
     createdAt,
     updatedAt,
     deletedAt,
+    skipFrom,
+    skipUntil,
     calendarUid,
     ...draft
   } = task;
@@ -32,4 +36,17 @@ export function draftFields(task: Task): TaskDraft {
 export function detailsOf(draft: TaskDraft): TaskDetails {
   const { startAt, recurrence, ...details } = draft;
   return details;
+}
+
+/** The furthest that two zones are apart. */
+const ZONE_SPREAD_MINUTES = 26 * 60;
+
+/**
+ * A flight west brings back hours from before a repeat was added. It rings in them, so they must
+ * count. Null if the task needs no change.
+ */
+export function afterFlyingWest(task: Task, now: Moment): Task | null {
+  const ahead = task.activeFrom - now.wall;
+  const hasFlown = ahead > 0 && ahead <= ZONE_SPREAD_MINUTES && now.instant >= task.updatedAt;
+  return hasFlown && task.recurrence ? { ...task, activeFrom: now.wall } : null;
 }

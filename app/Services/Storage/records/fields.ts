@@ -22,6 +22,7 @@ import {
 
 import {
   COLOUR,
+  DAY,
   type FieldList,
   FLAG,
   ID,
@@ -59,6 +60,8 @@ export const TASK_FIELDS: FieldList<Task> = {
   anyTime: withDefault(FLAG, false),
   earlyAlerts: withDefault(LEADS, []),
   ringAgain: RING_AGAIN,
+  skipFrom: optional(WALL_TIME),
+  skipUntil: optional(DAY),
   calendarUid: optional(ID),
   createdAt: INSTANT,
   updatedAt: INSTANT,

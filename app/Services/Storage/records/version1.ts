@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 
 import { NOTES_LIMIT, TITLE_LIMIT } from '@Constants/limits';
+import { isActiveAt } from '@Planner/occurrences/states';
 import { simpleSchedule } from '@Planner/recurrence';
 import { clampedDay, dayOf, monthOf } from '@Planner/time';
 import { zoneNamed } from '@Planner/time/namedZone';
@@ -59,14 +60,18 @@ function upgradeTask({ repeat, repeatUntil, anchorDay, title, notes, ...task }: 
   };
 }
 
-export type TaskFinder = (taskId: string) => Pick<Task, 'timezone'> | undefined;
+export type TaskFinder = (taskId: string) => Task | undefined;
 
 function upgradeState(state: OccurrenceState, findTask: TaskFinder): OccurrenceState {
   const { completedAt, overrideTitle: title } = state;
+  const task = findTask(state.taskId);
+  // Version 1 never cleared a miss: with this status, one was still waiting for its answer.
+  const isWaiting = state.status === 'missed' && task && isActiveAt(task, state.occurrenceAt);
   // Version 1 kept no local time for a tick, so it is taken to be from where the task was made.
-  const zone = completedAt !== null && zoneNamed(findTask(state.taskId)?.timezone ?? '');
+  const zone = completedAt !== null && zoneNamed(task?.timezone ?? '');
   return {
     ...state,
+    status: isWaiting ? 'pending' : state.status,
     completedLocal: zone ? toWall(completedAt, zone) : null,
     overrideTitle: title === null || isBlank(title) ? null : shortened(title, TITLE_LIMIT),
   };
