@@ -13,6 +13,9 @@ export type HistoryChunk = ReadonlyMap<WallTime, OccurrenceState>;
 
 export const chunkOf = (day: Day): ChunkNumber => Math.floor(day / DAYS_PER_CHUNK);
 
+const isRenamed = (state: OccurrenceState) =>
+  state.overrideTitle !== null && state.status !== 'skipped';
+
 const ownChunkOf = (state: OccurrenceState) => chunkOf(dayOf(state.occurrenceAt));
 
 /** A state is copied to the chunks of its own day, its moved day and its tick's UTC day. */
@@ -35,6 +38,8 @@ export interface TaskSummary extends LastChange {
   settledCount: number;
   /** The states that pass `isRescheduled`. */
   rescheduled: readonly OccurrenceState[];
+  /** The states with a title of their own, for Search. Release 1.0.0 did not list them. */
+  renamed?: readonly OccurrenceState[];
 }
 
 /** By `occurrenceAt`; null clears the state. */
@@ -68,7 +73,7 @@ export class TaskHistory {
   }
 
   static empty(task: Task, change: LastChange): TaskHistory {
-    return new TaskHistory({ task, settledCount: 0, rescheduled: [], ...change });
+    return new TaskHistory({ task, settledCount: 0, rescheduled: [], renamed: [], ...change });
   }
 
   get hasStates(): boolean {
@@ -77,6 +82,10 @@ export class TaskHistory {
 
   get chunkNumbers(): ChunkNumber[] {
     return [...this.chunks.keys()];
+  }
+
+  get renamed(): readonly OccurrenceState[] {
+    return this.summary.renamed ?? this.statesFrom().filter(isRenamed);
   }
 
   chunk(number: ChunkNumber): HistoryChunk | undefined {
@@ -138,6 +147,7 @@ export class TaskHistory {
   private countsAfter(task: Task, states: StateEdits, recount: boolean) {
     const untouched = (state: OccurrenceState) => !states.has(state.occurrenceAt);
     let toCount = [...states.values()].filter((state) => state !== null);
+    const renamed = this.renamed.filter(untouched).concat(toCount.filter(isRenamed));
     let settledCount = 0;
     let rescheduled: OccurrenceState[] = [];
     if (recount || !isSameSchedule(task, this.task) || task.activeFrom !== this.task.activeFrom) {
@@ -154,6 +164,6 @@ export class TaskHistory {
       if (settlesOccurrence(task, state)) settledCount += 1;
       if (isRescheduled(task, state)) rescheduled.push(state);
     }
-    return { settledCount, rescheduled };
+    return { settledCount, rescheduled, renamed };
   }
 }
