@@ -9,9 +9,13 @@ export const CATCH_UP_MS = 24 * HOUR_MS;
 export const REMEMBER_MS = 72 * HOUR_MS;
 /** Later than this, a full-screen alarm is an ordinary notification. */
 export const ON_TIME_MS = 10 * MINUTE_MS;
-/** How long a full-screen alarm rings unanswered. */
+/** How long a full-screen alarm's turn lasts unanswered. */
 export const RINGING_MS = 75_000;
-/** A clock set back further than this was wrong, so what rang under it must ring again. */
+/** A clock set back further than this has leapt: it was wrong before, or is wrong now. */
 export const SET_BACK_MS = 3 * HOUR_MS;
-/** A clock set back further than this has been reset, and will be put right. */
-export const RESET_MS = 2 * 366 * 24 * HOUR_MS;
+/** A clock this far ahead of its last reading may have leapt too. */
+export const LEAP_AHEAD_MS = 48 * HOUR_MS;
+/** A clock that has run this long since a leap is taken to be right. */
+export const CLOCK_TRUSTED_MS = CATCH_UP_MS;
+/** The notification's second snooze button. */
+export const LONG_SNOOZE_MINUTES = 60;

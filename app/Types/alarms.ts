@@ -4,13 +4,20 @@ import type { Instant, WallTime } from './time';
 
 /** One time at which one occurrence rings, and what it shows. */
 export interface Ring extends OccurrenceRef {
-  /** A `due` ring sounds at `dueAt`, and a `snooze` ring at `snoozedUntil`. */
-  kind: 'due' | 'snooze';
+  /** `due` sounds at `dueAt`, `early` sounds `leadMinutes` before, and `snooze` at `snoozedUntil`. */
+  kind: 'early' | 'due' | 'snooze';
   dueAt: WallTime;
+  /** 0 unless the ring is early. */
+  leadMinutes: number;
   snoozedUntil: Instant | null;
   title: string;
+  notes: string | null;
   colour: string;
   fullScreen: boolean;
+  /** It sounds again this often while unanswered. Null rings once. */
+  againMinutes: number | null;
+  /** When its task was made, which orders the rings of one minute as Today does. */
+  createdAt: Instant;
 }
 
 export interface TimedRing {
@@ -38,15 +45,22 @@ export interface AlarmPlan {
   groups: RingGroup[];
   /** When the task last changed. A ring that was already due then never sounds. */
   quietUntil: Instant;
+  /** Earlier occurrences are left out, so a clock set back before this needs the app. */
+  coversFrom: WallTime;
   /** The task has occurrences after the plan's last. */
   continuesAfter: boolean;
 }
 
 /** A ring that has sounded and awaits an answer. */
 export interface Alert extends Ring {
-  /** A full-screen alarm that rang on time and has not been put aside. */
+  /** A full-screen alarm that has the screen, or is waiting for its turn. */
   takesScreen: boolean;
+  /** Set for the one alarm that has the screen and is sounding. */
+  turnStartedAt: Instant | null;
+  /** When it last rang. */
   shownAt: Instant;
+  /** How many times it has rung again. */
+  againCount: number;
 }
 
 export type AlarmAction = OccurrenceRef & { at: Instant } & (
@@ -78,13 +92,15 @@ export interface AlarmDevice extends Omit<AlarmScheduler, 'schedule' | 'cancel'>
   configure(preferences: AlarmPreferences): Promise<void>;
   /** Posts what is due, arms the next and delivers the journal to `onAction`. */
   catchUp(): Promise<void>;
+  /** Makes again everything that it has asked of the system, trusting no record of it. */
+  rearm?(): Promise<void>;
   /** Reports the alerts that the app itself should show, at once and on each change. */
   onAlerts(listener: (alerts: Alert[]) => void): () => void;
   /** The same as pressing the notification's button or body. A snooze can give its own length. */
   answer(alert: OccurrenceRef, action: AlarmAction['action'], minutes?: number): Promise<void>;
   /** Stops the sound and leaves an ordinary notification. */
   silence(alert: OccurrenceRef): Promise<void>;
-  /** The same as swiping the notification away: neither Done nor skip. */
+  /** The same as swiping the notification away. It answers nothing, so it may ring again. */
   dismiss(alert: OccurrenceRef): Promise<void>;
   /** Rings a full-screen alarm of no task in 10 s. Its answers never reach `onAction`. */
   sendTest(): Promise<void>;

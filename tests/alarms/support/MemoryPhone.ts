@@ -8,7 +8,11 @@ export class MemoryPhone {
     this.clock = clock;
     this.onStep = (posted) => {
       posted.forEach(onRing);
-      if (posted.length > 0 && this.device.preferences.sound) this.soundCount += 1;
+      const ringing = this.device.engine.alerts.shown().find((each) => each.turnStartedAt !== null);
+      const turn = ringing && `${ringing.title} ${ringing.turnStartedAt}`;
+      const sounds = posted.length > 0 || (turn && turn !== this.turn);
+      if (sounds && this.device.preferences.sound) this.soundCount += 1;
+      this.turn = turn;
     };
     this.device = new InMemoryDevice(clock, undefined, this.onStep);
   }
@@ -31,9 +35,9 @@ export class MemoryPhone {
     return this.wake();
   }
 
-  press = (alert, action) => this.call(this.device.answer(alert, action));
+  press = (alert, action, minutes) => this.call(this.device.answer(alert, action, minutes));
   swipe = (alert) => this.device.dismiss(alert);
-  shown = () => [...this.device.engine.shown.values()];
+  shown = () => this.device.engine.alerts.shown();
   onScreen = () => this.shown().filter(({ takesScreen }) => takesScreen);
   asksToOpen = () => this.device.engine.asksToOpen;
   settle = () => new Promise(setImmediate);

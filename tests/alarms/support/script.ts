@@ -1,3 +1,6 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { findOccurrence, statusOf } from '@Planner/occurrences';
 import { wallText } from '@Planner/time/text';
 import { toWall } from '@Planner/time/zone';
@@ -8,8 +11,9 @@ import { openPhone } from './phoneWorld';
 const TIME = /^(?:(?:(\d{4})-)?(\d\d-\d\d) )?(\d\d:\d\d)/;
 
 /** The scenarios of a file; its first lines say how one is written. */
-export function readScenarios(text) {
-  return text
+function readScenarios(file) {
+  const path = join(__dirname, '..', file);
+  return (existsSync(path) ? readFileSync(path, 'utf8') : '')
     .split(/^== /m)
     .slice(1)
     .map((block) => {
@@ -18,6 +22,13 @@ export function readScenarios(text) {
       const steps = lines.filter((line) => line && !line.startsWith('#'));
       return { name, platforms: platforms.split(' '), steps };
     });
+}
+
+/** The shared scenarios, and the platform's own, which replace those of the same name. */
+export function scenariosFor(platform) {
+  const all = [...readScenarios('scenarios.txt'), ...readScenarios(`scenarios.${platform}.txt`)];
+  const byName = new Map(all.map((scenario) => [scenario.name, scenario]));
+  return [...byName.values()].filter(({ platforms }) => platforms.includes(platform));
 }
 
 /** Fills in the year, and the date if that is left out too. */
@@ -42,18 +53,29 @@ function verbsFor(world) {
     [...rings, ...(await phone.shown())].findLast(
       (each) => each.title === title && (!at || each.dueAt === wall(time(at))),
     );
-  const press = (action) => async (title, at) => phone.press(await alert(title, at), action);
+  const press = (action, minutes) => async (title, at) =>
+    phone.press(await alert(title, at), action, minutes);
 
-  const ringLine = ({ wall: rangAt, dueAt, title }) =>
-    `${label(rangAt)} ${title}${dueAt === rangAt ? '' : ` (${label(dueAt)})`}`;
+  const ringLine = ({ wall: rangAt, dueAt, title, kind }) =>
+    `${label(rangAt)} ${title}${kind === 'early' ? ' early' : ''}` +
+    (dueAt === rangAt ? '' : ` (${label(dueAt)})`);
   let heardRings = 0;
   let heardSounds = 0;
   const newRings = () => rings.slice(heardRings, (heardRings = rings.length));
 
-  return {
+  const verbs = {
     add(title, at, options = '') {
       const repeat = /daily|weekly|monthly/.exec(options)?.[0] ?? 'none';
-      return world.add(title, time(at), { repeat, fullScreen: options.includes('full') });
+      const numbers = (name) =>
+        RegExp(`${name} ([\\d,]+)`).exec(options)?.[1].split(',').map(Number);
+      return world.add(title, time(at), {
+        repeat,
+        fullScreen: options.includes('full'),
+        anyTime: options.includes('anyTime'),
+        earlyAlerts: numbers('early') ?? [],
+        ringAgain: numbers('again')?.[0] ?? null,
+        notes: /notes (.*)/.exec(options)?.[1] ?? null,
+      });
     },
     async addMany(count, at, gap) {
       for (let n = Number(count); n > 0; n--) {
@@ -68,6 +90,7 @@ function verbsFor(world) {
     move: edit('occurrence', 'startAt', (at) => wall(time(at))),
     retime: edit('future', 'startAt', (at) => wall(time(at))),
     rename: edit('future', 'title', String),
+    edit: (title, at, fields) => world.edit(ref(title, at), 'future', JSON.parse(fields)),
     set: (name, value) => world.planner.updateSettings({ [name]: JSON.parse(value) }),
     reschedule: () => world.planner.rescheduleAll(),
     erase: () => world.planner.eraseAll(),
@@ -77,6 +100,7 @@ function verbsFor(world) {
 
     done: press('done'),
     snooze: press('snooze'),
+    hour: press('snooze', 60),
     tap: press('open'),
     swipe: async (title) => phone.swipe(await alert(title)),
 
@@ -107,6 +131,11 @@ function verbsFor(world) {
     },
     shown: async (...wanted) => expect(titles(await phone.shown())).toEqual(wanted.sort()),
     screen: async (...wanted) => expect(titles(await phone.onScreen())).toEqual(wanted.sort()),
+    async turn(wanted) {
+      const ringing = (await phone.onScreen()).filter(({ turnStartedAt }) => turnStartedAt);
+      expect(titles(ringing)).toEqual(wanted ? [wanted] : []);
+    },
+    notes: async (title, wanted) => expect((await alert(title)).notes).toBe(wanted),
     armed(count, first) {
       const { armedCount, nextAlarm } = world.state;
       const next = nextAlarm ? label(toWall(nextAlarm.fireAt, clock.zone)) : undefined;
@@ -123,6 +152,8 @@ function verbsFor(world) {
     armingFails: (wanted) => expect(world.state.armingFails).toBe(wanted === 'yes'),
     died: () => expect([world.isOpen, world.diesBefore]).toEqual([false, null]),
   };
+  // A phone can add verbs of its own, or replace these.
+  return { ...verbs, ...phone.verbs?.({ world, verbs, time, label, alert, titles }) };
 }
 
 export async function runScenario({ steps }, platform) {

@@ -171,7 +171,13 @@ export class IosDevice implements AlarmDevice {
     if (!slot || isQuiet(request)) return;
     const now = this.clock.now();
     if (slot.fullScreen && now.instant - fireAtOf(slot, now.zone) <= ON_TIME_MS) {
-      this.screen.show({ ...slot, takesScreen: true, shownAt: now.instant });
+      this.screen.show({
+        ...slot,
+        takesScreen: true,
+        turnStartedAt: now.instant,
+        againCount: 0,
+        shownAt: now.instant,
+      });
     }
     this.enqueue(() => this.fill()).catch(console.warn);
   }

@@ -21,6 +21,7 @@ export const GRANTED: PermissionState = {
   soundsAllowed: null,
   showsOnLockScreen: null,
   timeSensitive: null,
+  systemAlarms: null,
   lastFailure: null,
 };
 
@@ -33,7 +34,7 @@ export class InMemoryDevice implements AlarmDevice {
   private readonly alertListeners = new Set<(alerts: Alert[]) => void>();
   private reportedVersion = -1;
 
-  /** `onStep` hears of every step, with the alerts that it posted. */
+  /** `onStep` hears of every step, with the alerts that rang in it. */
   constructor(
     private readonly clock: Clock,
     public engine = new RingEngine(),
@@ -51,7 +52,7 @@ export class InMemoryDevice implements AlarmDevice {
   async planVersions(): Promise<Record<string, string>> {
     const versions = new Map<string, string>();
     // An alert that outlived its plan is listed too, so that the app decides whether it stays.
-    for (const { taskId } of this.engine.shown.values()) versions.set(taskId, '');
+    for (const { ring } of this.engine.alerts.unanswered()) versions.set(ring.taskId, '');
     for (const { taskId, version } of this.engine.plans.values()) versions.set(taskId, version);
     return Object.fromEntries(versions);
   }
@@ -88,7 +89,7 @@ export class InMemoryDevice implements AlarmDevice {
 
   onAlerts(listener: (alerts: Alert[]) => void): () => void {
     this.alertListeners.add(listener);
-    listener([...this.engine.shown.values()]);
+    listener(this.engine.alerts.shown());
     return () => void this.alertListeners.delete(listener);
   }
 
@@ -107,11 +108,11 @@ export class InMemoryDevice implements AlarmDevice {
   }
 
   async silence(alert: OccurrenceRef): Promise<void> {
-    this.run(() => this.engine.silence(alert));
+    this.run(() => this.engine.alerts.silence(alert));
   }
 
   async dismiss(alert: OccurrenceRef): Promise<void> {
-    this.run(() => this.engine.dismiss(alert));
+    this.run(() => this.engine.alerts.dismiss(alert));
   }
 
   sendTest(): Promise<void> {
@@ -128,7 +129,7 @@ export class InMemoryDevice implements AlarmDevice {
     this.onStep([...posted, ...step()]);
     if (this.reportedVersion !== this.engine.memoryVersion) {
       this.reportedVersion = this.engine.memoryVersion;
-      this.alertListeners.forEach((listener) => listener([...this.engine.shown.values()]));
+      this.alertListeners.forEach((listener) => listener(this.engine.alerts.shown()));
     }
     return result;
   }

@@ -17,16 +17,21 @@ export const testPlan = (shownTime: WallTime, fireAt: Instant): AlarmPlan => ({
       // Only a snooze can ring between two minutes.
       shared: {
         kind: 'snooze',
+        leadMinutes: 0,
         snoozedUntil: fireAt,
         title: 'Test alarm',
+        notes: null,
         colour: DEFAULT_COLOUR,
         fullScreen: true,
+        againMinutes: null,
+        createdAt: 0,
       },
       occurrences: [shownTime],
       movedBy: 0,
     },
   ],
   quietUntil: 0,
+  coversFrom: 0,
   continuesAfter: false,
 });
 
