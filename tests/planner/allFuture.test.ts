@@ -1,19 +1,11 @@
 import fc from 'fast-check';
 
 import { draftOf } from '@Planner/editing/singleEdits';
-import {
-  effectiveAt,
-  MISSED_AFTER_MS,
-  occurrencesByDay,
-  refOf,
-  statusOf,
-  titleOf,
-} from '@Planner/occurrences';
-import { refKey } from '@Planner/occurrences/states';
-import { endDayOf, isRepeating } from '@Planner/recurrence';
+import { dayCounted, occurrencesByDay, refOf, statusOf, titleOf } from '@Planner/occurrences';
+import { isAnswered, refKey } from '@Planner/occurrences/states';
+import { endDayOf, fitted, isRepeating, timesPerDay } from '@Planner/recurrence';
 import { dayOf, minuteOfDay, timeOn } from '@Planner/time';
 import { dayText, wallText } from '@Planner/time/text';
-import { toWall } from '@Planner/time/zone';
 
 import {
   deleteStep,
@@ -45,6 +37,10 @@ function forAllFuture(step, check) {
     const chosen = picked(world, last.pick);
     fc.pre(chosen !== undefined && isRepeating(chosen.task));
     const draft = last.changes && editedDraft(world, chosen, last.changes);
+    // An end before the occurrence, which takes days away on purpose, has tests of its own.
+    fc.pre(
+      !draft || !(last.changes.count || (endDayOf(draft) ?? Infinity) < world.clock.now().day),
+    );
     const before = occurrencesOf(world);
     fc.pre(await takeStep(world, last));
     const inSeries = (each) => each.task.seriesId === chosen.task.seriesId;
@@ -54,14 +50,7 @@ function forAllFuture(step, check) {
   return fc.assert(property, { numRuns: RUNS });
 }
 
-/** The day on which a Done counts. */
-function countedOn(occurrence, now) {
-  const { task, state, dueAt } = occurrence;
-  const tickDay = dayOf(toWall(state.completedAt, now.zone));
-  const lateBy = state.completedAt - effectiveAt(occurrence, now.zone);
-  const isLateOneOff = !isRepeating(task) && lateBy > MISSED_AFTER_MS;
-  return tickDay < dayOf(dueAt) || isLateOneOff ? tickDay : dayOf(dueAt);
-}
+const countedOn = (occurrence, now) => dayCounted(occurrence, now.zone);
 
 const pastDays = (occurrences, now) =>
   occurrences
@@ -82,17 +71,19 @@ describe.each([
   ['delete', deleteStep('future')],
 ])('an "all future" %s', (_, step) => {
   test('changes no earlier occurrence, no other series and no outcome of a past day', () =>
-    forAllFuture(step, ({ before, after, chosen, inSeries, now, kind }) => {
+    forAllFuture(step, ({ before, after, chosen, draft, inSeries, now, kind }) => {
       const lines = (occurrences) => occurrences.map((each) => lineOf(each, now));
       const others = (each) => !inSeries(each);
       expect(lines(after.filter(others))).toEqual(lines(before.filter(others)));
 
-      const earlier = before.filter((e) => inSeries(e) && e.occurrenceAt < chosen.occurrenceAt);
+      const isEarlierDay = draft && dayOf(draft.startAt) < dayOf(chosen.occurrenceAt);
+      const from = isEarlierDay ? timeOn(dayOf(draft.startAt)) : chosen.occurrenceAt;
+      const earlier = before.filter((each) => inSeries(each) && each.occurrenceAt < from);
       const remaining = new Map(after.map((each) => [refKey(refOf(each)), lineOf(each, now)]));
       expect(earlier.map((each) => remaining.get(refKey(refOf(each))))).toEqual(lines(earlier));
 
-      // The one exception is the occurrence that the person chose to delete, unless it is done.
-      const goes = kind === 'delete' && statusOf(chosen, now) !== 'done';
+      // The one exception is the occurrence that the person chose to delete, unless it has an outcome.
+      const goes = kind === 'delete' && !/done|missed/.test(statusOf(chosen, now));
       const kept = before.filter((each) => !(goes && isSame(each, chosen)));
       expect(pastDays(after, now)).toEqual(pastDays(kept, now));
       expect(pastDones(after, now)).toEqual(pastDones(before, now));
@@ -107,7 +98,7 @@ test('an "all future" delete leaves nothing open from that occurrence on', () =>
         inSeries(each) &&
         each.occurrenceAt >= chosen.occurrenceAt &&
         (dayOf(each.dueAt) >= now.day || isSame(each, chosen)) &&
-        statusOf(each, now) !== 'done',
+        !isAnswered(each.state),
     );
     expect(open.map((each) => lineOf(each, now))).toEqual([]);
   }));
@@ -129,8 +120,11 @@ test('an "all future" edit reaches every later occurrence that was not changed b
     if (draft.colour !== chosen.task.colour) {
       expect(valuesOf((each) => each.task.colour)).toEqual(only(draft.colour));
     }
-    if (minuteOfDay(draft.startAt) !== minuteOfDay(chosen.dueAt)) {
-      expect(valuesOf((each) => minuteOfDay(each.dueAt))).toEqual(only(minuteOfDay(draft.startAt)));
+    if (timesPerDay(draft) > 1 || before.some((each) => timesPerDay(each.task) > 1)) return;
+    if (minuteOfDay(fitted(draft).startAt) !== minuteOfDay(chosen.occurrenceAt)) {
+      expect(valuesOf((each) => minuteOfDay(each.dueAt))).toEqual(
+        only(minuteOfDay(fitted(draft).startAt)),
+      );
     }
     const doubledDays = (occurrences) => {
       const days = occurrences.filter(isPlain).map((each) => dayOf(each.dueAt));

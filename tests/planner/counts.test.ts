@@ -13,7 +13,7 @@ import {
 } from '@Planner/occurrences';
 import { backlogOf } from '@Planner/occurrences/open';
 import { isRescheduled, refKey, settlesOccurrence } from '@Planner/occurrences/states';
-import { timesBetween } from '@Planner/recurrence';
+import { repeatOf, timesBetween } from '@Planner/recurrence';
 import { ringKey, ringOf } from '@Planner/reminders/rings';
 import { dayOf, timeOn } from '@Planner/time';
 
@@ -28,7 +28,11 @@ const byTime = (a, b) => a.occurrenceAt - b.occurrenceAt;
 function everyOccurrence(taskIndex, taskHistory, now) {
   const { task } = taskHistory;
   const times = new Set([
-    ...timesBetween(task, task.startAt, Math.max(task.startAt, now.wall) + timeOn(250)),
+    ...timesBetween(
+      task,
+      task.startAt,
+      Math.max(task.startAt, now.wall) + timeOn(repeatOf(task) === 'daily' ? 250 : 2500),
+    ),
     ...taskHistory.statesFrom().map((state) => state.occurrenceAt),
   ]);
   return [...times]

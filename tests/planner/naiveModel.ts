@@ -1,13 +1,14 @@
 /**
  * What the screens must show, worked out the slow way from the stored records: every day is asked
- * whether each task falls on it. It imports nothing, so it shares no mistake with the app.
+ * whether each task falls on it. It imports nothing of the app's, so it shares no mistake with it.
  */
+import { naiveTimes } from '../support/naiveRules';
+
 const MINUTE = 60_000;
 const DAY = 86_400_000;
 const DAYS_AHEAD = 130;
 
 const dayOf = (wall) => Math.floor(wall / 1440);
-const dateOf = (day) => new Date(day * DAY).getUTCDate();
 const span = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 function remembered(work) {
@@ -33,16 +34,6 @@ const clockIn = remembered((timeZone) => {
   });
   return { wallAt, instantOf };
 });
-
-function fallsOn({ startAt, recurrence }, day) {
-  const first = dayOf(startAt);
-  if (!recurrence) return day === first;
-  const { frequency, on, end } = recurrence;
-  if (day < first || day > (end?.until ?? Infinity) || end?.count === 0) return false;
-  if (frequency === 'daily') return true;
-  if (frequency === 'weekly') return (day - first) % 7 === 0;
-  return dateOf(day) === on.date || (dateOf(day) < on.date && dateOf(day + 1) === 1);
-}
 
 function entryOf(task, at, state, { instant, clock }) {
   const dueAt = state?.overrideAt ?? at;
@@ -73,9 +64,7 @@ function entryOf(task, at, state, { instant, clock }) {
 
 function entriesOf({ task, states }, now) {
   const first = dayOf(task.startAt);
-  const byRule = span(first, Math.max(first, now.today) + DAYS_AHEAD)
-    .filter((day) => fallsOn(task, day))
-    .map((day) => task.startAt + (day - first) * 1440);
+  const byRule = naiveTimes(task, Math.max(first, now.today) + DAYS_AHEAD);
   const kept = states.filter(
     (state) => /done|missed/.test(state.status) || state.overrideAt !== null,
   );

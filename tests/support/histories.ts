@@ -8,6 +8,7 @@ import { tickedBetween } from '@Planner/occurrences/open';
 import { dayOf, minuteOfDay, MS_PER_MINUTE, timeOn } from '@Planner/time';
 import { wallText } from '@Planner/time/text';
 
+import { rules } from './rules';
 import { zoneNamed } from './time';
 import { changedDraft, draft, openWorld } from './world';
 
@@ -48,6 +49,8 @@ const colour = fc.constantFrom(...SWATCHES.map((swatch) => swatch.colour));
 const repeat = fc.constantFrom('daily', ...REPEATS, 'weekly');
 /** Includes the minutes that clock changes skip or double. */
 const minute = fc.constantFrom(480, 0, 90, 135, 510, 720, 1200, 1410, 1439);
+/** Half of the repeats are simple ones, which `repeat` names. */
+const recurrence = fc.option(rules(minute), { freq: 2, nil: undefined });
 const days = (min, max) => fc.integer({ min, max });
 const lastsDays = fc.option(days(0, 70), { freq: 2 });
 
@@ -66,6 +69,8 @@ const changes = fc.record(
     colour,
     fullScreen: fc.boolean(),
     repeat,
+    recurrence,
+    count: days(1, 9),
     minute,
     moveDays: fc.oneof(days(-3, 3), days(-40, 40)),
     lastsDays,
@@ -84,6 +89,7 @@ const add = step('add', {
   colour,
   fullScreen: fc.boolean(),
   repeat,
+  recurrence,
   minute,
   inDays: fc.oneof(days(-2, 4), days(-70, 10)),
   lastsDays,
@@ -94,7 +100,30 @@ export const deleteStep = (...scopes) =>
   step('delete', { pick, scope: fc.constantFrom(...scopes) });
 export const skipEarlierStep = step('skipEarlier', { nth: fc.nat(3) });
 
+const clearStep = step('clearOverdue', { how: fc.constantFrom('clear', 'today', 'tomorrow') });
+const moveStep = step('move', { pick, minutes: days(1, 9000) });
+const skipUntilStep = step('skipUntil', { pick, dayCount: days(0, 9) });
+const travelStep = step('travel', { zoneId: fc.constantFrom(...ZONE_IDS) });
+/** An earlier end is the one edit that is meant to take days away. */
+const splitStep = editStep('future').map(
+  ({ changes: { lastsDays, count, ...changes }, ...rest }) => ({ ...rest, changes }),
+);
+
+/** The steps that must leave past days' figures alone. */
+export const TIDYING = [
+  clearStep,
+  skipEarlierStep,
+  moveStep,
+  skipUntilStep,
+  travelStep,
+  splitStep,
+  deleteStep('future'),
+];
+
 const WEIGHTED_STEPS = [
+  [1, clearStep],
+  [1, moveStep],
+  [1, skipUntilStep],
   [2, add],
   [3, editStep('occurrence')],
   [4, editStep('future')],
@@ -107,7 +136,7 @@ const WEIGHTED_STEPS = [
   [1, step('undo')],
   [5, step('wait', { minutes: fc.oneof(days(1, 180), days(600, 3000), days(3000, 20_000)) })],
   [1, step('setClock', { minutes: days(-3000, 3000) })],
-  [1, step('travel', { zoneId: fc.constantFrom(...ZONE_IDS) })],
+  [1, travelStep],
   [1, step('relaunch')],
 ];
 
@@ -161,7 +190,7 @@ export function editedDraft(world, occurrence, { minute, moveDays = 0, lastsDays
   return changedDraft(before, { ...fields, startAt, repeatUntil });
 }
 
-const REFUSALS = /^(End date must be|Choose a later date)/;
+const REFUSALS = /^(End date must be|Choose a |That time has passed)/;
 
 const COMMANDS = {
   add(world, { kind, inDays, minute, lastsDays, ...fields }) {
@@ -173,6 +202,13 @@ const COMMANDS = {
   edit: (world, { scope, changes }, occurrence) =>
     world.planner.save(editedDraft(world, occurrence, changes), { ref: refOf(occurrence), scope })
       .armed,
+  move: (world, { minutes }, occurrence) =>
+    world.planner.move(refOf(occurrence), world.clock.now().wall + minutes),
+  skipUntil: (world, { dayCount }, occurrence) =>
+    occurrence.task.recurrence &&
+    world.planner.skipUntil(refOf(occurrence), dayOf(occurrence.dueAt) + dayCount),
+  clearOverdue: (world, { how }) =>
+    world.planner.clearOverdue(how, world.agenda().overdue.map(refOf)),
   tick: (world, _, occurrence) => world.planner.markDone(refOf(occurrence)),
   snooze: (world, _, occurrence) => world.planner.snooze(refOf(occurrence)),
   delete: (world, { scope }, occurrence) => world.planner.remove(refOf(occurrence), scope),

@@ -51,11 +51,16 @@ export const draft = (
 });
 
 /** The draft as the editor would change it: the rule follows a new start, repeat or end day. */
-export function changedDraft(before, { startAt = before.startAt, repeat, repeatUntil, ...fields }) {
+export function changedDraft(before, changes) {
+  const { startAt = before.startAt, repeat, recurrence, repeatUntil, count, ...fields } = changes;
   const keepsRule = repeat === undefined || repeat === repeatOf(before);
-  const schedule = keepsRule ? movedTo(before, startAt) : simpleSchedule(startAt, repeat);
-  const end = repeatUntil === undefined ? endOf(before) : repeatUntil && { until: repeatUntil };
-  return { ...before, ...withEnd(schedule, end), ...fields };
+  const simple = keepsRule ? movedTo(before, startAt) : simpleSchedule(startAt, repeat);
+  const byDay = repeatUntil === undefined ? endOf(before) : repeatUntil && { until: repeatUntil };
+  const schedule = withEnd(
+    recurrence ? { startAt, recurrence } : simple,
+    count ? { count } : byDay,
+  );
+  return { ...before, ...schedule, ...fields };
 }
 
 /** The real stores and the in-memory scheduler, on a clock that the test moves. */

@@ -1,4 +1,4 @@
-import type { Change, OccurrenceState, Task } from '@Types/records';
+import type { Change, OccurrenceState, Task, TaskDraft } from '@Types/records';
 import type { Schedule } from '@Types/recurrence';
 import type { Moment, WallTime } from '@Types/time';
 import { newId } from '@Utils/newId';
@@ -31,7 +31,7 @@ interface RuleEdit {
   occurrence: Occurrence;
   /** The series at this occurrence, and what the form made of it. */
   before: Schedule;
-  after: Schedule;
+  after: TaskDraft;
   now: Moment;
 }
 
@@ -57,7 +57,7 @@ function newParts(edit: RuleEdit, cut: WallTime): Task[] {
     .map(({ task }) => task)
     .filter((task) => isRepeating(rule) && countAll(task) > 0)
     .filter((task) => task.startAt > occurrence.occurrenceAt && task.id !== occurrence.task.id);
-  const sources = [occurrence.task, ...later];
+  const sources = [{ ...occurrence.task, ...after }, ...later];
   // The first occurrence is the one that the form shows, even if it was moved among later parts.
   const firstEnd =
     dayOf(after.startAt) < now.day ? rule.startAt : midnightBefore(rule.startAt) + timeOn(1);

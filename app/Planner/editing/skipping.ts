@@ -6,11 +6,12 @@ import type { Day, Moment, WallTime } from '@Types/time';
 import { type Occurrence, occurrencesByDay, statusOf } from '../occurrences';
 import { dueAtOf, isAnswered, isSkipping } from '../occurrences/states';
 import { openState, skippedState, writeState } from '../occurrences/statusChanges';
+import { timesBetween } from '../recurrence';
 import { mergeChanges } from '../tasks/changes';
 import { PendingChange } from '../tasks/PendingChange';
 import type { TaskHistory } from '../tasks/TaskHistory';
 import type { TaskIndex } from '../tasks/TaskIndex';
-import { dayOf } from '../time';
+import { dayOf, timeOn } from '../time';
 
 /** The last day that the series is being skipped, or null once that has passed. */
 export function skippingUntil(taskIndex: TaskIndex, seriesId: string, now: Moment): Day | null {
@@ -68,7 +69,13 @@ export function skipUntil(
 ): Change {
   const { seriesId, skipFrom } = occurrence.task;
   const isUnderWay = skippingUntil(taskIndex, seriesId, now) !== null && skipFrom !== null;
-  const from = isUnderWay ? Math.min(skipFrom, occurrence.dueAt) : occurrence.dueAt;
+  const midnight = timeOn(dayOf(occurrence.dueAt));
+  // From a day's first occurrence the whole day is skipped, even if its time changes later.
+  const isFirstOfDay = timesBetween(occurrence.task, midnight, occurrence.dueAt).length === 0;
+  const from = Math.min(
+    isFirstOfDay ? midnight : occurrence.dueAt,
+    isUnderWay ? skipFrom : Infinity,
+  );
   const firstDay = Math.max(dayOf(from), now.day);
   if (day < firstDay) throw new Error('Choose a day on or after the first one to skip');
   if (day - firstDay > SKIP_LIMIT_DAYS) {
