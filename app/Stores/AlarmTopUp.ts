@@ -1,14 +1,16 @@
 import isEqual from 'fast-deep-equal';
 
+import { CATCH_UP_MS } from '@Constants/ringing';
 import { alarmPlanOf, planVersion } from '@Planner/reminders/alarmPlan';
 import { nextAlarms } from '@Planner/reminders/nextAlarms';
+import { planWindow, withToday } from '@Planner/reminders/planWindow';
 import { RowScheduler } from '@Services/Alarms/shared/RowScheduler';
 import { TEST_TASK_ID } from '@Services/Alarms/shared/testAlarm';
 import type { AlarmRows } from '@Services/Storage/AlarmRows';
 import type { Repository } from '@Services/Storage/Repository';
 import type { AlarmDevice, AlarmPreferences, TimedRing } from '@Types/alarms';
 import type { PermissionState } from '@Types/permissions';
-import type { Clock } from '@Types/time';
+import type { Clock, Instant } from '@Types/time';
 import { serialQueue } from '@Utils/serialQueue';
 
 /** Keeps each call across the native bridge small. */
@@ -18,6 +20,8 @@ export interface TopUpResult {
   permission: PermissionState;
   /** The next 50 rings, earliest first. */
   armed: TimedRing[];
+  /** When a test alarm will ring. It takes none of the 50 places. */
+  testAlarmAt: Instant | null;
 }
 
 /** Brings the platform's plans in line with the tasks, sending only those that differ. */
@@ -28,6 +32,8 @@ export class AlarmTopUp {
   private held: Map<string, string> | undefined;
   /** The version at which a task was found to have nothing to ring. */
   private readonly silent = new Map<string, string>();
+  /** When the test alarm that the platform holds rings, or rang. */
+  private testAlarmAt = 0;
   private preferences: AlarmPreferences | undefined;
   private readonly enqueue = serialQueue();
 
@@ -35,7 +41,7 @@ export class AlarmTopUp {
     private readonly device: AlarmDevice,
     private readonly clock: Clock,
     private readonly repository: Repository,
-    rows: AlarmRows,
+    private readonly rows: AlarmRows,
   ) {
     this.scheduler = new RowScheduler(device, rows);
   }
@@ -47,17 +53,29 @@ export class AlarmTopUp {
       await this.configure(this.repository.settings);
       await this.sendPlans();
       const tasks = permission.canRing ? this.repository.taskIndex.unfinished() : [];
-      const armed = nextAlarms(tasks, this.clock.now());
+      const now = this.clock.now();
+      const armed = nextAlarms(tasks, now);
       await this.scheduler.list(armed);
-      return { permission, armed };
+      // The platform answers and snoozes a test alarm by itself.
+      if (this.testAlarmAt > now.instant - CATCH_UP_MS) await this.askPlatform();
+      const isTesting = permission.canRing && this.testAlarmAt > now.instant;
+      return { permission, armed, testAlarmAt: isTesting ? this.testAlarmAt : null };
     });
   }
 
-  /** Has the next run send every plan, whatever the platform says that it holds. */
+  sendTest(): Promise<void> {
+    return this.enqueue(async () => {
+      await this.device.sendTest();
+      await this.askPlatform();
+    });
+  }
+
+  /** Has the platform arm everything again, and the next run send it every plan. */
   resendAll(): Promise<void> {
     return this.enqueue(async () => {
       this.forget();
       this.held = new Map([...(await this.askPlatform()).keys()].map((taskId) => [taskId, '']));
+      await this.device.rearm?.();
     });
   }
 
@@ -82,6 +100,7 @@ export class AlarmTopUp {
 
   private async askPlatform(): Promise<Map<string, string>> {
     const versions = new Map(Object.entries(await this.device.planVersions()));
+    this.testAlarmAt = Number(versions.get(TEST_TASK_ID) ?? 0);
     versions.delete(TEST_TASK_ID);
     return versions;
   }
@@ -90,8 +109,11 @@ export class AlarmTopUp {
     const held = (this.held ??= await this.askPlatform());
     const { taskIndex } = this.repository;
     const now = this.clock.now();
+    const recentDays = withToday(this.rows.recentDays, now.day);
+    this.rows.saveRecentDays(recentDays);
+    const window = planWindow(recentDays.days, this.device.planDays);
     const versions = new Map(
-      taskIndex.unfinished().map((history) => [history.task.id, planVersion(history, now)]),
+      taskIndex.unfinished().map((history) => [history.task.id, planVersion(history, now, window)]),
     );
     const stale = [...new Set([...versions.keys(), ...held.keys()])].filter(
       (taskId) => (held.get(taskId) ?? this.silent.get(taskId)) !== versions.get(taskId),
@@ -100,7 +122,7 @@ export class AlarmTopUp {
       const taskIds = stale.splice(0, PLANS_PER_CALL);
       const plans = taskIds.flatMap((taskId) => {
         const history = taskIndex.get(taskId);
-        return (history && alarmPlanOf(history, now)) ?? [];
+        return (history && alarmPlanOf(history, now, window)) ?? [];
       });
       const planned = new Set(plans.map(({ taskId }) => taskId));
       const unplanned = taskIds.filter((taskId) => !planned.has(taskId));

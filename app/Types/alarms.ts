@@ -63,9 +63,14 @@ export interface Alert extends Ring {
   againCount: number;
 }
 
-export type AlarmAction = OccurrenceRef & { at: Instant } & (
-    { action: 'done' | 'open' } | { action: 'snooze'; snoozedUntil: Instant }
-  );
+interface Tap extends OccurrenceRef {
+  at: Instant;
+  /** What the clock showed at the tap. An entry that release 1.0.0 wrote has none. */
+  localAt?: WallTime;
+}
+
+export type AlarmAction = Tap &
+  ({ action: 'done' | 'open' } | { action: 'snooze'; snoozedUntil: Instant });
 
 export type AlarmPreferences = Pick<Settings, 'snoozeMinutes' | 'sound' | 'vibrate'>;
 
@@ -83,6 +88,8 @@ export interface AlarmScheduler {
 
 /** A platform. It arms, shows and sounds the rings of the plans, and journals the answers. */
 export interface AlarmDevice extends Omit<AlarmScheduler, 'schedule' | 'cancel'> {
+  /** How far ahead its plans must reach, if less than a year will do. */
+  readonly planDays?: number;
   /** The version of each plan that it holds, by task id. */
   planVersions(): Promise<Record<string, string>>;
   replacePlans(plans: AlarmPlan[], droppedTaskIds: string[]): Promise<void>;

@@ -1,52 +1,48 @@
-import { ALARMS_PER_TASK, PLAN_DAYS } from '@Constants/limits';
+import { ALARMS_PER_TASK } from '@Constants/limits';
 import { SET_BACK_MS } from '@Constants/ringing';
 import type { AlarmPlan } from '@Types/alarms';
-import type { Day, Moment, WallTime } from '@Types/time';
+import type { Moment, WallTime } from '@Types/time';
 
 import { effectiveAt, occurrenceOf } from '../occurrences';
 import { comingUp, isOpenInPlace, rescheduledOf } from '../occurrences/open';
 import { isActiveAt } from '../occurrences/states';
 import { nextTime, timesBetween } from '../recurrence';
 import type { TaskHistory } from '../tasks/TaskHistory';
-import { timeOn } from '../time';
 import { toInstant } from '../time/zone';
+import { type PlanWindow, planWindow } from './planWindow';
 import { groupOf, ringsOf } from './rings';
 
-/** A plan covers fixed dates, so the plan of an untouched task changes only this often. */
-const REFRESH_DAYS = 28;
-/** Covers the alerts that are still worth showing, in any zone. */
-const PAST_DAYS = 3;
-
-/** The first day of each refresh period that holds one of these days, ascending. */
-const periodStarts = (days: readonly Day[]): Day[] =>
-  [...new Set(days.map((day) => Math.floor(day / REFRESH_DAYS) * REFRESH_DAYS))].sort(
-    (a, b) => a - b,
-  );
-
 /** A flight west can bring back a time from before the task was added, which its plan left out. */
-export const planVersion = ({ task, summary }: TaskHistory, now: Moment, days = [now.day]) =>
-  [summary.revision, summary.changedAt, periodStarts(days), now.wall < task.activeFrom].join(':');
+export const planVersion = ({ task, summary }: TaskHistory, now: Moment, window: PlanWindow) =>
+  `${summary.revision}:${summary.changedAt}:${window.id}:${now.wall < task.activeFrom}`;
 
-/**
- * A year of rings from each of `days`, which are today and any other day that may be the true one.
- * Null when the task has nothing to ring or to keep on show.
- */
-export function alarmPlanOf(history: TaskHistory, now: Moment, days = [now.day]): AlarmPlan | null {
-  const { task, summary } = history;
-  const starts = periodStarts(days);
-  const from = timeOn((starts[0] as Day) - PAST_DAYS);
+/** The task's times in the window, and where they stop. A span reaches its next times, however far. */
+function timesIn(history: TaskHistory, now: Moment, { spans }: PlanWindow) {
+  const { task } = history;
   const longestLead = task.earlyAlerts.at(-1) ?? 0;
-  const nextEnds = comingUp(history, now, ALARMS_PER_TASK)
-    .filter(({ dueAt, occurrenceAt }) => dueAt === occurrenceAt)
-    .map(({ occurrenceAt }) => occurrenceAt + 1);
-
   let times: WallTime[] = [];
-  let to = from;
-  for (const start of starts) {
-    const first = Math.max(to, timeOn(start - PAST_DAYS));
-    to = Math.max(timeOn(start + REFRESH_DAYS + PLAN_DAYS + 1) + longestLead, ...nextEnds);
-    times = times.concat(timesBetween(task, first, to));
+  let end: WallTime = -Infinity;
+  for (const { from, to } of spans) {
+    const start = Math.max(end, from);
+    end = Math.max(end, to + longestLead, (nextTime(task, from) ?? from) + 1);
+    const holdsNow = now.wall >= from && now.wall < to;
+    for (const next of holdsNow ? comingUp(history, now, ALARMS_PER_TASK) : []) {
+      if (next.dueAt === next.occurrenceAt) end = Math.max(end, next.occurrenceAt + 1);
+    }
+    times = times.concat(timesBetween(task, start, end));
   }
+  return { times, end };
+}
+
+/** Null when the task has nothing to ring or to keep on show. */
+export function alarmPlanOf(
+  history: TaskHistory,
+  now: Moment,
+  window = planWindow([now.day]),
+): AlarmPlan | null {
+  const { task, summary } = history;
+  const { from } = window;
+  const { times, end } = timesIn(history, now, window);
 
   const states = new Map(history.statesFrom(from).map((state) => [state.occurrenceAt, state]));
   const since = toInstant(from, now.zone);
@@ -69,11 +65,11 @@ export function alarmPlanOf(history: TaskHistory, now: Moment, days = [now.day])
   return {
     taskId: task.id,
     seriesId: task.seriesId,
-    version: planVersion(history, now, days),
+    version: planVersion(history, now, window),
     groups,
     // A change dated in the future was made under a wrong clock, and must silence nothing.
     quietUntil: summary.changedAt > now.instant + SET_BACK_MS ? 0 : summary.changedAt,
     coversFrom: from,
-    continuesAfter: !task.anyTime && nextTime(task, to) !== null,
+    continuesAfter: !task.anyTime && nextTime(task, end) !== null,
   };
 }

@@ -1,13 +1,22 @@
+import type { RecentDays } from '@Planner/reminders/planWindow';
 import type { ScheduledAlarm } from '@Types/records';
 
 import { ALARM_PREFIX, alarmKey } from './keys';
 import { ignoreErrors, type KeyValue } from './keyValue';
 
-/** The next 50 rings, as stored. Nothing rings from these, so a full store never stops an alarm. */
+const RECENT_DAYS_KEY = 'recentDays';
+
+/** What the top-up stores. Nothing rings from these, so a full store never stops an alarm. */
 export class AlarmRows {
+  recentDays: RecentDays | undefined;
+  /** The next 50 rings. */
   private readonly rows = new Map<string, ScheduledAlarm>();
 
   constructor(private readonly store: KeyValue) {
+    ignoreErrors(() => {
+      const { days, leapDay } = JSON.parse(store.getString(RECENT_DAYS_KEY) ?? '') as RecentDays;
+      if ([leapDay, ...days].every(Number.isInteger)) this.recentDays = { days, leapDay };
+    });
     for (const key of store.getAllKeys()) {
       if (!key.startsWith(ALARM_PREFIX)) continue;
       ignoreErrors(() => {
@@ -15,6 +24,12 @@ export class AlarmRows {
         if (alarmKey(row.id) === key) this.rows.set(row.id, row);
       });
     }
+  }
+
+  saveRecentDays(recentDays: RecentDays): void {
+    if (recentDays === this.recentDays) return;
+    this.recentDays = recentDays;
+    ignoreErrors(() => this.store.set(RECENT_DAYS_KEY, JSON.stringify(recentDays)));
   }
 
   all(): ScheduledAlarm[] {

@@ -44,7 +44,7 @@ function withFaults(device, world, die) {
         await dieAt('acknowledgement');
       }),
   };
-  return new Proxy(own, { get: (_, name) => own[name] ?? device[name].bind(device) });
+  return new Proxy(own, { get: (_, name) => own[name] ?? device[name]?.bind(device) });
 }
 
 /** The real stores and top-up on one platform's phone, which can be switched off or flown. */

@@ -5,7 +5,7 @@ import type { OccurrenceRef } from '@Types/records';
 import type { Clock, Moment } from '@Types/time';
 
 import { JournalDelivery } from './JournalDelivery';
-import { RingEngine } from './RingEngine';
+import { RingEngine, type RingMemory } from './RingEngine';
 import { newTestPlan } from './testAlarm';
 
 export const GRANTED: PermissionState = {
@@ -30,6 +30,8 @@ export class InMemoryDevice implements AlarmDevice {
   permission = GRANTED;
   preferences: AlarmPreferences = DEFAULT_SETTINGS;
   readonly openSystemSetting = null;
+  /** False in a browser tab while another one rings. It then sounds and shows nothing. */
+  isRinger = true;
 
   private readonly alertListeners = new Set<(alerts: Alert[]) => void>();
   private reportedVersion = -1;
@@ -89,7 +91,7 @@ export class InMemoryDevice implements AlarmDevice {
 
   onAlerts(listener: (alerts: Alert[]) => void): () => void {
     this.alertListeners.add(listener);
-    listener(this.engine.alerts.shown());
+    listener(this.shown());
     return () => void this.alertListeners.delete(listener);
   }
 
@@ -119,17 +121,49 @@ export class InMemoryDevice implements AlarmDevice {
     return this.replacePlans([newTestPlan(this.clock.now())], []);
   }
 
+  async rearm(): Promise<void> {
+    this.run(() => {});
+  }
+
+  /** Becomes the one that rings, carrying on from where another left off. */
+  takeOver(memory: Partial<RingMemory>): void {
+    const { plans, journal } = this.engine;
+    this.engine = new RingEngine(memory);
+    this.engine.journal = journal;
+    const taskIds = this.engine.alerts.all().map(({ ring }) => ring.taskId);
+    this.engine.replace([...plans.values()], taskIds, this.clock.now());
+    this.setRinger(true);
+  }
+
+  standDown(): void {
+    this.setRinger(false);
+  }
+
+  get canRing(): boolean {
+    return this.isRinger && this.permission.canRing;
+  }
+
+  private setRinger(isRinger: boolean): void {
+    this.isRinger = isRinger;
+    this.reportedVersion = -1;
+    this.run(() => {});
+  }
+
+  private shown(): Alert[] {
+    return this.isRinger ? this.engine.shown : [];
+  }
+
   /** Steps before the work too, so that a change never swallows an alarm that is already due. */
   private run<Result>(work: (now: Moment) => Result): Result {
     const now = this.clock.now();
     this.engine.follow(now);
-    const step = () => (this.permission.canRing ? this.engine.step(now) : []);
+    const step = () => (this.canRing ? this.engine.step(now) : []);
     const posted = step();
     const result = work(now);
     this.onStep([...posted, ...step()]);
     if (this.reportedVersion !== this.engine.memoryVersion) {
       this.reportedVersion = this.engine.memoryVersion;
-      this.alertListeners.forEach((listener) => listener(this.engine.alerts.shown()));
+      this.alertListeners.forEach((listener) => listener(this.shown()));
     }
     return result;
   }

@@ -13,7 +13,6 @@ import { findSameRing, ringFor, visitRings } from './planRings';
 import { RungRings, type SavedRungRings } from './RungRings';
 
 export interface JournalEntry {
-  id: number;
   action: AlarmAction;
   /** The ring that a snooze owes. */
   snoozed: Ring | null;
@@ -50,7 +49,6 @@ export class RingEngine {
   private readonly nextByTask = new Map<string, Pending>();
   private queue: Pending[] = [];
   private last: Moment | undefined;
-  private entryCount = 0;
 
   constructor(memory: Partial<RingMemory> = {}) {
     this.rung = new RungRings(memory);
@@ -128,19 +126,19 @@ export class RingEngine {
     if (action === 'open') this.alerts.silence(ref);
     else this.alerts.withdraw(ref, now.instant);
     if (!ring && action !== 'open') return;
-    const base = { taskId: ref.taskId, occurrenceAt: ref.occurrenceAt, at: now.instant };
+    const { taskId, occurrenceAt } = ref;
+    const base = { taskId, occurrenceAt, at: now.instant, localAt: now.wall };
     const snoozedUntil = now.instant + snoozeMinutes * MS_PER_MINUTE;
     const snoozed = ring && { ...ring, kind: 'snooze' as const, leadMinutes: 0, snoozedUntil };
     this.journal.push({
-      id: ++this.entryCount,
       action: action === 'snooze' ? { ...base, action, snoozedUntil } : { ...base, action },
       snoozed: (action === 'snooze' && snoozed) || null,
     });
-    this.renew(ref.taskId, now);
+    this.renew(taskId, now);
   }
 
   acknowledge(entry: JournalEntry, now: Moment): void {
-    this.journal = this.journal.filter(({ id }) => id !== entry.id);
+    this.journal = this.journal.filter((each) => each !== entry);
     // A snooze may have rung meanwhile that the app, on saving it, found to be over.
     const ring = this.alerts.get(entry.action)?.ring;
     const plan = this.plans.get(entry.action.taskId);

@@ -11,6 +11,7 @@ export const TEST_DELAY_MS = 10_000;
 export const testPlan = (shownTime: WallTime, fireAt: Instant): AlarmPlan => ({
   taskId: TEST_TASK_ID,
   seriesId: TEST_TASK_ID,
+  // The top-up reads the time from this.
   version: String(fireAt),
   groups: [
     {

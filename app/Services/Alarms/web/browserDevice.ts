@@ -1,15 +1,15 @@
 import { MS_PER_HOUR } from '@Planner/time';
-import { ignoreErrors, type KeyValue } from '@Services/Storage/keyValue';
+import type { KeyValue } from '@Services/Storage/keyValue';
 import type { AlarmDevice } from '@Types/alarms';
 import type { PermissionState } from '@Types/permissions';
 import type { Clock } from '@Types/time';
 
 import { GRANTED, InMemoryDevice } from '../shared/InMemoryDevice';
-import { RingEngine, type RingMemory } from '../shared/RingEngine';
+import { RingEngine } from '../shared/RingEngine';
 import { Bell } from './Bell';
+import { ringInOneTab } from './oneTab';
+import { readMemory, writeMemory } from './ringMemory';
 import { SystemNotifications } from './SystemNotifications';
-
-const MEMORY_KEY = 'memory';
 
 /** The page rings by itself, so only a refusal turns alarms off. */
 function browserPermission(): PermissionState {
@@ -22,6 +22,8 @@ function browserPermission(): PermissionState {
 }
 
 class BrowserScheduler extends InMemoryDevice {
+  /** A page rings only while it is open, and then it tops up every minute. */
+  readonly planDays = 0;
   override permission = browserPermission();
 
   override async permissionState(): Promise<PermissionState> {
@@ -38,34 +40,31 @@ class BrowserScheduler extends InMemoryDevice {
   }
 }
 
-/** What has rung is kept, so that a reload neither rings it again nor loses its card. */
-function restoredEngine(store: KeyValue): RingEngine {
-  let engine = new RingEngine();
-  ignoreErrors(() => {
-    engine = new RingEngine(JSON.parse(store.getString(MEMORY_KEY) ?? '') as RingMemory);
-  });
-  return engine;
-}
-
 /** The in-memory scheduler on real timers. It rings for as long as the page is open. */
 export function createBrowserDevice(clock: Clock, store: KeyValue): AlarmDevice {
   const bell = new Bell();
   const outside = new SystemNotifications((alert) => void device.answer(alert, 'open'));
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const device: BrowserScheduler = new BrowserScheduler(clock, restoredEngine(store), (posted) => {
+  const engine = new RingEngine(readMemory(store));
+  const device: BrowserScheduler = new BrowserScheduler(clock, engine, (posted) => {
     if (posted.length > 0) bell.chime(device.preferences);
-    outside.post(posted);
+    outside.post(posted, clock.now());
     clearTimeout(timer);
     const { wakeAt } = device.engine;
-    if (wakeAt === null || !device.permission.canRing) return;
+    if (wakeAt === null || !device.canRing) return;
     // A timer overflows after 24 days, so a long wait is taken in steps.
     const wait = Math.min(wakeAt - clock.now().instant, MS_PER_HOUR);
     timer = setTimeout(() => device.catchUp().catch(console.warn), wait);
   });
 
+  device.isRinger = ringInOneTab({
+    start: () => device.takeOver(readMemory(store)),
+    stop: () => device.standDown(),
+  });
+
   device.onAlerts((alerts) => {
-    ignoreErrors(() => store.set(MEMORY_KEY, JSON.stringify(device.engine.memory())));
+    if (device.isRinger) writeMemory(store, device.engine.memory());
     outside.keepOnly(alerts);
     if (alerts.some((alert) => alert.takesScreen)) bell.keepRinging(() => device.preferences);
     else bell.stop();
