@@ -14,7 +14,8 @@ export class App {
   tap = (name, within) => this.press(this.button(name, within));
   tab = (name) => this.press(this.page.getByTestId(`tab-${name}`));
   text = (text) => this.page.getByText(text).filter({ visible: true });
-  rows = (text = '') => this.page.getByTestId('occurrence-row').filter({ hasText: text });
+  rows = (text = '') =>
+    this.page.getByTestId('occurrence-row').filter({ hasText: text, visible: true });
   day = (date) => this.page.getByTestId(`day-${date}`);
   stat = (name) => this.page.getByTestId(`stat-${name}`);
   field = (label) => this.page.getByLabel(label, { exact: true }).and(this.page.locator('input'));

@@ -1,23 +1,30 @@
-import { type ReactElement, useCallback, useRef } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactElement, type Ref, useCallback, useMemo } from 'react';
+import { type FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { usePlanner } from '@Hooks/usePlanner';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useFormats } from '@Hooks/useTheme';
-import { type Occurrence, refOf } from '@Planner/occurrences';
-import { refKey } from '@Planner/occurrences/states';
-import { statusWords, timeWords } from '@Planner/text/wording';
+import { isDone, isPastDue, refOf, statusOf } from '@Planner/occurrences';
+import { dueWords } from '@Planner/text/wording';
 import { dayOf } from '@Planner/time';
-import type { OccurrenceRef } from '@Types/records';
+import { planner } from '@Stores/planner';
 import type { Day } from '@Types/time';
 import { capitalised } from '@Utils/text';
 
+import { useColourName } from '../Colours/useColourName';
+import { attempt } from '../Toasts/toast';
+import { layout } from '../ui/layout';
 import { useContentPadding } from '../ui/Screen';
-import { type Heading, ListHeading } from './ListHeading';
-import { OccurrenceRow } from './OccurrenceRow';
+import { deleteRow } from './deleting';
+import { openLater } from './LaterSheet';
+import { DoneFoldLine, ListHeading } from './ListHeading';
+import { isRow, keyOf, type ListItem, type Row, rowKey } from './listItems';
+import { OccurrenceRow, type RowActions } from './OccurrenceRow';
 import { ReorderingList } from './ReorderingList';
+import { SlidingRow, useRowSwipe } from './RowSwipe';
 
-export type ListItem = Heading | (Occurrence & { earlier?: number });
+export type { ListItem };
 
 interface Props {
   items: readonly ListItem[];
@@ -30,75 +37,97 @@ interface Props {
   footer?: ReactElement | null;
   /** False where a sideways swipe means something else. A long press still opens Later. */
   swipes?: boolean;
+  under?: 'tabs' | 'nothing';
+  /** Called once a tick or an untick has been saved. */
+  onToggled?: (row: Row) => void;
+  ref?: Ref<FlatList<ListItem>>;
   testID?: string;
 }
 
 /** The least that a row takes, with its margin. */
 const ROW_HEIGHT = 76;
 
-/** Keys in order of first appearance, so that a new day refills the rows that are already drawn. */
-function useRowKeys(firstDay: Day) {
-  const given = useRef({ firstDay, keys: new Map<string, string>() });
-  return useCallback(
-    (item: ListItem) => {
-      if (given.current.firstDay !== firstDay) given.current = { firstDay, keys: new Map() };
-      const { keys } = given.current;
-      const name = 'heading' in item ? item.heading : refKey(refOf(item));
-      const key = keys.get(name) ?? String(keys.size);
-      keys.set(name, key);
-      return key;
-    },
-    [firstDay],
+/** A late tick can take a row off its list, so it offers Undo. */
+function toggle(row: Row): boolean {
+  const undoable = isPastDue(statusOf(row, planner().store.getState().now));
+  return attempt(() =>
+    isDone(row) ? planner().markOpen(refOf(row)) : planner().markDone(refOf(row), { undoable }),
   );
 }
 
-/** The virtualised list of task cards that Today, Calendar and Analytics share. */
+/** The virtualised list of task cards that every screen shares. */
 export function OccurrenceList(props: Props) {
-  const { items, firstDay, lastDay = firstDay, top, header, footer, testID } = props;
+  const { items, firstDay, lastDay = firstDay, top, header, footer, onToggled } = props;
   const navigation = useStackNavigation();
   const formats = useFormats();
-  const now = usePlanner((state) => state.now);
-  const padding = useContentPadding('tabs');
-  const open = useCallback(
-    (ref: OccurrenceRef) => navigation.navigate('TaskEditor', { ref }),
-    [navigation],
-  );
-
+  const nameOf = useColourName();
+  const today = usePlanner((state) => state.now.day);
+  const padding = useContentPadding(props.under ?? 'tabs');
+  const { gesture, touch, offset, swipedKey } = useRowSwipe(props.swipes ?? true);
   const onScreen = Math.max(Math.ceil((useWindowDimensions().height - top) / ROW_HEIGHT), 2);
-  const keyOf = useRowKeys(firstDay);
+
+  const actions = useMemo(
+    (): RowActions => ({
+      touch,
+      open: (row) => navigation.navigate('TaskEditor', { ref: refOf(row) }),
+      toggle: (row) => toggle(row) && onToggled?.(row),
+      later: openLater,
+      remove: deleteRow,
+    }),
+    [navigation, onToggled, touch],
+  );
 
   const renderItem = useCallback(
     ({ item }: { item: ListItem }) => {
-      if ('heading' in item) return <ListHeading {...item} />;
-      const namedDay = Math.min(Math.max(dayOf(item.dueAt), firstDay), lastDay);
+      if (!isRow(item)) {
+        return 'heading' in item ? <ListHeading {...item} /> : <DoneFoldLine {...item} />;
+      }
+      const listedDay = Math.min(Math.max(dayOf(item.dueAt), firstDay), lastDay);
+      const time = capitalised(dueWords(item, item.namesDay ? today : listedDay, today, formats));
+      const card = { row: item, time, colourName: nameOf(item.task.colour), formats, actions };
+      const isSwiped = swipedKey !== null && swipedKey === rowKey(item);
       return (
-        <OccurrenceRow
-          occurrence={item}
-          time={capitalised(timeWords(item.dueAt, namedDay, now.day, formats))}
-          status={statusWords(item, now, formats)}
-          onOpen={open}
-        />
+        <>
+          <OccurrenceRow {...card} isHidden={isSwiped} />
+          {isSwiped && (
+            <SlidingRow offset={offset} canPostpone={!isDone(item)}>
+              <OccurrenceRow {...card} isCopy />
+            </SlidingRow>
+          )}
+        </>
       );
     },
-    [firstDay, lastDay, now, formats, open],
+    [firstDay, lastDay, today, formats, nameOf, actions, swipedKey, offset],
   );
 
   return (
-    <ReorderingList
-      testID={testID}
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      initialNumToRender={onScreen}
-      maxToRenderPerBatch={4}
-      windowSize={3}
-      removeClippedSubviews={false}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={[styles.grow, padding]}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.grow}
-    />
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        collapsable={false}
+        style={layout.fill}
+        onStartShouldSetResponderCapture={() => {
+          touch(null);
+          return false;
+        }}
+      >
+        <ReorderingList
+          ref={props.ref}
+          testID={props.testID}
+          data={items}
+          keyExtractor={keyOf}
+          renderItem={renderItem}
+          initialNumToRender={onScreen}
+          maxToRenderPerBatch={4}
+          windowSize={3}
+          removeClippedSubviews={false}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={[styles.grow, padding]}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          ListFooterComponentStyle={styles.grow}
+        />
+      </View>
+    </GestureDetector>
   );
 }
 

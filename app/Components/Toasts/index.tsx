@@ -48,19 +48,16 @@ function Flash({ message }: MessageComponentProps) {
 export function Toasts() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const undoable = usePlanner((state) => state.undoable);
+  const undoMessage = usePlanner((state) => state.undoMessage);
   const isHidden = usePlanner(isRinging);
-  const [first] = undoable;
   return (
     <View style={[styles.toasts, { bottom: bottom + TAB_BAR_ROOM }, isHidden && styles.hidden]}>
       <View>
         <FlashMessage position="bottom" animated={false} MessageComponent={Flash} />
       </View>
-      {first !== undefined && (
+      {undoMessage !== null && (
         <Toast
-          text={
-            undoable.length === 1 ? first : `${undoable.at(-1)} and ${undoable.length - 1} more`
-          }
+          text={undoMessage}
           after={
             <AppPressable style={layout.centre} onPress={() => attempt(planner().undo)}>
               <AppText strong colour={dark.accentText}>

@@ -9,12 +9,14 @@ import { AppText } from './AppText';
 interface Props extends AppPressableProps {
   label: string;
   size?: 'body' | 'title';
+  maxScale?: number;
   kind?: 'primary' | 'plain' | 'danger';
   /** A task's colours, in place of those of `kind`. */
   colours?: { fill: string; onFill: string };
 }
 
-export function Button({ label, size, kind = 'primary', colours, style, ...rest }: Props) {
+export function Button(props: Props) {
+  const { label, size, maxScale, kind = 'primary', colours, style, ...rest } = props;
   const theme = useTheme();
   const { fill, onFill } =
     colours ??
@@ -25,7 +27,7 @@ export function Button({ label, size, kind = 'primary', colours, style, ...rest 
     }[kind];
   return (
     <AppPressable style={[styles.button, { backgroundColor: fill }, style]} {...rest}>
-      <AppText size={size} strong centred colour={onFill}>
+      <AppText size={size} maxScale={maxScale} strong centred colour={onFill}>
         {label}
       </AppText>
     </AppPressable>

@@ -4,28 +4,42 @@ import { insertSorted } from '@Utils/sorted';
 
 import {
   byDueTime,
+  isDone,
   type Occurrence,
   occurrencesByDay,
   type Status,
   statusOf,
 } from '../occurrences';
-import { backlogOf, rescheduledOf, tickedBetween } from '../occurrences/open';
+import { backlogOf, comingUp, overdueOf, rescheduledOf, tickedBetween } from '../occurrences/open';
+import { timesPerDay } from '../recurrence';
 import type { TaskHistory } from '../tasks/TaskHistory';
 import type { TaskIndex } from '../tasks/TaskIndex';
 import { dayOf } from '../time';
+
+/** A task that is due on this many of the next 7 days is listed once. */
+const MOST_DAYS = 4;
+/** How many of a series' earlier overdue occurrences are listed at a time. */
+const EARLIER_LIMIT = 100;
 
 export interface OverdueRow extends Occurrence {
   /** How many more of its series are overdue. */
   earlier: number;
 }
 
-/** An occurrence is in one of these lists only. */
+/** A repeat that is being skipped, and its first occurrence afterwards. */
+export interface Skipping {
+  until: Day;
+  next: Occurrence;
+}
+
+/** An occurrence is in only one of `overdue`, `today` and `upcoming`. */
 export interface Agenda {
   day: Day;
   overdue: OverdueRow[];
   today: Occurrence[];
   /** Tomorrow and the six days after. */
   upcoming: Occurrence[][];
+  skipping: Skipping[];
 }
 
 /** The tasks that can be on the agenda. Finished one-offs of other weeks are not among them. */
@@ -53,7 +67,23 @@ export function agendaOf(histories: readonly TaskHistory[], now: Moment): Agenda
       if (dayOf(occurrence.dueAt) < now.day) insertSorted(today, occurrence, byDueTime);
     }
   }
-  return { day: now.day, overdue: overdueRows(histories, now), today, upcoming };
+  const overdue = overdueRows(histories, now);
+  return { day: now.day, overdue, today, upcoming, skipping: skippingRepeats(histories, now) };
+}
+
+function skippingRepeats(histories: readonly TaskHistory[], now: Moment): Skipping[] {
+  const bySeries = new Map<string, Skipping>();
+  for (const history of histories) {
+    const { seriesId, skipUntil: until } = history.task;
+    if (until === null || until < now.day) continue;
+    // A skip that starts later leaves occurrences before it, which are listed as usual.
+    const next = comingUp(history, now, UPCOMING_DAYS * timesPerDay(history.task)).find(
+      (each) => dayOf(each.dueAt) > until,
+    );
+    const other = bySeries.get(seriesId)?.next;
+    if (next && !(other && other.dueAt < next.dueAt)) bySeries.set(seriesId, { until, next });
+  }
+  return [...bySeries.values()].sort((a, b) => byDueTime(a.next, b.next));
 }
 
 /** One row per series: its latest overdue occurrence. */
@@ -70,4 +100,42 @@ function overdueRows(histories: readonly TaskHistory[], now: Moment): OverdueRow
     bySeries.set(history.task.seriesId, { ...last, earlier: count + (other ? other.earlier : -1) });
   }
   return [...bySeries.values()].sort(byDueTime);
+}
+
+const isSame = (a: Occurrence, b: Occurrence) =>
+  a.task.id === b.task.id && a.occurrenceAt === b.occurrenceAt;
+
+/** What an overdue row's "+6 earlier" stands for, latest first. */
+export const earlierThan = (taskIndex: TaskIndex, row: Occurrence, now: Moment): Occurrence[] =>
+  overdueOf(taskIndex, row.task.seriesId, now, EARLIER_LIMIT).filter((each) => !isSame(each, row));
+
+/**
+ * The next 7 days, arranged so that one-offs stand out. A task that comes most days is given by its
+ * next occurrence alone, apart from any that was moved, renamed or snoozed.
+ */
+export function weekAhead({ upcoming, skipping }: Agenda) {
+  const dayCounts = new Map<string, number>();
+  for (const due of upcoming) {
+    for (const id of new Set(due.map(({ task }) => task.seriesId))) {
+      dayCounts.set(id, (dayCounts.get(id) ?? 0) + 1);
+    }
+  }
+  const done: Occurrence[] = [];
+  const routines = new Map<string, Occurrence>();
+  const days = upcoming.map((due) => {
+    const listed: Occurrence[] = [];
+    for (const each of due) {
+      const { seriesId } = each.task;
+      const isRoutine = !each.state && (dayCounts.get(seriesId) ?? 0) >= MOST_DAYS;
+      if (isDone(each)) done.push(each);
+      else if (isRoutine) routines.set(seriesId, routines.get(seriesId) ?? each);
+      else listed.push(each);
+    }
+    return listed.filter((each) => !skipping.some(({ next }) => isSame(next, each)));
+  });
+  for (const { next } of skipping) {
+    const first = routines.get(next.task.seriesId);
+    if (first && isSame(first, next)) routines.delete(next.task.seriesId);
+  }
+  return { days, routines: [...routines.values()], skipping, done };
 }

@@ -1,7 +1,7 @@
 import type { Day, Instant, Moment, WallTime } from '@Types/time';
 import { counted } from '@Utils/text';
 
-import { effectiveAt, type Occurrence, statusOf } from '../occurrences';
+import { effectiveAt, isAnyTime, type Occurrence, statusOf, tickTimeOf } from '../occurrences';
 import { dayOf, MINUTES_PER_DAY, monthOf, MS_PER_MINUTE, yearOf } from '../time';
 import { toWall } from '../time/zone';
 import type { Formats } from './formats';
@@ -34,6 +34,13 @@ export function timeWords(time: WallTime, knownDay: Day, today: Day, formats: Fo
   return dayOf(time) === knownDay ? clock : `${nearDayWords(dayOf(time), today, formats)} ${clock}`;
 }
 
+/** As `timeWords`, but "any time" or "tomorrow, any time" for an occurrence with no hour. */
+export function dueWords(due: Occurrence, knownDay: Day, today: Day, formats: Formats): string {
+  if (!isAnyTime(due)) return timeWords(due.dueAt, knownDay, today, formats);
+  const day = dayOf(due.dueAt);
+  return day === knownDay ? 'any time' : `${nearDayWords(day, today, formats)}, any time`;
+}
+
 /** "in 25 min", "in 4 h 10 min", "in 8 days" */
 function countdownWords(at: Instant, now: Moment): string {
   const minutes = Math.max(Math.ceil((at - now.instant) / MS_PER_MINUTE), 1);
@@ -60,20 +67,23 @@ function latenessWords(minutes: number): string {
 
 export function statusWords(occurrence: Occurrence, now: Moment, formats: Formats): string {
   const at = effectiveAt(occurrence, now.zone);
-  const completedAt = occurrence.state?.completedAt ?? null;
-  const clock = (instant: Instant, knownDay: Day) =>
-    timeWords(toWall(instant, now.zone), knownDay, now.day, formats);
+  const dueDay = dayOf(occurrence.dueAt);
+  const clock = (time: WallTime, knownDay: Day) => timeWords(time, knownDay, now.day, formats);
   switch (statusOf(occurrence, now)) {
     case 'upcoming':
-      return countdownWords(at, now);
+      if (!isAnyTime(occurrence)) return countdownWords(at, now);
+      return `due ${NEAR_DAYS[dueDay - now.day] ?? `in ${counted(dueDay - now.day, 'day')}`}`;
     case 'snoozed':
-      return `Snoozed until ${clock(at, now.day)}`;
+      return `Snoozed until ${clock(toWall(at, now.zone), now.day)}`;
     case 'overdue':
+      if (isAnyTime(occurrence)) return dueDay < now.day ? 'Overdue' : 'due today';
       return latenessWords(Math.floor((now.instant - at) / MS_PER_MINUTE));
     case 'missed':
       return 'Missed';
-    case 'done':
-      return completedAt === null ? 'Done' : `Done ${clock(completedAt, dayOf(occurrence.dueAt))}`;
+    case 'done': {
+      const tickedAt = tickTimeOf(occurrence, now.zone);
+      return tickedAt === null ? 'Done' : `Done ${clock(tickedAt, dueDay)}`;
+    }
     case 'skipped':
       return 'Skipped';
     case 'inactive':

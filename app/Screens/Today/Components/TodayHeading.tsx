@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ColourFilterButton } from '@Components/Colours/ColourFilter';
+import { SearchButton } from '@Components/Search/SearchButton';
 import { AppText } from '@Components/ui/AppText';
-import { Count } from '@Components/ui/Count';
 import { layout } from '@Components/ui/layout';
 import { useFormats } from '@Hooks/useTheme';
 import { longDayWords } from '@Planner/text/wording';
@@ -17,33 +16,33 @@ interface Props {
   done: number;
 }
 
-export const TodayHeading = memo(function TodayHeading({ day, toDo, done }: Props) {
+// One element, so that a tick does not draw the buttons again.
+const BUTTONS = (
+  <>
+    <SearchButton />
+    <ColourFilterButton />
+    <ThemeSwitch />
+  </>
+);
+
+export function TodayHeading({ day, toDo, done }: Props) {
   const formats = useFormats();
   return (
     <View style={[layout.gutters, styles.heading]}>
       <View style={layout.tight}>
-        <AppText size="heading" tone="muted" maxScale={1.4} style={styles.word}>
-          Today
+        <AppText size="small" tone="muted" maxScale={1.1} numberOfLines={1} style={styles.counts}>
+          {toDo + done > 0 ? `${toDo} to do · ${done} done` : 'Nothing to do'}
         </AppText>
-        <ColourFilterButton />
-        <ThemeSwitch />
+        {BUTTONS}
       </View>
-      <View style={layout.spread}>
-        <AppText role="heading" size="display" maxScale={1.4}>
-          {longDayWords(day, day, formats)}
-        </AppText>
-        {toDo + done > 0 && (
-          <View style={layout.legend}>
-            <Count value={toDo} label="to do" tone="accentText" />
-            <Count value={done} label="done" tone="success" />
-          </View>
-        )}
-      </View>
+      <AppText role="heading" size="display" maxScale={1.15} numberOfLines={1}>
+        {longDayWords(day, day, formats)}
+      </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  heading: { paddingBottom: 8 },
-  word: { flex: 1, alignSelf: 'flex-end' },
+  heading: { paddingBottom: 4 },
+  counts: { flex: 1, alignSelf: 'flex-end', paddingBottom: 2 },
 });
