@@ -82,17 +82,22 @@ for (const [width, textSize] of [
   });
 }
 
-test('rows fade in, unless motion is reduced', async ({ app, page }) => {
+test('toasts fade in, unless motion is reduced', async ({ app, page }) => {
   const animations = () =>
-    app.rows().evaluate((row) => {
-      const names = [];
-      for (let at = row; at; at = at.parentElement) names.push(getComputedStyle(at).animationName);
-      return names.filter((name) => name !== 'none').length;
-    });
+    app
+      .text(/Pay rent/)
+      .last()
+      .evaluate((toast) => {
+        const names = [];
+        for (let at = toast; at; at = at.parentElement)
+          names.push(getComputedStyle(at).animationName);
+        return names.filter((name) => name !== 'none').length;
+      });
   await app.open();
   await app.add('Pay rent');
   expect(await animations()).toBe(0);
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await app.reload();
+  await app.add('Pay rent again');
   await expect.poll(animations).toBe(1);
 });

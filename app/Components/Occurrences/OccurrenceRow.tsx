@@ -6,8 +6,8 @@ import { usePlanner } from '@Hooks/usePlanner';
 import { useTheme } from '@Hooks/useTheme';
 import { isAnyTime, isDone, statusOf, titleOf } from '@Planner/occurrences';
 import { isRepeating, repeatOf } from '@Planner/recurrence';
-import { statusWords } from '@Planner/text/wording';
 import type { Formats } from '@Planner/text/formats';
+import { statusWords } from '@Planner/text/wording';
 
 import { AppPressable } from '../ui/AppPressable';
 import { Icon } from '../ui/Icon';

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 
 interface Props extends AppPressableProps {
   label: string;
-  size?: 'body' | 'title';
+  size?: 'small' | 'body' | 'title';
   maxScale?: number;
   kind?: 'primary' | 'plain' | 'danger';
   /** A task's colours, in place of those of `kind`. */

@@ -1,23 +1,21 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
+import { laterFor } from '@Components/Notifications/laterFor';
 import { attempt, toastFailure } from '@Components/Toasts/toast';
-import { AppText } from '@Components/ui/AppText';
 import { Button } from '@Components/ui/Button';
 import { Card } from '@Components/ui/Card';
-import { Icon } from '@Components/ui/Icon';
-import { layout } from '@Components/ui/layout';
 import { Notice } from '@Components/ui/Notice';
 import { Screen, useContentPadding } from '@Components/ui/Screen';
 import { usePlanner } from '@Hooks/usePlanner';
-import { useFormats, useTheme, useTints } from '@Hooks/useTheme';
+import { useTheme, useTints } from '@Hooks/useTheme';
 import { refKey } from '@Planner/occurrences/states';
-import { longDayWords } from '@Planner/text/wording';
-import { dayOf } from '@Planner/time';
 import { planner } from '@Stores/planner';
 import type { AlarmAction, Alert } from '@Types/alarms';
 import { messageOf } from '@Utils/text';
+
+import { AlarmFace } from './Components/AlarmFace';
 
 const silence = (alerts: Alert[]) =>
   Promise.all(alerts.map((alert) => planner().device.silence(alert)));
@@ -25,12 +23,11 @@ const silence = (alerts: Alert[]) =>
 /** The alarms that are ringing, one at a time. */
 export function AlarmScreen() {
   const theme = useTheme();
-  const formats = useFormats();
   const padding = useContentPadding('nothing');
-  const today = usePlanner((state) => state.now.day);
   const snoozeMinutes = usePlanner((state) => state.settings.snoozeMinutes);
   const ringing = usePlanner((state) => state.alerts).filter((each) => each.takesScreen);
-  const [alert, ...others] = ringing;
+  const alert = ringing.find((each) => each.turnStartedAt !== null) ?? ringing[0];
+  const others = ringing.filter((each) => each !== alert);
   const { fill, onFill } = useTints(alert?.colour);
   // Counted against the most that have rung together, so that an answer gives "2 of 3".
   const [total, setTotal] = useState(ringing.length);
@@ -57,79 +54,50 @@ export function AlarmScreen() {
       toastFailure(error);
     }
   };
-  const outlined = { fill, onFill };
+  const later = laterFor(alert);
+  const look = { size: 'title', maxScale: 1.2, colours: { fill, onFill } } as const;
+  const outlined = [styles.outlined, { borderColor: onFill }];
 
   return (
     <Screen ground={fill}>
       <StatusBar style={onFill === theme.ink ? 'dark' : 'light'} />
-      <ScrollView
-        key={refKey(alert)}
-        testID="alarm-screen"
-        contentContainerStyle={[styles.content, padding]}
-      >
-        <View role="alert" style={[layout.centre, styles.face]}>
-          {total > 1 && (
-            <AppText strong colour={onFill}>
-              {total - others.length} of {total}
-            </AppText>
-          )}
-          <View style={[layout.centre, styles.tile, { backgroundColor: onFill }]}>
-            <Icon name="alarm" size={42} colour={fill} />
-          </View>
-          <AppText size="clock" strong centred colour={onFill} maxScale={1}>
-            {formats.time(alert.dueAt)}
-          </AppText>
-          <AppText size="heading" centred colour={onFill}>
-            {longDayWords(dayOf(alert.dueAt), today, formats)}
-          </AppText>
-          <AppText
-            role="heading"
-            size="figure"
-            strong
-            centred
-            colour={onFill}
-            maxScale={1.3}
-            numberOfLines={4}
-            style={styles.title}
-          >
-            {alert.title}
-          </AppText>
-        </View>
+      {/* The key gives the next alarm buttons of its own, which a double tap does not reach. */}
+      <View key={refKey(alert)} testID="alarm-screen" style={[styles.content, padding]}>
+        <AlarmFace
+          alert={alert}
+          position={total > 1 ? `${total - others.length} of ${total}` : null}
+        />
         {failure !== null && (
           <Card>
             <Notice text={failure} />
           </Card>
         )}
         <Button
-          size="title"
+          {...look}
           label="Done"
           colours={{ fill: onFill, onFill: onFill === theme.ink ? theme.white : theme.ink }}
           onPress={() => answer('done')}
-          style={styles.button}
+          style={styles.done}
         />
-        <Button
-          size="title"
-          label={`Snooze ${snoozeMinutes} min`}
-          colours={outlined}
-          onPress={() => answer('snooze')}
-          style={[styles.button, { borderWidth: 2, borderColor: onFill }]}
-        />
-        <Button
-          size="title"
-          label="Open"
-          colours={outlined}
-          onPress={() => answer('open')}
-          style={styles.button}
-        />
-      </ScrollView>
+        <View style={styles.pair}>
+          <Button
+            {...look}
+            label={`Snooze ${snoozeMinutes} min`}
+            onPress={() => answer('snooze')}
+            style={outlined}
+          />
+          {later && <Button {...look} label="Later" onPress={later} style={outlined} />}
+        </View>
+        <Button {...look} label="Open" onPress={() => answer('open')} style={styles.open} />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 14 },
-  face: { flexGrow: 1, gap: 4, paddingVertical: 12 },
-  tile: { width: 80, height: 80, marginVertical: 16, borderRadius: 24 },
-  title: { marginTop: 24, maxWidth: '100%' },
-  button: { minHeight: 66, marginHorizontal: 8 },
+  content: { flex: 1, gap: 12 },
+  done: { minHeight: 66 },
+  pair: { flexDirection: 'row', gap: 12 },
+  outlined: { flexGrow: 1, flexShrink: 1, minHeight: 66, paddingHorizontal: 8, borderWidth: 2 },
+  open: { minHeight: 60 },
 });

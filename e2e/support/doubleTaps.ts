@@ -1,0 +1,160 @@
+/** Runs in the page, where two taps can be timed exactly. Its tools are on `window.taps`. */
+function installTools() {
+  const CONTROLS = 'button, [role=checkbox], [role=switch], [role=radio], [role=tab]';
+  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  const nameOf = (control) => control.ariaLabel ?? control.textContent;
+  const plain = (text) => text.replace(/“.*”/, '').replace(/\d+/g, '#');
+  const top = () => [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+  const wait = (ms) => new Promise((done) => setTimeout(done, ms));
+
+  /** Controls of one kind, such as the days of a month, share a key. */
+  function keyOf(control) {
+    const row = control.closest('[data-testid=occurrence-row], [data-testid=search-result]');
+    const inRow = row ? [...row.querySelectorAll(CONTROLS)] : [];
+    const kind = row
+      ? `row control ${inRow.indexOf(control)} of ${inRow.length}`
+      : plain(control.dataset.testid ?? nameOf(control));
+    return `${plain(top().ariaLabel ?? '')}: ${kind}`;
+  }
+
+  const controls = () =>
+    [...top().querySelectorAll(CONTROLS)].filter((each) => isShown(each) && !each.disabled);
+
+  /** Tasks, states and settings. What is armed follows from those, a little later. */
+  const records = () =>
+    Object.fromEntries(
+      Object.entries(localStorage).filter(([key]) => /\/(task|state|history)|settings/.test(key)),
+    );
+  const changed = (before, after) =>
+    Object.keys({ ...before, ...after }).filter((key) => before[key] !== after[key]);
+
+  function tap(x, y) {
+    const target = document.elementFromPoint(x, y);
+    const click = { bubbles: true, detail: 1, clientX: x, clientY: y };
+    if (!target.matches('input')) target.dispatchEvent(new PointerEvent('click', click));
+    return target.closest(CONTROLS);
+  }
+
+  function find(key) {
+    const control = controls().find((each) => keyOf(each) === key);
+    control?.scrollIntoView({ block: 'center' });
+    return control;
+  }
+
+  async function doubleTap(key) {
+    const control = find(key);
+    if (!control) return null;
+    const { x, y, width, height } = control.getBoundingClientRect();
+    const point = [x + width / 2, y + height / 2];
+    const [start, name] = [records(), nameOf(control)];
+    const first = tap(...point);
+    await Promise.resolve();
+    const drawnAt = performance.now();
+    await wait(150);
+    const between = records();
+    const gap = performance.now() - drawnAt;
+    const second = tap(...point);
+    await wait(30);
+    // A second tap on the same control may change the same records again.
+    const isSame = second === first && second !== null && nameOf(second) === name;
+    const own = changed(start, between);
+    const strays = changed(between, records()).filter((each) => !(isSame && own.includes(each)));
+    return { gap, strays, wrote: own.length + strays.length > 0 };
+  }
+
+  window.taps = {
+    doubleTap,
+    open: (key) => find(key).click(),
+    view: () => ({
+      keys: [...new Set(controls().map(keyOf))],
+      isSheet: top() !== document.body,
+      heading: plain([...document.querySelectorAll('h1')].find(isShown)?.textContent ?? ''),
+      // A sheet starts below the window, and slides up.
+      firstY: controls()[0]?.getBoundingClientRect().y,
+    }),
+  };
+}
+
+/** A gap this long means that the machine was busy, and the two taps were no double tap. */
+const SLOW_MS = 400;
+const DEPTH = 2;
+
+/**
+ * Double-taps each kind of control on the screen that `reach` leads to, and in every sheet and
+ * folded part that opens from it. Gives the keys tried, and each second tap that changed a record.
+ */
+export async function doubleTapEverything(app, reach) {
+  const { page } = app;
+  await page.addInitScript(installTools);
+  const saved = await page.evaluate(() => ({ at: Date.now(), items: { ...localStorage } }));
+  const [tried, faults] = [new Set(), []];
+
+  async function viewAtRest() {
+    for (let before; ;) {
+      const view = await page.evaluate(async () => {
+        await new Promise((done) => setTimeout(done, 40));
+        return window.taps.view();
+      });
+      const isSeated = !view.isSheet || !(view.firstY > page.viewportSize().height - 48);
+      if (isSeated && JSON.stringify(view) === before) return view;
+      before = JSON.stringify(view);
+    }
+  }
+
+  async function restart(path) {
+    // From a page without the app, which would write again.
+    await page.goto('/metadata.json');
+    await page.evaluate((items) => {
+      localStorage.clear();
+      Object.assign(localStorage, items);
+    }, saved.items);
+    await page.clock.setSystemTime(saved.at);
+    await page.goto('/');
+    await page.getByTestId('tab-today').waitFor();
+    await reach();
+    for (const key of path) {
+      await viewAtRest();
+      await page.evaluate((each) => window.taps.open(each), key);
+    }
+    return viewAtRest();
+  }
+
+  const paths = [[]];
+  const queued = new Set();
+  for (const path of paths) {
+    const home = await restart(path);
+    const isHome = (view) => view.keys.join() === home.keys.join();
+    const keys = home.keys.filter((key) => !tried.has(key));
+    for (const key of keys) queued.add(key);
+    let isDisturbed = false;
+    for (const key of keys) {
+      let result;
+      do {
+        if (isDisturbed) await restart(path);
+        await app.pause();
+        result = await page.evaluate((each) => window.taps.doubleTap(each), key);
+        isDisturbed = true;
+      } while (result?.gap > SLOW_MS);
+      if (!result) throw new Error(`"${key}" is gone`);
+      tried.add(key);
+      faults.push(...result.strays.map((record) => `${key} changed ${record}`));
+
+      let view = await viewAtRest();
+      const isNew = view.keys.some((each) => !queued.has(each));
+      if (
+        isNew &&
+        path.length < DEPTH &&
+        (view.isSheet || (!home.isSheet && view.heading === home.heading))
+      ) {
+        for (const each of view.keys) queued.add(each);
+        paths.push([...path, key]);
+      }
+      if (view.isSheet && !home.isSheet) {
+        await page.keyboard.press('Escape');
+        view = await viewAtRest();
+      }
+      isDisturbed = result.wrote || !isHome(view);
+    }
+  }
+  return { tried: [...tried], faults };
+}
