@@ -45,7 +45,6 @@ for (const [name, reach] of Object.entries(SCREENS)) {
   test(`on ${name}, no double tap changes a second record`, async ({ app }) => {
     test.setTimeout(400_000);
     const { tried, faults } = await doubleTapEverything(app, () => reach(app));
-    console.log(name, tried.length, tried.join(' | '));
     expect(tried.length).toBeGreaterThan(1);
     expect(faults).toEqual([]);
   });

@@ -23,7 +23,7 @@ function installTools() {
   /** Tasks, states and settings. What is armed follows from those, a little later. */
   const records = () =>
     Object.fromEntries(
-      Object.entries(localStorage).filter(([key]) => /\/(task|state|history)|settings/.test(key)),
+      Object.entries(localStorage).filter(([key]) => /\/task\/|\/settings$/.test(key)),
     );
   const changed = (before, after) =>
     Object.keys({ ...before, ...after }).filter((key) => before[key] !== after[key]);
