@@ -1,118 +1,201 @@
-import { firstRingOf, isOverruled, overridesOf, scheduleFromForm } from '@Planner/editing/capture';
-import { findOccurrence } from '@Planner/occurrences';
+import { DEFAULT_SETTINGS, newDetails } from '@Constants/defaults';
+import { detailsFromForm, isOverruled, scheduleFromForm } from '@Planner/editing/capture';
+import {
+  pickAnyTime,
+  pickDate,
+  pickRule,
+  pickSoon,
+  pickTime,
+  pickTyped,
+} from '@Planner/editing/picks';
 import { readQuickEntry } from '@Planner/quickEntry';
-import { endDayOf, repeatOf, simpleSchedule } from '@Planner/recurrence';
-import { wallText } from '@Planner/time/text';
+import { nthTime, simpleSchedule } from '@Planner/recurrence';
+import { readMinute, wallText } from '@Planner/time/text';
 
 import { day, moment, wall } from '../support/time';
-import { draft, openWorld } from '../support/world';
 
+/** A Wednesday. */
 const NOW = '2027-01-06T10:20';
 
-function timingFrom({ now = NOW, text, openedOn, overrides = {} }) {
-  const typed = text ? readQuickEntry(text, now) : null;
-  return scheduleFromForm(overrides, typed, openedOn ? day(openedOn) : null, moment(now));
+const date = (text) => (form) => pickDate(form, day(text));
+const chip = (text) => (form) => pickTime(form, readMinute(text), 'chip');
+const picker = (text) => (form) => pickTime(form, readMinute(text), 'picker');
+const repeat = (name) => () => ({ repeat: name });
+const rule = (fields) => (form) => pickRule(form, { ...form.recurrence, ...fields });
+const soon = (form, now) => pickSoon(form, 15, now);
+const anyTime = (isOn) => (form, now) => pickAnyTime(form, isOn, now);
+
+const task = (startAt, frequency = 'none', options = {}) => ({
+  ...newDetails(DEFAULT_SETTINGS),
+  ...simpleSchedule(wall(startAt), frequency, options),
+});
+
+/** Does each step as the editor would. A string is the title as typed; anything else is a pick. */
+function fill(steps, { now: time = NOW, selected = null, source = null } = {}) {
+  const now = moment(time);
+  const form = { source, typed: null, selectedDay: selected && day(selected), overrides: {} };
+  for (const step of steps) {
+    if (typeof step === 'string') {
+      form.typed = readQuickEntry(step, { typedAt: now, selectedDay: form.selectedDay });
+    } else {
+      const { startAt, recurrence } = scheduleFromForm(form, now);
+      Object.assign(form.overrides, step({ ...form, startAt, recurrence }, now));
+    }
+  }
+  const schedule = scheduleFromForm(form, now);
+  const times = (schedule.recurrence ? [0, 1, 2] : [0]).map((nth) => nthTime(schedule, nth));
+  return { ...schedule, form, times: times.map((each) => wallText(each).slice(5)).join(' ') };
 }
 
 describe("a new task's start", () => {
-  const lateNight = '2027-01-06T23:20';
+  const late = { now: '2027-01-06T23:20' };
   test.each([
-    [{}, '2027-01-06T11:00'],
-    [{ now: '2027-01-06T10:00' }, '2027-01-06T11:00'],
-    [{ now: lateNight }, '2027-01-07T00:00'],
-    [{ now: lateNight, openedOn: '2027-01-06' }, '2027-01-07T00:00'],
-    [{ now: lateNight, overrides: { date: day('2027-01-06') } }, '2027-01-06T23:59'],
-    [{ openedOn: '2027-01-20' }, '2027-01-20T11:00'],
-    [{ openedOn: '2027-01-02' }, '2027-01-02T11:00'],
-    [{ overrides: { time: 621 } }, '2027-01-06T10:21'],
-    [{ overrides: { time: 620 } }, '2027-01-07T10:20'],
-    [{ overrides: { time: 0 }, text: 'Gym at 18:00' }, '2027-01-07T00:00'],
-    [{ overrides: { date: day('2027-01-06'), time: 540 } }, '2027-01-06T09:00'],
-    [{ text: 'Gym at 18:00', openedOn: '2027-01-20' }, '2027-01-20T18:00'],
-    [{ text: 'Gym tomorrow', openedOn: '2027-01-20' }, '2027-01-07T11:00'],
-    [{ text: 'Gym tomorrow at 18:00', overrides: { date: day('2027-01-09') } }, '2027-01-09T18:00'],
-    [{ text: 'Pill in 8 hours' }, '2027-01-06T18:20'],
-    [{ text: 'Pill in 8 hours', overrides: { time: 1200 } }, '2027-01-06T20:00'],
-    // London's clocks go forward on 28 March and back on 31 October.
-    [{ now: '2027-03-27T22:00', text: 'Pill in 8 hours' }, '2027-03-28T07:00'],
-    [{ now: '2027-10-30T22:00', text: 'Pill in 8 hours' }, '2027-10-31T05:00'],
-    [{ now: '2027-10-31T01:50', text: 'Pill in 20 min' }, '2027-10-31T02:00'],
-  ])('from %j is %s', (given, startAt) => {
-    expect(wallText(timingFrom(given).startAt)).toBe(startAt);
+    ['is the next full hour', [], {}, '01-06T11:00'],
+    ['is tomorrow in the last hour of the day', [], late, '01-07T00:00'],
+    ['is the same with today selected', [], { ...late, selected: '2027-01-06' }, '01-07T00:00'],
+    ['stays today when Today is tapped', [date('2027-01-06')], late, '01-06T23:59'],
+    ['is on the selected day', [], { selected: '2027-01-20' }, '01-20T11:00'],
+    ['is on a selected past day', [chip('18:00')], { selected: '2027-01-02' }, '01-02T18:00'],
+    ['is today for an hour to come', [chip('18:00')], {}, '01-06T18:00'],
+    ['is tomorrow for an hour that has passed', [chip('09:00')], {}, '01-07T09:00'],
+    ['keeps the day beside the picker', [picker('09:00')], {}, '01-06T09:00'],
+    ['takes a picked time and a typed day', [picker('15:30'), 'Gym tomorrow'], {}, '01-07T15:30'],
+    ['takes a typed time', ['Gym at 18:00'], { selected: '2027-01-20' }, '01-20T18:00'],
+    ['prefers a picked day', ['Gym tomorrow at 18:00', date('2027-01-09')], {}, '01-09T18:00'],
+    ['drops a default hour that has passed', ['Gym Friday', date('2027-01-06')], {}, '01-06T11:00'],
+    ['counts 15 minutes', [soon], {}, '01-06T10:35'],
+    ['ends a doubled hour', [soon], { now: '2027-10-31T01:50' }, '10-31T02:00'],
+    ['is the last minute for any time', [anyTime(true)], {}, '01-06T23:59'],
+    ['gets its hour back', ['Gym at 18:00', anyTime(true), anyTime(false)], {}, '01-06T18:00'],
+  ])('%s', (_, steps, options, times) => {
+    expect(fill(steps, options).times).toBe(times);
+  });
+
+  test('is marked as a default only while nobody has given a time', () => {
+    const steps = [[], ['Gym tomorrow'], ['Gym at 6pm'], ['Gym tomorrow', chip('09:00')]];
+    expect(steps.map((each) => fill(each).isDefaultTime)).toEqual([true, true, false, false]);
   });
 });
 
-test('a typed repeat and end date hold until they are changed by hand', () => {
-  const text = 'Eye drops every day until 20 January';
-  const repeatAndEnd = (schedule) => [repeatOf(schedule), endDayOf(schedule)];
-  expect(repeatAndEnd(timingFrom({ text }))).toEqual(['daily', day('2027-01-20')]);
-  const overrides = { repeat: 'none', until: null };
-  expect(repeatAndEnd(timingFrom({ text, overrides }))).toEqual(['none', null]);
-});
-
-test('a typed 31st is kept through February, unless another date is picked', () => {
-  const given = { now: '2027-02-03T10:20', text: 'Rent monthly on the 31st' };
-  expect(timingFrom(given)).toMatchObject({
-    startAt: wall('2027-02-28T11:00'),
-    recurrence: { on: { date: 31 } },
+describe("a new task's repeat", () => {
+  const weekly = repeat('weekly');
+  const lastWorkday = [repeat('monthly'), rule({ on: { kind: 'lastWorkday' } })];
+  const tablets = [repeat('daily'), rule({ times: [480, 1230] })];
+  test.each([
+    [
+      'by chip follows the start',
+      [weekly, date('2027-01-08')],
+      '01-08T11:00 01-15T11:00 01-22T11:00',
+    ],
+    [
+      'keeps its ticked weekday when an hour is tapped',
+      [weekly, rule({ weekdays: [2] }), chip('09:00')],
+      '01-12T09:00 01-19T09:00 01-26T09:00',
+    ],
+    [
+      'every second week starts on the very next such day',
+      [weekly, rule({ weekdays: [2] }), rule({ interval: 2 })],
+      '01-12T11:00 01-26T11:00 02-09T11:00',
+    ],
+    [
+      'on several weekdays moves a start that is on none',
+      [weekly, rule({ weekdays: [1, 3, 5] }), date('2027-01-09')],
+      '01-11T11:00 01-13T11:00 01-15T11:00',
+    ],
+    [
+      'on the last working day survives a picked date',
+      [...lastWorkday, date('2027-02-01')],
+      '02-26T11:00 03-31T11:00 04-30T11:00',
+    ],
+    ['twice a day starts with the time to come', tablets, '01-06T20:30 01-07T08:00 01-07T20:30'],
+    [
+      'twice a day starts a later day with its first time',
+      [...tablets, date('2027-01-07')],
+      '01-07T08:00 01-07T20:30 01-08T08:00',
+    ],
+    [
+      'twice a day loses no time when one is picked past the other',
+      [...tablets, picker('08:00'), picker('21:00')],
+      '01-06T21:00 01-07T08:00 01-07T21:00',
+    ],
+    [
+      'typed for a passed hour starts today with a later one',
+      ['Stretch every day at 8am', chip('20:00')],
+      '01-06T20:00 01-07T20:00 01-08T20:00',
+    ],
+    [
+      'typed with its weekday keeps it',
+      ['Bins every Tuesday at 7pm', date('2027-01-14')],
+      '01-19T19:00 01-26T19:00 02-02T19:00',
+    ],
+    [
+      'typed with no weekday follows the date',
+      ['Bins weekly at 7pm', date('2027-01-14')],
+      '01-14T19:00 01-21T19:00 01-28T19:00',
+    ],
+    ['typed gives way to None', ['Bins every day at 7pm', repeat('none')], '01-06T19:00'],
+  ])('%s', (_, steps, times) => {
+    expect(fill(steps).times).toBe(times);
   });
-  expect(timingFrom({ ...given, overrides: { date: day('2027-02-27') } }).recurrence.on.date).toBe(
-    27,
-  );
+
+  test('says that it moved the start only when it did', () => {
+    const on = (picked) => fill([...lastWorkday, date(picked)]).isStartMoved;
+    expect([on('2027-02-01'), on('2027-02-26')]).toEqual([true, false]);
+  });
+
+  test('"for 7 days" is counted again from a new start', () => {
+    const text = 'Drops every day at 6pm for 7 days';
+    expect(fill([text]).recurrence.end).toEqual({ until: day('2027-01-12') });
+    expect(fill([text, date('2027-01-10')]).recurrence.end).toEqual({ until: day('2027-01-16') });
+    expect(fill([text, () => ({ until: null })]).recurrence.end).toBeNull();
+  });
 });
 
-test("a saved task's timing comes back whole, whatever is typed", () => {
-  const timing = simpleSchedule(wall('2026-02-28T00:00'), 'monthly', { date: 31 });
-  const text = 'Gym every day at 18:00 until 20 January';
-  expect(timingFrom({ text, overrides: overridesOf(timing) })).toEqual(timing);
+describe('a saved task', () => {
+  const rent = task('2027-02-28T09:00', 'monthly', { date: 31, until: day('2027-12-31') });
+
+  test('comes back whole', () => {
+    const { startAt, recurrence } = rent;
+    expect(fill([], { source: rent })).toMatchObject({ startAt, recurrence });
+  });
+
+  test('on the 31st is on the 28th after the 27th and then the 28th are picked', () => {
+    const steps = [date('2027-02-27'), date('2027-02-28')];
+    expect(fill(steps, { source: rent }).times).toBe('02-28T09:00 03-28T09:00 04-28T09:00');
+  });
+
+  test.each([
+    ["yesterday's goes to today by an hour's chip", 'none', chip('18:00'), '01-06T18:00'],
+    ["yesterday's is only corrected by the picker", 'none', picker('18:00'), '01-05T18:00'],
+    ['weekly keeps its weekday', 'weekly', chip('18:00'), '01-12T18:00 01-19T18:00 01-26T18:00'],
+  ])('%s', (_, frequency, step, times) => {
+    expect(fill([step], { source: task('2027-01-05T14:00', frequency) }).times).toBe(times);
+  });
+
+  test('takes from offered words only what they gave', () => {
+    const words = readQuickEntry('Vet tomorrow', { typedAt: moment(NOW) });
+    const accept = (form) => pickTyped(form, words, ['date']);
+    expect(fill([accept], { source: task('2027-01-20T14:00') }).times).toBe('01-07T14:00');
+  });
+});
+
+test.each([
+  ['a new task', null, { fullScreen: true }, 10],
+  ['a new task that was set to ring once', null, { fullScreen: true, ringAgain: null }, null],
+  ['a new task that was set to 30', null, { fullScreen: true, ringAgain: 30 }, 30],
+  ['a new task with it off again', null, { fullScreen: false }, null],
+  ['a saved task', task(NOW), { fullScreen: true }, null],
+])('with the full-screen switch, %s rings again as it should', (_, source, overrides, minutes) => {
+  const form = { source, typed: null, selectedDay: null, overrides };
+  expect(detailsFromForm(form, DEFAULT_SETTINGS, source !== null).ringAgain).toBe(minutes);
 });
 
 test.each([
   [['date', 'time'], { date: 1 }, false],
   [['date', 'time'], { date: 1, time: 0 }, true],
+  [['time'], { time: 0, replacedTime: 480 }, false],
   [['until'], { until: null }, true],
   [[], { date: 1 }, false],
 ])('words that gave %j, after %j by hand, are overruled: %s', (fields, overrides, expected) => {
   expect(isOverruled(fields, overrides)).toBe(expected);
-});
-
-describe('the first ring', () => {
-  const utc = (instant) => instant && new Date(instant).toISOString().slice(0, 16);
-
-  test.each([
-    [NOW, '2027-01-06T10:21', {}, '2027-01-06T10:21'],
-    [NOW, NOW, {}, null],
-    [NOW, '2027-01-01T08:00', { repeat: 'daily' }, '2027-01-07T08:00'],
-    [NOW, '2027-01-01T08:00', { repeat: 'daily', repeatUntil: '2027-01-06' }, null],
-    // London has no 01:30 on 28 March, so it rings at 02:30 BST; 31 October has two.
-    ['2027-03-28T00:10', '2027-03-28T01:30', {}, '2027-03-28T01:30'],
-    ['2027-03-28T01:10', '2027-03-28T01:30', {}, '2027-03-28T01:30'],
-    ['2027-03-28T01:10', '2027-03-01T01:30', { repeat: 'daily' }, '2027-03-28T01:30'],
-    ['2027-10-31T00:10', '2027-10-31T01:30', {}, '2027-10-31T00:30'],
-    ['2027-10-31T01:10', '2027-10-31T01:30', {}, null],
-    ['2027-10-31T01:10', '2027-10-31T01:30', { repeat: 'daily' }, '2027-11-01T01:30'],
-  ])('at %sZ of %s %j is the one that Save arms', async (now, startAt, fields, expected) => {
-    const world = await openWorld(NOW);
-    world.clock.instant = Date.parse(`${now}Z`);
-    const typed = draft('Pay rent', startAt, fields);
-    const promised = firstRingOf(typed, undefined, world.clock.now());
-    const { next, armed } = world.planner.save(typed);
-    await armed;
-    expect([utc(promised), utc(next?.fireAt ?? null)]).toEqual([expected, expected]);
-  });
-
-  test.each([
-    ['snooze', '2027-01-06T12:00', '2027-01-06T12:00', '2027-01-06T12:10'],
-    ['snooze', '2027-01-06T12:00', '2027-01-06T12:05', '2027-01-06T12:05'],
-    ['markDone', NOW, '2027-01-06T12:00', '2027-01-07T12:00'],
-  ])('after %s at %s, saved for %s, is %s', async (command, answeredAt, startAt, expected) => {
-    const world = await openWorld(NOW);
-    await world.add('Tablet', '2027-01-06T12:00', { repeat: 'daily' });
-    const ref = world.refAt('2027-01-06T12:00');
-    world.jumpTo(answeredAt);
-    await world.planner[command](ref);
-    const edited = findOccurrence(world.state.taskIndex, ref);
-    const typed = draft('Tablet', startAt, { repeat: 'daily' });
-    expect(utc(firstRingOf(typed, edited, world.clock.now()))).toBe(expected);
-  });
 });

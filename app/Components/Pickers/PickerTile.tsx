@@ -14,7 +14,7 @@ import { type PickerTileProps, TileFace, useTileStyle } from './TileFace';
 
 /** Opens the system's picker: a dialog on Android, and in a sheet on iOS. */
 export function PickerTile(props: PickerTileProps) {
-  const { mode, label, text, value, colour, onChange } = props;
+  const { mode, label, text, hint, value, colour, onChange } = props;
   const theme = useTheme();
   const tints = useTints(colour);
   const { is24Hour } = useFormats();
@@ -49,7 +49,11 @@ export function PickerTile(props: PickerTileProps) {
 
   return (
     <>
-      <AppPressable aria-label={`${label}, ${text}`} onPress={open} style={useTileStyle()}>
+      <AppPressable
+        aria-label={[label, text, hint].filter(Boolean).join(', ')}
+        onPress={open}
+        style={useTileStyle()}
+      >
         <TileFace {...props} />
       </AppPressable>
       {isOpen && (

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@Components/ui/AppText';
 import { useCardStyles } from '@Components/ui/Card';
@@ -11,6 +11,8 @@ export interface PickerTileProps {
   label: string;
   /** The value as the tile shows it. */
   text: string;
+  /** A small word after it, such as "default". */
+  hint?: string;
   value: WallTime;
   colour: string;
   /** Only the part of `picked` that `mode` names has meaning. */
@@ -19,18 +21,30 @@ export interface PickerTileProps {
 
 export const useTileStyle = () => [useCardStyles().line, styles.tile];
 
-export function TileFace({
-  mode,
-  text,
-  colour,
-}: Pick<PickerTileProps, 'mode' | 'text' | 'colour'>) {
+export function TileFace({ mode, text, hint, colour }: PickerTileProps) {
   const tints = useTints(colour);
   return (
     <>
       <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} colour={tints.text} />
-      <AppText>{text}</AppText>
+      <View style={styles.words}>
+        <AppText>{text}</AppText>
+        {hint !== undefined && (
+          <AppText size="caption" tone="muted">
+            {hint}
+          </AppText>
+        )}
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexShrink: 1, minWidth: 140, gap: 10 } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexShrink: 1, minWidth: 140, gap: 8, paddingHorizontal: 12 },
+  words: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
+});

@@ -1,30 +1,36 @@
 import { toast, toastFailure } from '@Components/Toasts/toast';
+import type { SavePreview } from '@Planner/editing/preview';
 import type { EditTarget } from '@Planner/editing/taskCommands';
-import { ringWords } from '@Planner/text/wording';
+import { nearDayWords, ringWords } from '@Planner/text/wording';
+import { dayOf } from '@Planner/time';
 import { useAppearance } from '@Stores/appearance';
 import { planner } from '@Stores/planner';
 import { revealColour } from '@Stores/view';
 import type { TaskDraft } from '@Types/records';
-import type { Instant } from '@Types/time';
 
 /** Promises an alarm only once the platform has taken it. */
-function outcomeOf(firesAt: Instant | undefined): Parameters<typeof toast> {
+function outcomeOf({ nextRing, nextOccurrence }: SavePreview): Parameters<typeof toast> {
   const { permission, armingFails, now } = planner().store.getState();
-  if (firesAt === undefined) return ['Saved, with no alarm left to ring'];
+  const { formats } = useAppearance.getState();
+  if (!nextOccurrence) return ['Saved, with no alarm left to ring'];
+  if (nextRing === null) {
+    const day = nearDayWords(dayOf(nextOccurrence.dueAt), now.day, formats);
+    return [`Saved for ${day}, any time. It will not ring.`];
+  }
   if (armingFails)
     return ['Saved, but its alarm is not armed yet. Planner will try again.', 'warning'];
   if (!permission?.canRing)
     return ['Saved. It cannot ring until you allow notifications.', 'warning'];
-  const when = ringWords(firesAt, now, useAppearance.getState().formats);
+  const when = ringWords(nextRing, now, formats);
   return permission.exact === false
     ? [`Saved. Due ${when}, but it may ring late.`, 'warning']
     : [`Saved. Rings ${when}`];
 }
 
-async function confirm(armed: Promise<unknown>, firesAt: Instant | undefined): Promise<void> {
+async function confirm(saved: SavePreview, armed: Promise<unknown>): Promise<void> {
   const { store, requestPermission, updateSettings } = planner();
   await armed;
-  const outcome = outcomeOf(firesAt);
+  const outcome = outcomeOf(saved);
   toast(...outcome);
 
   const { settings, permission } = store.getState();
@@ -33,13 +39,14 @@ async function confirm(armed: Promise<unknown>, firesAt: Instant | undefined): P
   if (settings.onboardingDone && !mustAsk) return;
   await updateSettings({ onboardingDone: true });
   await requestPermission();
-  const afterAsking = outcomeOf(firesAt);
+  const afterAsking = outcomeOf(saved);
   if (afterAsking[1] !== outcome[1]) toast(...afterAsking);
 }
 
 /** Throws if nothing was saved. The toast and the first save's permission request follow. */
 export function saveTask(draft: TaskDraft, target: EditTarget | null): void {
-  const { next, armed } = planner().save(draft, target);
+  const saved = planner().save(draft, target);
+  if (saved.changesNothing) return toast('Nothing was changed');
   revealColour(draft.colour);
-  confirm(armed, next?.fireAt).catch(toastFailure);
+  confirm(saved, saved.armed).catch(toastFailure);
 }

@@ -1,98 +1,99 @@
+import isEqual from 'fast-deep-equal';
 import { useCallback, useMemo, useState } from 'react';
 
-import { newDetails } from '@Constants/defaults';
 import { usePlanner } from '@Hooks/usePlanner';
+import { useSettings } from '@Hooks/useSettings';
 import { useFormats } from '@Hooks/useTheme';
-import { type ManualOverrides, overridesOf, scheduleFromForm } from '@Planner/editing/capture';
+import type { ManualOverrides } from '@Planner/editing/capture';
+import type { ShownForm } from '@Planner/editing/picks';
+import { previewSave } from '@Planner/editing/preview';
 import { draftOf } from '@Planner/editing/singleEdits';
-import { type EditScope, problemsWith } from '@Planner/editing/taskCommands';
-import type { Occurrence } from '@Planner/occurrences';
-import { readQuickEntry } from '@Planner/quickEntry';
-import { isRepeating, movedTo } from '@Planner/recurrence';
-import { detailsOf } from '@Planner/tasks/drafts';
-import { minuteOfDay, timeOn } from '@Planner/time';
-import { wallText } from '@Planner/time/text';
-import { planner } from '@Stores/planner';
-import type { TaskDetails, TaskDraft } from '@Types/records';
+import type { EditScope } from '@Planner/editing/taskCommands';
+import { refOf } from '@Planner/occurrences';
+import { isRepeating } from '@Planner/recurrence';
+import type { FormState } from '@Services/Storage/draftStore';
 import type { EditorSubject } from '@Types/routes';
+import type { Moment } from '@Types/time';
 
-/** Far past any title, so that a pasted essay is refused without being read. */
-const LONGEST_TEXT_READ = 1000;
+import { readForm } from './readForm';
+import type { Edited } from './useEdited';
 
-export interface FormFields extends TaskDetails {
-  /** Typed words whose chip was removed. */
-  keptInTitle: string[];
-  overrides: ManualOverrides;
-}
-
-const startingFields = (source: TaskDraft | null): FormFields => ({
-  ...(source ? detailsOf(source) : newDetails(planner().store.getState().settings)),
-  keptInTitle: [],
-  overrides: source ? overridesOf(source) : {},
-});
-
-/** One occurrence has its own title, date and time. The rest is the series'. */
-const limitedToOccurrence = (fields: FormFields, start: FormFields): FormFields => ({
-  ...start,
-  title: fields.title,
-  overrides: { ...fields.overrides, repeat: start.overrides.repeat, until: start.overrides.until },
-});
+/** Sets fields by hand. A function is given the form as it stands. */
+export type OnPick = (
+  picked: ManualOverrides | ((form: ShownForm, now: Moment) => ManualOverrides),
+) => void;
 
 export type TaskForm = ReturnType<typeof useTaskForm>;
 
-export function useTaskForm(subject: EditorSubject, edited: Occurrence | undefined) {
+export function useTaskForm(subject: EditorSubject, edited: Edited | null) {
   const now = usePlanner((state) => state.now);
+  const currentIndex = usePlanner((state) => state.taskIndex);
+  const settings = useSettings();
   const { dateOrder } = useFormats();
-  const [before] = useState(() =>
-    edited ? draftOf(planner().store.getState().taskIndex, edited) : null,
-  );
-  const [start] = useState(() => startingFields('copyOf' in subject ? subject.copyOf : before));
-  const [entered, setEntered] = useState(start);
+  const saved = useMemo(() => edited && draftOf(edited.taskIndex, edited.occurrence), [edited]);
   const [scope, setScope] = useState<EditScope>('occurrence');
+  const [state, setState] = useState<FormState>(() => {
+    const copyOf = 'copyOf' in subject ? subject.copyOf : null;
+    return {
+      text: (saved ?? copyOf)?.title ?? '',
+      typedAt: now.instant,
+      keptInTitle: [],
+      accepted: [],
+      overrides: {},
+      selectedDay: 'day' in subject ? subject.day : null,
+      copyOf,
+    };
+  });
 
-  const onlyThis = edited !== undefined && isRepeating(edited.task) && scope === 'occurrence';
-  const fields = onlyThis ? limitedToOccurrence(entered, start) : entered;
-  const { title: text, keptInTitle, overrides, ...details } = fields;
-
-  // Only a new task's words are read: an existing title is never reinterpreted.
-  const isNew = 'day' in subject;
-  const typed = useMemo(
-    () =>
-      isNew && text !== '' && text.length <= LONGEST_TEXT_READ
-        ? readQuickEntry(text, wallText(now.wall), dateOrder, keptInTitle)
-        : null,
-    [isNew, text, now.wall, dateOrder, keptInTitle],
+  const onlyThis = edited !== null && isRepeating(edited.occurrence.task) && scope === 'occurrence';
+  const context = useMemo(
+    () => ({ saved, onlyThis, settings, dateOrder, now }),
+    [saved, onlyThis, settings, dateOrder, now],
   );
-  const schedule = scheduleFromForm(overrides, typed, isNew ? subject.day : null, now);
-  const draft: TaskDraft = { ...details, ...schedule, title: typed?.title ?? text };
-
-  const set = useCallback(
-    (changed: Partial<FormFields>) => setEntered((old) => ({ ...old, ...changed })),
-    [],
+  const view = useMemo(() => readForm(state, context), [state, context]);
+  const target = useMemo(() => edited && { ref: refOf(edited.occurrence), scope }, [edited, scope]);
+  const taskIndex = edited?.taskIndex ?? currentIndex;
+  const preview = useMemo(
+    () => previewSave(taskIndex, view.draft, target, now),
+    [taskIndex, view.draft, target, now],
   );
-  const setOverrides = useCallback(
-    (changed: ManualOverrides) =>
-      setEntered((old) => {
-        const overrides = { ...old.overrides, ...changed };
-        const { saved, date } = overrides;
-        if (saved && date !== undefined) {
-          overrides.saved = movedTo(saved, timeOn(date, minuteOfDay(saved.startAt)));
-        }
-        return { ...old, overrides };
+
+  const update = (changed: Partial<FormState>) => setState((old) => ({ ...old, ...changed }));
+  const pick = useCallback<OnPick>(
+    (picked) =>
+      setState((old) => {
+        const added =
+          typeof picked === 'function' ? picked(readForm(old, context).shown, context.now) : picked;
+        return { ...old, overrides: { ...old.overrides, ...added } };
       }),
-    [],
+    [context],
   );
+
+  function setText(text: string) {
+    // "Tomorrow", typed before midnight, keeps its day while the rest of the title is corrected.
+    const keepsItsDay = (view.typed ?? view.offered)?.chips.some(
+      ({ text: words, fields }) => fields.includes('date') && text.includes(words),
+    );
+    update(keepsItsDay ? { text } : { text, typedAt: now.instant });
+  }
+
+  const hasPicks = Object.keys(state.overrides).length > 0;
+  const hasChanges = saved
+    ? state.text !== saved.title || (hasPicks && !isEqual(view.seriesDraft, saved))
+    : state.copyOf !== null || state.text !== '' || hasPicks;
 
   return {
-    fields,
-    typed,
-    draft,
+    ...view,
+    state,
+    saved,
     scope,
     onlyThis,
-    problems: problemsWith(draft, before, onlyThis),
-    hasChanges: JSON.stringify(entered) !== JSON.stringify(start),
-    set,
-    setOverrides,
+    target,
+    preview,
+    hasChanges,
     setScope,
+    setText,
+    update,
+    pick,
   };
 }

@@ -1,38 +1,35 @@
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openLater } from '@Components/Occurrences/LaterSheet';
 import { attempt } from '@Components/Toasts/toast';
 import { AppText } from '@Components/ui/AppText';
 import { Chip } from '@Components/ui/Chip';
 import { layout } from '@Components/ui/layout';
 import { RADIUS } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
-import { useTaskQuery } from '@Hooks/useTaskQuery';
 import { useFormats, useTheme, useTints } from '@Hooks/useTheme';
-import { findOccurrence, isPastDue, type Occurrence, refOf, statusOf } from '@Planner/occurrences';
-import type { TaskIndex } from '@Planner/tasks/TaskIndex';
+import { type Occurrence, refOf, statusOf } from '@Planner/occurrences';
 import { statusWords } from '@Planner/text/wording';
 import { planner } from '@Stores/planner';
 import { capitalised } from '@Utils/text';
 
-/** Where the occurrence stands, with Done and Snooze at hand. */
-export function AnswerBar({ edited, onAnswered }: { edited: Occurrence; onAnswered: () => void }) {
+interface Props {
+  occurrence: Occurrence;
+  /** It was marked as done, or opened again. */
+  onTicked: () => void;
+  onPostponed: () => void;
+}
+
+/** Where the occurrence stands, with its answers at hand. */
+export function AnswerBar({ occurrence, onTicked, onPostponed }: Props) {
   const theme = useTheme();
   const formats = useFormats();
-  const tints = useTints(edited.task.colour);
+  const tints = useTints(occurrence.task.colour);
   const now = usePlanner((state) => state.now);
-  const snoozeMinutes = usePlanner((state) => state.settings.snoozeMinutes);
-  const occurrence = useTaskQuery(
-    useCallback(
-      (taskIndex: TaskIndex) => findOccurrence(taskIndex, refOf(edited)) ?? edited,
-      [edited],
-    ),
-  );
   const status = statusOf(occurrence, now);
+  const ref = refOf(occurrence);
   const plain = { card: theme.background, text: theme.text };
-  const answer = (command: 'markDone' | 'markOpen' | 'snooze') => {
-    if (attempt(() => planner()[command](refOf(occurrence)))) onAnswered();
-  };
+  const tick = (command: () => unknown) => attempt(command) && onTicked();
 
   return (
     <View style={[layout.spread, styles.bar, { backgroundColor: tints.card }]}>
@@ -40,21 +37,25 @@ export function AnswerBar({ edited, onAnswered }: { edited: Occurrence; onAnswer
         {capitalised(statusWords(occurrence, now, formats))}
       </AppText>
       <View style={[layout.wrap, styles.answers]}>
-        {(isPastDue(status) || status === 'snoozed') && (
+        {status === 'done' || status === 'skipped' ? (
           <Chip
-            label={`Snooze ${snoozeMinutes} min`}
+            label={status === 'done' ? 'Mark as not done' : 'Do not skip'}
             resting={plain}
-            onPress={() => answer('snooze')}
+            onPress={() => tick(() => planner().markOpen(ref))}
           />
-        )}
-        {status === 'done' ? (
-          <Chip label="Untick" resting={plain} onPress={() => answer('markOpen')} />
         ) : (
-          <Chip
-            label="Done"
-            resting={{ card: tints.fill, text: tints.onFill }}
-            onPress={() => answer('markDone')}
-          />
+          <>
+            <Chip
+              label="Later"
+              resting={plain}
+              onPress={() => openLater(occurrence, onPostponed)}
+            />
+            <Chip
+              label="Mark as done"
+              resting={{ card: tints.fill, text: tints.onFill }}
+              onPress={() => tick(() => planner().markDone(ref, { undoable: true }))}
+            />
+          </>
         )}
       </View>
     </View>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,36 +12,41 @@ import { ScreenBar } from '@Components/ui/ScreenBar';
 import { GAP } from '@Constants/theme';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useTints } from '@Hooks/useTheme';
-import { type Occurrence, refOf } from '@Planner/occurrences';
 import { isRepeating } from '@Planner/recurrence';
 import type { EditorSubject } from '@Types/routes';
 
 import { saveTask } from '../saveTask';
+import type { Edited } from '../useEdited';
 import { useLeaving } from '../useLeaving';
+import { useStoredDraft } from '../useStoredDraft';
 import { useTaskForm } from '../useTaskForm';
 import { AnswerBar } from './AnswerBar';
-import { DetailFields } from './DetailFields';
-import { RepeatFields } from './RepeatFields';
+import { DraftOffer } from './DraftOffer';
+import { LowerFields } from './LowerFields';
 import { ScopeChoice } from './ScopeChoice';
 import { Summary } from './Summary';
 import { TitleField } from './TitleField';
 import { WhenFields } from './WhenFields';
 
-export function Editor({ subject, edited }: { subject: EditorSubject; edited?: Occurrence }) {
+export function Editor({ subject, edited }: { subject: EditorSubject; edited: Edited | null }) {
   const navigation = useStackNavigation();
   const form = useTaskForm(subject, edited);
-  const { draft, problems, onlyThis, set, setOverrides } = form;
-  const leaveAfter = useLeaving(form.hasChanges);
+  const { draft, saved, target, onlyThis, hasChanges } = form;
+  const { problems } = form.preview;
+  const storedDraft = useStoredDraft(form);
+  const leaveAfter = useLeaving(hasChanges, storedDraft.release);
   const tints = useTints(draft.colour);
   const padding = useContentPadding('nothing');
   const homeBar = useSafeAreaInsets().bottom;
   const titleInput = useRef<TextInput>(null);
   const scroller = useRef<ScrollView>(null);
   const [hasTriedToSave, setTriedToSave] = useState(false);
+  // The first frame draws only what shows above a keyboard.
+  const isPastFirstFrame = useDeferredValue(true, false);
+  const occurrence = edited?.occurrence;
 
   function save() {
     if (Object.keys(problems).length === 0) {
-      const target = edited ? { ref: refOf(edited), scope: form.scope } : null;
       return leaveAfter(() => attempt(() => saveTask(draft, target)));
     }
     setTriedToSave(true);
@@ -51,23 +56,24 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited?: O
     } else if (problems.notes) scroller.current?.scrollToEnd();
   }
 
+  const leaveIfUnchanged = () => !hasChanges && leaveAfter();
+  // Saving a new time would open the occurrence again, so that is left to Save, which says so.
+  const saveAfterTick = () =>
+    hasChanges && draft.startAt === saved?.startAt ? save() : leaveIfUnchanged();
   const duplicate = () =>
-    leaveAfter(
-      () => true,
-      () => navigation.replace('TaskEditor', { copyOf: draft }),
-    );
+    leaveAfter(undefined, () => navigation.replace('TaskEditor', { copyOf: form.seriesDraft }));
 
   return (
     // The keyboard covers the home bar, whose room the footer would otherwise keep.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={layout.fill}>
-      <ScreenBar title={edited ? 'Edit task' : 'New task'} colour={tints.text}>
-        {edited && (
+      <ScreenBar title={occurrence ? 'Edit task' : 'New task'} colour={tints.text}>
+        {occurrence && (
           <>
             <IconButton icon="copy-outline" label="Duplicate" onPress={duplicate} />
             <IconButton
               icon="trash-outline"
               label="Delete"
-              onPress={() => askToDelete(edited, () => leaveAfter(() => true))}
+              onPress={() => askToDelete(occurrence, () => leaveAfter())}
             />
           </>
         )}
@@ -77,47 +83,46 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited?: O
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.gutters, styles.form]}
       >
-        {edited && (
+        {occurrence && (
           <AnswerBar
-            edited={edited}
-            onAnswered={() => !form.hasChanges && leaveAfter(() => true)}
+            occurrence={occurrence}
+            onTicked={saveAfterTick}
+            onPostponed={leaveIfUnchanged}
           />
         )}
-        {edited && isRepeating(edited.task) && (
+        {occurrence && isRepeating(occurrence.task) && (
           <ScopeChoice scope={form.scope} onChange={form.setScope} colour={draft.colour} />
         )}
         <TitleField
           ref={titleInput}
           form={form}
-          autoFocus={!edited}
+          autoFocus={!occurrence}
           showsBlankError={hasTriedToSave}
           onSubmit={save}
         />
+        {storedDraft.offered && (
+          <DraftOffer
+            text={storedDraft.offered.text}
+            onRestore={storedDraft.restore}
+            onDiscard={storedDraft.discard}
+          />
+        )}
         <WhenFields
           startAt={draft.startAt}
+          anyTime={draft.anyTime}
+          offersAnyTime={!onlyThis || saved?.anyTime === true}
+          isDefaultTime={form.isDefaultTime}
+          isStartMoved={form.isStartMoved}
           colour={draft.colour}
           problem={problems.startAt}
-          onChange={setOverrides}
+          onPick={form.pick}
         />
-        <RepeatFields
-          startAt={draft.startAt}
-          recurrence={draft.recurrence}
-          colour={draft.colour}
-          locked={onlyThis}
-          problem={problems.repeatUntil}
-          onChange={setOverrides}
-        />
-        <DetailFields
-          colour={draft.colour}
-          fullScreen={draft.fullScreen}
-          notes={form.fields.notes}
-          locked={onlyThis}
-          problem={problems.notes}
-          onChange={set}
-        />
+        {isPastFirstFrame && (
+          <LowerFields form={form} edited={edited} onSkipped={leaveIfUnchanged} />
+        )}
       </ScrollView>
       <View style={[styles.footer, padding]}>
-        <Summary draft={onlyThis ? { ...draft, recurrence: null } : draft} edited={edited} />
+        <Summary form={form} occurrence={occurrence} />
         <Button label="Save" colours={tints} onPress={save} />
       </View>
     </KeyboardAvoidingView>
@@ -125,6 +130,6 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited?: O
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 12, paddingTop: 4, paddingBottom: GAP },
-  footer: { gap: GAP, paddingTop: GAP },
+  form: { gap: GAP, paddingTop: 2, paddingBottom: GAP },
+  footer: { gap: 6, paddingTop: 6 },
 });

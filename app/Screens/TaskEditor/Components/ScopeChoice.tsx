@@ -1,15 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
-import { AppText } from '@Components/ui/AppText';
-import { Segments } from '@Components/ui/Segments';
 import type { EditScope } from '@Planner/editing/taskCommands';
+
+import { ChoiceRow } from './ChoiceRow';
 
 const SCOPES = ['occurrence', 'future'] as const;
 const LABELS = { occurrence: 'This occurrence', future: 'All future occurrences' };
-const REASONS = {
-  occurrence: 'Only its title, date and time can change. The rest belongs to the series.',
-  future: 'Changes apply from this one on. Earlier ones stay as they were.',
-};
 
 interface Props {
   scope: EditScope;
@@ -18,21 +12,10 @@ interface Props {
 }
 
 export function ScopeChoice({ scope, colour, onChange }: Props) {
-  return (
-    <View style={styles.choice}>
-      <Segments
-        name="What to change"
-        options={SCOPES}
-        labelOf={(each) => LABELS[each]}
-        value={scope}
-        colour={colour}
-        onChange={onChange}
-      />
-      <AppText size="small" tone="muted">
-        {REASONS[scope]}
-      </AppText>
-    </View>
-  );
+  const choices = SCOPES.map((each) => ({
+    label: LABELS[each],
+    selected: each === scope,
+    onPress: () => onChange(each),
+  }));
+  return <ChoiceRow name="What to change" colour={colour} choices={choices} />;
 }
-
-const styles = StyleSheet.create({ choice: { gap: 6 } });

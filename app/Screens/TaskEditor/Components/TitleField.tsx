@@ -1,16 +1,13 @@
 import type { Ref } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { Chip } from '@Components/ui/Chip';
 import { Field } from '@Components/ui/Field';
-import { Icon } from '@Components/ui/Icon';
-import { layout } from '@Components/ui/layout';
 import { Notice } from '@Components/ui/Notice';
 import { TITLE_LIMIT } from '@Constants/limits';
-import { useTheme, useTints } from '@Hooks/useTheme';
-import { isOverruled } from '@Planner/editing/capture';
 
 import type { TaskForm } from '../useTaskForm';
+import { OfferedWords } from '../Words/OfferedWords';
+import { ReadWords } from '../Words/ReadWords';
 import { LengthCounter } from './LengthCounter';
 
 interface Props {
@@ -23,18 +20,16 @@ interface Props {
 }
 
 export function TitleField({ ref, form, autoFocus, showsBlankError, onSubmit }: Props) {
-  const { fields, typed, draft, problems, set } = form;
-  const theme = useTheme();
-  const tints = useTints(draft.colour);
-  const problem = draft.title.trim() !== '' || showsBlankError ? problems.title : undefined;
+  const { state, typed, offered, draft, preview } = form;
+  const problem = draft.title.trim() !== '' || showsBlankError ? preview.problems.title : undefined;
   return (
     <View style={styles.field}>
       <Field
         ref={ref}
         label="Title"
         placeholder="What, and when?"
-        value={fields.title}
-        onChangeText={(title) => set({ title })}
+        value={state.text}
+        onChangeText={form.setText}
         colour={draft.colour}
         invalid={problem !== undefined}
         autoFocus={autoFocus}
@@ -46,32 +41,10 @@ export function TitleField({ ref, form, autoFocus, showsBlankError, onSubmit }: 
       />
       <LengthCounter text={draft.title} limit={TITLE_LIMIT} />
       {problem !== undefined && <Notice text={problem} />}
-      {typed?.unsupported && (
-        <Notice
-          tone="warning"
-          text={`Planner cannot repeat “${typed.unsupportedText}”, so nothing was read from the title. It can repeat daily, weekly or monthly.`}
-        />
-      )}
-      {typed !== null && typed.chips.length > 0 && (
-        <View role="group" aria-label="Read from your words" style={layout.wrap}>
-          {typed.chips.map(({ text, fields: filled }, index) => {
-            const unused = isOverruled(filled, fields.overrides);
-            const resting = unused ? { card: theme.card, text: theme.muted } : tints;
-            return (
-              <Chip
-                key={index}
-                label={unused ? `${text} (not used)` : text}
-                aria-label={`Keep “${text}” as words`}
-                resting={resting}
-                after={<Icon name="close" size={16} colour={resting.text} />}
-                onPress={() => set({ keptInTitle: [...fields.keptInTitle, text] })}
-              />
-            );
-          })}
-        </View>
-      )}
+      {typed && <ReadWords typed={typed} form={form} />}
+      {offered && <OfferedWords offered={offered} form={form} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 4 } });
+const styles = StyleSheet.create({ field: { gap: 2 } });

@@ -3,16 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { PickerTile } from '@Components/Pickers/PickerTile';
 import { AppText } from '@Components/ui/AppText';
-import { Chip } from '@Components/ui/Chip';
+import { Icon } from '@Components/ui/Icon';
 import { layout } from '@Components/ui/layout';
 import { Notice } from '@Components/ui/Notice';
 import { GAP } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
-import { type ManualOverrides, timeAfter } from '@Planner/editing/capture';
+import { pickAnyTime, pickDate, pickSoon, pickTime } from '@Planner/editing/picks';
 import { shortDayWords } from '@Planner/text/wording';
 import { comingWeekday, dayOf, minuteOfDay } from '@Planner/time';
 import type { WallTime } from '@Types/time';
+
+import type { OnPick } from '../useTaskForm';
+import { type Choice, ChoiceRow } from './ChoiceRow';
 
 const SATURDAY = 6;
 const MONDAY = 1;
@@ -21,80 +24,92 @@ const USUAL_TIMES = [9, 12, 18, 20].map((hour) => hour * 60);
 
 interface Props {
   startAt: WallTime;
+  anyTime: boolean;
+  offersAnyTime: boolean;
+  isDefaultTime: boolean;
+  isStartMoved: boolean;
   colour: string;
   problem: string | undefined;
-  onChange: (overrides: ManualOverrides) => void;
+  onPick: OnPick;
 }
 
-export const WhenFields = memo(function WhenFields({ startAt, colour, problem, onChange }: Props) {
+export const WhenFields = memo(function WhenFields(props: Props) {
+  const { startAt, anyTime, offersAnyTime, isDefaultTime, isStartMoved } = props;
+  const { colour, problem, onPick } = props;
   const formats = useFormats();
-  const now = usePlanner((state) => state.now);
+  const today = usePlanner((state) => state.now.day);
   const day = dayOf(startAt);
-  const soon = timeAfter(SOON_MINUTES, now);
-  const comingDays = [SATURDAY, MONDAY].map((weekday) => comingWeekday(now.day + 1, weekday));
-  const days = [
-    { label: 'Today', date: now.day },
-    { label: 'Tomorrow', date: now.day + 1 },
-    ...comingDays.sort((a, b) => a - b).map((date) => ({ label: formats.weekday(date), date })),
-  ];
+  const dayText = shortDayWords(day, today, formats);
+  // Counted from the day after tomorrow, so that no two chips name one day.
+  const later = Math.min(comingWeekday(today + 2, SATURDAY), comingWeekday(today + 2, MONDAY));
+
+  const days: Choice[] = [
+    { label: 'Today', date: today },
+    { label: 'Tomorrow', date: today + 1 },
+    { label: formats.weekday(later), date: later },
+  ].map(({ label, date }) => ({
+    label,
+    selected: date === day,
+    onPress: () => onPick((form) => pickDate(form, date)),
+  }));
+  days.unshift({
+    label: `In ${SOON_MINUTES} min`,
+    onPress: () => onPick((form, now) => pickSoon(form, SOON_MINUTES, now)),
+  });
+  const times: Choice[] = USUAL_TIMES.map((time) => ({
+    label: formats.hour(time),
+    selected: time === minuteOfDay(startAt) && !isDefaultTime,
+    onPress: () => onPick((form) => pickTime(form, time, 'chip')),
+  }));
+  if (offersAnyTime) {
+    times.push({
+      label: 'Any time',
+      selected: anyTime,
+      onPress: () => onPick((form, now) => pickAnyTime(form, !anyTime, now)),
+    });
+  }
 
   return (
     <View>
-      <AppText role="heading" aria-level={2} strong>
-        When
-      </AppText>
-      <View role="group" aria-label="Usual days" style={layout.wrap}>
-        {days.map(({ label, date }) => (
-          <Chip
-            key={label}
-            label={label}
-            colour={colour}
-            selected={date === day}
-            onPress={() => onChange({ date })}
-          />
-        ))}
-      </View>
-      <View role="group" aria-label="Usual hours" style={layout.wrap}>
-        <Chip
-          label={`In ${SOON_MINUTES} min`}
-          colour={colour}
-          selected={startAt === soon}
-          onPress={() => onChange({ date: dayOf(soon), time: minuteOfDay(soon) })}
-        />
-        {USUAL_TIMES.map((time) => (
-          <Chip
-            key={time}
-            label={formats.hour(time)}
-            colour={colour}
-            selected={time === minuteOfDay(startAt)}
-            onPress={() => onChange({ time })}
-          />
-        ))}
-      </View>
       <View style={styles.tiles}>
         <PickerTile
           mode="date"
           label="Date"
-          text={shortDayWords(day, now.day, formats)}
+          text={dayText}
           value={startAt}
           colour={colour}
-          onChange={(picked) => onChange({ date: dayOf(picked) })}
+          onChange={(picked) => onPick((form) => pickDate(form, dayOf(picked)))}
         />
-        <PickerTile
-          mode="time"
-          label="Time"
-          text={formats.time(startAt)}
-          value={startAt}
-          colour={colour}
-          // The date beside it is kept too, so that a picker changes only what it shows.
-          onChange={(picked) => onChange({ date: day, time: minuteOfDay(picked) })}
-        />
+        {anyTime ? (
+          <View style={[layout.row, styles.silent]}>
+            <Icon name="notifications-off-outline" tone="muted" />
+            <AppText tone="muted">Will not ring</AppText>
+          </View>
+        ) : (
+          <PickerTile
+            mode="time"
+            label="Time"
+            text={formats.time(startAt)}
+            hint={isDefaultTime ? 'default' : undefined}
+            value={startAt}
+            colour={colour}
+            onChange={(picked) => onPick((form) => pickTime(form, minuteOfDay(picked), 'picker'))}
+          />
+        )}
       </View>
       {problem !== undefined && <Notice text={problem} />}
+      <ChoiceRow name="Usual days" colour={colour} choices={days} />
+      <ChoiceRow name="Usual hours" colour={colour} choices={times} />
+      {isStartMoved && (
+        <AppText size="small" tone="muted">
+          Starts on {dayText}, the first day that fits the repeat
+        </AppText>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, marginVertical: 4 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, marginBottom: 4 },
+  silent: { flexGrow: 1, flexBasis: 140, justifyContent: 'center' },
 });
