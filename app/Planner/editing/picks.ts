@@ -27,7 +27,7 @@ export function pickTime(form: ShownForm, time: number, by: 'chip' | 'picker'): 
   const hasTypedDay = typed?.chips.some(({ fields }) => fields.includes('date'));
   return {
     time,
-    keptDay: by === 'picker' && !hasTypedDay ? dayOf(startAt) : undefined,
+    keptDay: by === 'picker' && !hasTypedDay ? (overrides.keptDay ?? dayOf(startAt)) : undefined,
     replacedTime: overrides.replacedTime ?? (hasSeveral ? minuteOfDay(startAt) : undefined),
   };
 }

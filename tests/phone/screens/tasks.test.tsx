@@ -54,7 +54,7 @@ describe("the system's picker", () => {
       timeZoneName: 'UTC',
     });
     // Android's time dialog answers with today's date.
-    expect(await pick('Time, 11:00', '2027-01-06T01:30')).toMatchObject({
+    expect(await pick('Time, 11:00, default', '2027-01-06T01:30')).toMatchObject({
       shows: '2027-03-28T11:00:00.000Z',
       timeZoneName: 'UTC',
       ...(isAndroid && { is24Hour: true }),
@@ -66,7 +66,7 @@ describe("the system's picker", () => {
   test('changes nothing when it is closed without a choice', async () => {
     await openEditor();
     await pick('Date, Wed 6 Jan');
-    await pick('Time, 11:00');
+    await pick('Time, 11:00, default');
     expect(screen.getByText('“Pay rent” rings today at 11:00, in 40 min')).toBeOnTheScreen();
   });
 
@@ -75,7 +75,7 @@ describe("the system's picker", () => {
     await settle(() => world.add('Tablet', '2027-01-06T10:21', { fullScreen: true }));
     const dialog = TurboModuleRegistry.getEnforcing('RNCTimePicker');
     dialog.open.mockReturnValue(new Promise(() => {}));
-    await press('Time, 11:00');
+    await press('Time, 11:00, default');
     await settle(() => ringAt(world, '2027-01-06T10:21'));
     expect(heading('Tablet')).toBeOnTheScreen();
     if (isAndroid) expect(dialog.dismiss).toHaveBeenCalled();
