@@ -6,11 +6,13 @@ jest.setTimeout(600_000);
 
 const times = (count, ...events) => Array(count).fill(events).flat();
 
-const UPSETS = ['reboot', 'switchOff', 'fly', 'clockForward', 'clockBack'];
-const ON_NOTIFICATIONS = times(5, 'done', 'snooze', 'swipe');
+const UPSETS = ['reboot', 'switchOff', 'fly', 'clockForward', 'clockBack', 'wrongClock'];
+const ON_NOTIFICATIONS = [...times(6, 'done'), ...times(3, 'snooze', 'swipe'), 'hour', 'tap'];
 const IN_THE_APP = [
   ...times(2, 'open', 'tickEarly', 'skip', 'move', 'retime', 'rename', 'dieMidAnswer', 'add'),
   ...times(8, 'close'),
+  ...times(2, 'tickShown'),
+  'openUnderWrongClock',
   'deleteTask',
   'changeSnoozeLength',
 ];

@@ -8,8 +8,8 @@ export class MemoryPhone {
     this.clock = clock;
     this.onStep = (posted) => {
       posted.forEach(onRing);
-      const ringing = this.device.engine.alerts.shown().find((each) => each.turnStartedAt !== null);
-      const turn = ringing && `${ringing.title} ${ringing.turnStartedAt}`;
+      const ringing = this.device.engine.alerts.all().find((each) => each.turnStartedAt !== null);
+      const turn = ringing && `${ringing.ring.title} ${ringing.turnStartedAt}`;
       const sounds = posted.length > 0 || (turn && turn !== this.turn);
       if (sounds && this.device.preferences.sound) this.soundCount += 1;
       this.turn = turn;

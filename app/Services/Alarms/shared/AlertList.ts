@@ -1,5 +1,5 @@
 import { RING_AGAIN_LIMIT } from '@Constants/limits';
-import { CATCH_UP_MS, ON_TIME_MS, REMEMBER_MS, RINGING_MS } from '@Constants/ringing';
+import { CATCH_UP_MS, ON_TIME_MS, REMEMBER_MS, RINGING_MS, SET_BACK_MS } from '@Constants/ringing';
 import { refKey } from '@Planner/occurrences/states';
 import { inTodayOrder } from '@Planner/reminders/rings';
 import { MS_PER_MINUTE } from '@Planner/time';
@@ -160,6 +160,11 @@ export class AlertList {
       const hiddenAt = withdrawnAt ?? (swiped ? shownAt : now);
       if (hiddenAt < now - REMEMBER_MS) this.remove(ring);
     }
+  }
+
+  /** Drops what rang under a clock that has proved to be ahead. */
+  forgetAhead(now: Instant): void {
+    for (const { ring, shownAt } of this.all()) if (shownAt > now + SET_BACK_MS) this.remove(ring);
   }
 
   private waiting(): AlertRecord[] {

@@ -70,7 +70,7 @@ export class InMemoryDevice implements AlarmDevice {
   async cancelAll(): Promise<void> {
     this.engine = new RingEngine();
     this.reportedVersion = -1;
-    this.run(() => {});
+    this.run();
   }
 
   async permissionState(): Promise<PermissionState> {
@@ -96,7 +96,7 @@ export class InMemoryDevice implements AlarmDevice {
   }
 
   async catchUp(): Promise<void> {
-    this.run(() => {});
+    this.run();
     await this.delivery.deliver();
   }
 
@@ -122,7 +122,7 @@ export class InMemoryDevice implements AlarmDevice {
   }
 
   async rearm(): Promise<void> {
-    this.run(() => {});
+    this.run();
   }
 
   /** Becomes the one that rings, carrying on from where another left off. */
@@ -146,7 +146,7 @@ export class InMemoryDevice implements AlarmDevice {
   private setRinger(isRinger: boolean): void {
     this.isRinger = isRinger;
     this.reportedVersion = -1;
-    this.run(() => {});
+    this.run();
   }
 
   private shown(): Alert[] {
@@ -154,17 +154,16 @@ export class InMemoryDevice implements AlarmDevice {
   }
 
   /** Steps before the work too, so that a change never swallows an alarm that is already due. */
-  private run<Result>(work: (now: Moment) => Result): Result {
+  private run(work?: (now: Moment) => void): void {
     const now = this.clock.now();
     this.engine.follow(now);
     const step = () => (this.canRing ? this.engine.step(now) : []);
     const posted = step();
-    const result = work(now);
-    this.onStep([...posted, ...step()]);
+    work?.(now);
+    this.onStep(work ? posted.concat(step()) : posted);
     if (this.reportedVersion !== this.engine.memoryVersion) {
       this.reportedVersion = this.engine.memoryVersion;
       this.alertListeners.forEach((listener) => listener(this.shown()));
     }
-    return result;
   }
 }

@@ -154,6 +154,7 @@ export class RingEngine {
     const { last } = this;
     this.last = now;
     const doubtsChanged = this.rung.follow(now.instant);
+    if (doubtsChanged && this.rung.trustsClock) this.alerts.forgetAhead(now.instant);
     if (last?.day !== now.day) {
       this.rung.forgetOld(now.instant);
       this.alerts.forgetOld(now.instant);

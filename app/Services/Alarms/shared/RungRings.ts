@@ -40,6 +40,10 @@ export class RungRings {
     return { rung: [...this.rungAt], doubted: [...this.doubted], seenAt, leaptAt };
   }
 
+  get trustsClock(): boolean {
+    return this.leaptAt === null;
+  }
+
   /** When `follow` must be called to settle a doubt. */
   get wakeAt(): Instant {
     return this.doubted.size > 0 ? (this.leaptAt ?? 0) + CLOCK_TRUSTED_MS : Infinity;
@@ -79,7 +83,7 @@ export class RungRings {
   }
 
   forgetOld(now: Instant): void {
-    if (this.leaptAt !== null) return;
+    if (!this.trustsClock) return;
     this.rungAt.forEach((at, key) => at < now - REMEMBER_MS && this.rungAt.delete(key));
   }
 }
