@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS } from '@Constants/defaults';
-import { byTask, editHistories } from '@Planner/tasks/changes';
+import { editHistories } from '@Planner/tasks/changes';
 import {
   type ChunkNumber,
-  type EditedHistory,
   type HistoryChunk,
+  type LastChange,
   TaskHistory,
 } from '@Planner/tasks/TaskHistory';
 import { TaskIndex } from '@Planner/tasks/TaskIndex';
@@ -11,42 +11,29 @@ import type { Change, Contents, Settings, Task } from '@Types/records';
 import type { Instant } from '@Types/time';
 import { newId } from '@Utils/newId';
 
-import {
-  decodeChunk,
-  decodeSettings,
-  decodeSummary,
-  encodeChunk,
-  encodeSettings,
-  encodeSummary,
-} from './codec';
+import { refuseGrowthPastCapacity } from './capacity';
+import { decodeChunk, decodeSettings, decodeSummary, encodeSettings } from './codec';
+import { writesByTask, writesFor } from './contents';
 import { chunkKey, REVISION_KEY, SCHEMA_KEY, settingsKey, taskKey, taskKeysIn } from './keys';
 import {
   committedView,
   ignoreErrors,
+  isFull,
   type KeyValue,
   type Reader,
   removeKey,
   rollBack,
+  StorageError,
   type Write,
   writeTogether,
 } from './keyValue';
 import { QuotaPadding } from './QuotaPadding';
 import { FORMAT_VERSION } from './records/migrations';
-import { dropOtherSnapshots, snapshotInUse, switchSnapshot } from './snapshots';
+import { dropOtherSnapshots, overwriting, snapshotInUse, switchSnapshot } from './snapshots';
 import { UnreadableRecords } from './UnreadableRecords';
 
 /** Goes with every write, so that an older release never meets a record that it would misread. */
 const SCHEMA: Write = [SCHEMA_KEY, String(FORMAT_VERSION)];
-
-function writesFor(snapshot: number, { history, changedChunks }: EditedHistory): Write[] {
-  const { id } = history.task;
-  const writes: Write[] = [];
-  changedChunks.forEach((chunk, number) =>
-    writes.push([chunkKey(snapshot, id, number), chunk.size > 0 ? encodeChunk(chunk) : null]),
-  );
-  writes.push([taskKey(snapshot, id), encodeSummary(history.summary)]);
-  return writes;
-}
 
 function refuseNewerSchema(store: KeyValue): void {
   if (Number(store.getString(SCHEMA_KEY)) > FORMAT_VERSION) {
@@ -102,6 +89,7 @@ export class Repository {
     const find = (id: string) => this.taskIndex.get(id) ?? this.deleted.get(id);
     const edits = editHistories(change, find, { changedAt, revision: newId() });
     if (edits.length === 0) return;
+    if (!evenIfFull) refuseGrowthPastCapacity(this.taskIndex, change.tasks ?? []);
     if (evenIfFull) this.padding.release();
     else this.padding.restore();
     this.write(
@@ -139,23 +127,23 @@ export class Repository {
     pause: (tasksWritten: number) => Promise<void> | undefined = () => undefined,
   ): Promise<void> {
     const change = { changedAt, revision: newId() };
-    await switchSnapshot(this.store, this.snapshot, async (next, resume) => {
-      this.store.set(SCHEMA_KEY, String(FORMAT_VERSION));
-      let written = 0;
-      for (const { task, states } of byTask(contents).values()) {
-        if (!task) continue;
-        const writes = writesFor(
-          next,
-          TaskHistory.empty(task, change).edited(task, states, change),
-        );
-        for (const [key, value] of writes) if (value !== null) this.store.set(key, value);
-        const paused = pause(++written);
-        if (!paused) continue;
-        await paused;
-        resume();
-      }
-      this.store.set(settingsKey(next), encodeSettings(contents.settings));
-    });
+    try {
+      await switchSnapshot(this.store, this.snapshot, async (next, resume) => {
+        this.store.set(SCHEMA_KEY, String(FORMAT_VERSION));
+        let written = 0;
+        for (const writes of writesByTask(next, contents, change)) {
+          for (const [key, value] of writes) if (value !== null) this.store.set(key, value);
+          const paused = pause(++written);
+          if (!paused) continue;
+          await paused;
+          resume();
+        }
+        this.store.set(settingsKey(next), encodeSettings(contents.settings));
+      });
+    } catch (error) {
+      if (!(error instanceof StorageError && isFull(error.cause))) throw error;
+      this.replaceInPlace(contents, change);
+    }
     this.open();
     ignoreErrors(() => this.store.trim());
   }
@@ -168,6 +156,22 @@ export class Repository {
       this.unreadable.erase();
       this.store.trim();
     });
+  }
+
+  /** For a browser with no room for the old and the new data side by side. It does not pause. */
+  private replaceInPlace(contents: Contents, change: LastChange): void {
+    const writes = [...writesByTask(this.snapshot, contents, change)].flat();
+    writes.push([settingsKey(this.snapshot), encodeSettings(contents.settings)]);
+    this.padding.release();
+    try {
+      this.write(overwriting(this.store, this.snapshot, writes), true);
+    } catch (error) {
+      this.padding.restore();
+      if (!(error instanceof StorageError && isFull(error.cause))) throw error;
+      throw new Error(
+        'Storage is full: this backup needs more room than there is, so nothing was changed.',
+      );
+    }
   }
 
   private load(keys: string[]): void {

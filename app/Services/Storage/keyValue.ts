@@ -15,7 +15,7 @@ export const isFull = (error: unknown): boolean =>
   (error as Error | null)?.name === 'QuotaExceededError';
 
 export class StorageError extends Error {
-  constructor(cause: unknown) {
+  constructor(override readonly cause: unknown) {
     super(
       isFull(cause)
         ? 'Storage is full, so nothing was changed. Delete some tasks to make room.'

@@ -11,6 +11,7 @@ import {
   removeKey,
   rollBack,
   StorageError,
+  type Write,
   writeTogether,
 } from './keyValue';
 
@@ -38,6 +39,14 @@ function removeOthers(store: KeyValue, keys: readonly string[], kept: number): v
 
 export const dropOtherSnapshots = (store: KeyValue, keys: readonly string[], kept: number) =>
   ignoreErrors(() => removeOthers(store, keys, kept));
+
+/** Makes `writes` all that the snapshot holds. Those that free room come first. */
+export function overwriting(store: Reader, snapshot: number, writes: readonly Write[]): Write[] {
+  const oldKeys = store.getAllKeys().filter((key) => snapshotOf(key) === snapshot);
+  const all = new Map([...oldKeys.map((key): Write => [key, null]), ...writes]);
+  const frees = ([key, value]: Write) => (value?.length ?? 0) < (store.getString(key)?.length ?? 0);
+  return [...all].filter(frees).concat([...all].filter((write) => !frees(write)));
+}
 
 class InterruptedError extends Error {
   constructor() {

@@ -6,7 +6,7 @@ import { Button } from '@Components/ui/Button';
 import { Field } from '@Components/ui/Field';
 import { LinkRow } from '@Components/ui/LinkRow';
 import { Sheet } from '@Components/ui/Sheet';
-import { clearCachedBackups } from '@Services/Transfer/backupFiles';
+import { clearCachedExports } from '@Services/Transfer/files';
 import { planner } from '@Stores/planner';
 import { clearColourFilter } from '@Stores/view';
 
@@ -14,7 +14,7 @@ const WORD = 'DELETE';
 
 async function eraseAll(): Promise<void> {
   await planner().eraseAll();
-  clearCachedBackups();
+  clearCachedExports();
   clearColourFilter();
   toast('All data deleted');
 }

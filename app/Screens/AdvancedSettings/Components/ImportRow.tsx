@@ -8,11 +8,18 @@ import { Sheet } from '@Components/ui/Sheet';
 import { PILL } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
 import { themedStyles } from '@Hooks/useTheme';
+import { quoted } from '@Utils/text';
 
 import { taskCountWords } from '../contentsWords';
-import { useImport } from '../useImport';
+import { type ImportStep, useImport } from '../useImport';
+import { CalendarPreview } from './CalendarPreview';
 
-const TITLES = { confirming: 'Replace your data?', refused: 'Nothing was imported' };
+function titleOf(state: ImportStep): string {
+  if (state.step === 'working') return state.doing;
+  if (state.step === 'backup') return 'Replace your data?';
+  if (state.step === 'refused') return 'Nothing was imported';
+  return state.calendar.tasks.length > 0 ? 'Add to your tasks?' : 'Nothing to add';
+}
 
 function Progress({ label, fraction }: { label: string; fraction: number }) {
   const styles = useStyles();
@@ -33,28 +40,33 @@ function Progress({ label, fraction }: { label: string; fraction: number }) {
 
 export function ImportRow() {
   const taskIndex = usePlanner((state) => state.taskIndex);
-  const { state, pick, replace, close } = useImport();
+  const { state, pick, replace, add, close } = useImport();
   return (
     <>
       <LinkRow icon="download-outline" label="Import" onPress={pick} />
       {state && (
-        <Sheet
-          title={state.step === 'working' ? state.doing : TITLES[state.step]}
-          onClose={state.step === 'working' ? undefined : close}
-        >
+        <Sheet title={titleOf(state)} onClose={state.step === 'working' ? undefined : close}>
           {state.step === 'working' && <Progress label={state.doing} fraction={state.fraction} />}
           {state.step === 'refused' && (
             <>
-              <Notice text={state.cause} />
+              <Notice text={state.headline} />
+              {state.detail !== undefined && (
+                <AppText size="small" tone="muted">
+                  {state.detail}
+                </AppText>
+              )}
               <AppText tone="muted">Your data is as it was.</AppText>
               <Button label="Close" kind="plain" onPress={close} />
             </>
           )}
-          {state.step === 'confirming' && (
+          {state.step === 'calendar' && (
+            <CalendarPreview {...state} onAdd={() => add(state.calendar)} onClose={close} />
+          )}
+          {state.step === 'backup' && (
             <>
               <AppText tone="muted">
-                “{state.fileName}” has {taskCountWords(state.contents.tasks)}. It will replace the{' '}
-                {taskCountWords(taskIndex.all().map((history) => history.task))} on this device,
+                {quoted(state.fileName)} has {taskCountWords(state.contents.tasks)}. It will replace
+                the {taskCountWords(taskIndex.all().map((history) => history.task))} on this device,
                 with all history and settings. This cannot be undone.
               </AppText>
               <Button

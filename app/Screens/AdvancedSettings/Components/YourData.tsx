@@ -1,19 +1,19 @@
 import { AppText } from '@Components/ui/AppText';
 
 import { DeleteAllRow } from './DeleteAllRow';
-import { ExportRow } from './ExportRow';
+import { ExportRows } from './ExportRows';
 import { ImportRow } from './ImportRow';
 
 /** The rows under the "Your data" heading. */
 export function YourData() {
   return (
     <>
-      <ExportRow />
+      <ExportRows />
       <ImportRow />
       <DeleteAllRow />
       <AppText size="small" tone="muted">
-        Your tasks stay on this device. An exported file is not encrypted, so keep it somewhere
-        private.
+        Import takes a backup, or a calendar file (.ics) from another app. Your tasks stay on this
+        device. An exported file is not encrypted, so keep it somewhere private.
       </AppText>
     </>
   );

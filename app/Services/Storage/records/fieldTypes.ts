@@ -1,12 +1,14 @@
 // The kinds of value that a record holds, each as the store keeps it and as a backup writes it.
-import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 
+import { FIRST_DAY } from '@Planner/tasks/validation';
+import { MINUTES_PER_DAY, MS_PER_DAY } from '@Planner/time';
 import { isBlank, isLongerThan } from '@Utils/text';
 
 import {
   dayFrom,
   dayToText,
+  END_DAY,
   FILE_YEARS,
   instantFrom,
   instantToText,
@@ -24,8 +26,12 @@ export type Source = 'store' | 'file';
 export interface FieldType<Value> extends Record<Source, Schema<Value>> {
   /** Completes the sentence "This field must be …". */
   wanted: string;
-  /** The value for a backup. Undefined leaves the field out. */
+  /** The value for a backup. */
   toFile(value: Value): unknown;
+  /** The `store` check as a plain test, several times quicker, for values that history holds. */
+  isStored?: (value: unknown) => boolean;
+  /** What a missing value reads as. A field without it is required. */
+  fallback?: Value;
 }
 
 /** The compiler objects when a field of `Shape` is missing from its list. */
@@ -50,22 +56,29 @@ export function asText<Value>(
   return { wanted, store, file, toFile };
 }
 
+const testedBy = <Value>(
+  isStored: (value: unknown) => boolean,
+  type: FieldType<Value>,
+): FieldType<Value> => ({ ...type, isStored });
+
 /** A field that may be null or left out, which is how a new field reads in older records. */
 export function withDefault<Value>(type: FieldType<Value>, fallback: Value): FieldType<Value> {
   const lenient = (schema: Schema<Value>) => v.nullish(schema, fallback as never) as Schema<Value>;
   return {
-    wanted: type.wanted,
+    ...type,
+    fallback,
     store: lenient(type.store),
     file: lenient(type.file),
-    toFile: (value) =>
-      value === fallback || isEqual(value, fallback) ? undefined : type.toFile(value),
   };
 }
 
 export const optional = <Value>(type: FieldType<Value>) => withDefault<Value | null>(type, null);
 
 export const oneOf = <const Choice extends string | number>(choices: readonly Choice[]) =>
-  plain<Choice>(`one of ${choices.join(', ')}`, v.picklist(choices));
+  testedBy(
+    (value) => choices.includes(value as Choice),
+    plain<Choice>(`one of ${choices.join(', ')}`, v.picklist(choices)),
+  );
 
 export const wholeNumber = (least: number, most: number) =>
   plain<number>(
@@ -96,29 +109,48 @@ export const setOf = (
 
 const INTEGER = v.custom<number>(Number.isInteger);
 
-export const FLAG = plain('true or false', v.boolean());
-export const ID = plain<string>('text that is not empty', v.pipe(v.string(), v.nonEmpty()));
+/** A time that the store counts in units of which a day has `perDay`. */
+function timeType(
+  wanted: string,
+  perDay: number,
+  read: (text: string) => number | null,
+  toFile: (value: number) => string,
+): FieldType<number> {
+  // A day's margin, since a change of zone can carry a time over either end.
+  const [least, most] = [(FIRST_DAY - 1) * perDay, (END_DAY + 1) * perDay];
+  const isTime = (value: unknown) =>
+    Number.isInteger(value) && (value as number) >= least && (value as number) <= most;
+  return testedBy(isTime, asText(wanted, v.custom<number>(isTime), read, toFile));
+}
+
+const isId = (value: unknown) => typeof value === 'string' && value !== '';
+
+export const FLAG = testedBy(
+  (value) => typeof value === 'boolean',
+  plain('true or false', v.boolean()),
+);
+export const ID = testedBy(isId, plain('text that is not empty', v.custom<string>(isId)));
 export const COLOUR = asText<string>(
   'a hex colour such as #FD4E43',
   v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/)),
   (hex) => (hex.length === 4 ? hex.replace(/\w/g, '$&$&') : hex).toUpperCase(),
 );
 export const MINUTE = asText('a time of day such as 09:00', INTEGER, minuteFrom, minuteToText);
-export const DAY = asText<number>(
+export const DAY = timeType(
   `a real date from ${FILE_YEARS}, written as 2027-01-31`,
-  INTEGER,
+  1,
   dayFrom,
   dayToText,
 );
-export const WALL_TIME = asText<number>(
+export const WALL_TIME = timeType(
   `a real date and time from ${FILE_YEARS} with no zone, written as 2027-01-31T09:00`,
-  INTEGER,
+  MINUTES_PER_DAY,
   wallFrom,
   wallToText,
 );
-export const INSTANT = asText<number>(
+export const INSTANT = timeType(
   `a real date and time from ${FILE_YEARS} with its zone, written as 2027-01-31T09:00:00Z`,
-  INTEGER,
+  MS_PER_DAY,
   instantFrom,
   instantToText,
 );

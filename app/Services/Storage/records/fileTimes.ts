@@ -15,7 +15,7 @@ import { memoize } from '@Utils/memoize';
 
 /** Later than the editor's last year, because a repeat runs on past the dates that it offers. */
 const LAST_FILE_YEAR = 2999;
-const END_DAY = firstDayOf(monthIn(LAST_FILE_YEAR + 1, 0));
+export const END_DAY = firstDayOf(monthIn(LAST_FILE_YEAR + 1, 0));
 export const FILE_YEARS = `${FIRST_YEAR} to ${LAST_FILE_YEAR}`;
 
 const WALL_TIME = /^.{10}[T ].{5}(?::[0-5]\d(?:\.\d+)?)?$/;

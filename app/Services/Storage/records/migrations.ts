@@ -1,4 +1,5 @@
 import type { OccurrenceState, Settings, Task } from '@Types/records';
+import { memoize } from '@Utils/memoize';
 
 import { SETTINGS_FIELDS, STATE_FIELDS, TASK_FIELDS } from './fields';
 import type { FieldList, Source } from './fieldTypes';
@@ -25,6 +26,19 @@ const FIELDS = { task: TASK_FIELDS, state: STATE_FIELDS, settings: SETTINGS_FIEL
 /** Both the store's schema and the backup's version. */
 export const FORMAT_VERSION = RELEASED.length + 1;
 
+/** The fields that a kind of record had in `version`, and the way from there to the present. */
+export function formatOf(kind: keyof Records, version: number) {
+  if (!Number.isInteger(version) || version < 1 || version > FORMAT_VERSION) {
+    throw new Error(`Unknown version of a record: ${version}`);
+  }
+  const steps = RELEASED.slice(version - 1).flatMap((released) => released[kind] ?? []);
+  return {
+    fields: (steps[0]?.fields ?? FIELDS[kind]) as FieldList<Record<string, unknown>>,
+    upgrade: (record: object, findTask: TaskFinder) =>
+      steps.reduce((old, { upgrade }) => upgrade(old as never, findTask), record),
+  };
+}
+
 /**
  * A function that checks a record of any version and returns it in the present one. It throws a
  * `FieldError`. `loosened` stands in for fields that this source may leave out.
@@ -35,16 +49,12 @@ export function readerFor<Kind extends keyof Records, Loosened extends object = 
   loosened?: FieldList<Loosened>,
 ) {
   type Result = Omit<Records[Kind], keyof Loosened> & Loosened;
-  const readers = Array.from({ length: FORMAT_VERSION }, (_, index) => {
-    const steps = RELEASED.slice(index).flatMap((version) => version[kind] ?? []);
-    const fields = { ...(steps[0]?.fields ?? FIELDS[kind]), ...loosened };
-    const parse = parserFor<object>(fields, source);
-    return (record: unknown, findTask: TaskFinder) =>
-      steps.reduce((old, { upgrade }) => upgrade(old as never, findTask), parse(record)) as Result;
+  const readerAt = memoize((version: number) => {
+    const { fields, upgrade } = formatOf(kind, version);
+    return { parse: parserFor<object>({ ...fields, ...loosened }, source), upgrade };
   });
   return (record: unknown, version: number, findTask: TaskFinder = () => undefined): Result => {
-    const read = readers[version - 1];
-    if (!read) throw new Error(`Unknown version of a record: ${version}`);
-    return read(record, findTask);
+    const { parse, upgrade } = readerAt(version);
+    return upgrade(parse(record), findTask) as Result;
   };
 }

@@ -38,18 +38,17 @@ export const taskFrom = (record: TaskRecord, usable: (id: string) => string, zon
   activeFrom: record.activeFrom ?? wallInRange(record.createdAt, zone),
 });
 
-/** The status decides: a time left over from another status would ring or count by mistake. */
-export function stateFrom(record: OccurrenceState, taskId: string): OccurrenceState {
-  const { status } = record;
-  const snoozedUntil = status === 'snoozed' ? record.snoozedUntil : null;
-  return {
-    ...record,
-    taskId,
-    status: status === 'snoozed' && snoozedUntil === null ? 'pending' : status,
-    snoozedUntil,
-    completedAt: status === 'done' ? record.completedAt : null,
-    completedLocal: status === 'done' ? record.completedLocal : null,
-    snoozeBeforeDone: status === 'done' ? record.snoozeBeforeDone : null,
-    overrideTitle: record.overrideTitle || null,
-  };
+/**
+ * The status decides: a time left over from another status would ring or count by mistake. The
+ * record is changed in place, since a backup can hold a million.
+ */
+export function tidyState(state: OccurrenceState, taskId: string): OccurrenceState {
+  state.taskId = taskId;
+  state.overrideTitle ||= null;
+  if (state.status !== 'snoozed') state.snoozedUntil = null;
+  else if (state.snoozedUntil === null) state.status = 'pending';
+  if (state.status !== 'done') {
+    state.completedAt = state.completedLocal = state.snoozeBeforeDone = null;
+  }
+  return state;
 }

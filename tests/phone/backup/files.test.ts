@@ -3,14 +3,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
-import { BACKUP_LIMIT_BYTES } from '@Services/Transfer/backup/format';
-import { clearCachedBackups, pickBackup, shareBackup } from '@Services/Transfer/backupFiles';
+import { clearCachedExports, pickFile, shareFile } from '@Services/Transfer/files';
+import { SIZE_LIMIT_BYTES } from '@Services/Transfer/fileTypes';
 
 // expo-file-system runs on its own in-memory mock, which jest-expo supplies.
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const TEXT = '{"title":"שלום 🎉"}';
+
+const share = (name) => shareFile(TEXT, name, 'application/json');
 
 const filesIn = (folder) =>
   folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry.name));
@@ -25,7 +27,7 @@ function offerFile(fields = {}) {
 
 afterEach(() => {
   jest.restoreAllMocks();
-  clearCachedBackups();
+  clearCachedExports();
 });
 
 describe.each(['ios', 'android'])('on %s', (os) => {
@@ -37,7 +39,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       shared = { ...options, text: await new File(options.url).text() };
       return { success: true };
     });
-    expect(await shareBackup(TEXT, 'planner.json')).toBe(true);
+    expect(await share('planner.json')).toBe(true);
     expect(shared).toEqual({
       url: `${Paths.cache.uri}backups/planner.json`,
       type: 'application/json',
@@ -48,41 +50,41 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
   test('a dismissed sheet gives false', async () => {
     Share.open.mockResolvedValue({ success: false, dismissedAction: true });
-    expect(await shareBackup(TEXT, 'planner.json')).toBe(false);
+    expect(await share('planner.json')).toBe(false);
   });
 
   test('an export stays in the cache only while another app may read it', async () => {
     Share.open.mockResolvedValue({ success: true });
-    await shareBackup(TEXT, 'first.json');
-    await shareBackup(TEXT, 'second.json');
+    await share('first.json');
+    await share('second.json');
     expect(filesIn(Paths.cache)).toEqual(os === 'android' ? ['second.json'] : []);
-    clearCachedBackups();
+    clearCachedExports();
     expect(filesIn(Paths.cache)).toEqual([]);
   });
 
   test('a failed share is reported and leaves no file', async () => {
     Share.open.mockRejectedValue(new Error('No activity'));
-    await expect(shareBackup(TEXT, 'planner.json')).rejects.toThrow('No activity');
+    await expect(share('planner.json')).rejects.toThrow('No activity');
     expect(filesIn(Paths.cache)).toEqual([]);
   });
 
   test("a picked file is read uncopied, and only iOS's temporary copy is removed", async () => {
     const file = offerFile();
-    expect(await pickBackup()).toEqual({ name: 'mine.json', text: TEXT });
+    expect(await pickFile()).toEqual({ name: 'mine.json', bytes: new TextEncoder().encode(TEXT) });
     expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: false });
     expect(file.exists).toBe(os === 'android');
   });
 
   test('a cancelled picker gives null', async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
-    expect(await pickBackup()).toBeNull();
+    expect(await pickFile()).toBeNull();
   });
 
-  test.each([BACKUP_LIMIT_BYTES + 1, null])('a large file of size %s is not read', async (size) => {
+  test.each([SIZE_LIMIT_BYTES + 1, null])('a large file of size %s is not read', async (size) => {
     const file = offerFile({ size });
-    if (size === null) file.write(new Uint8Array(BACKUP_LIMIT_BYTES + 1));
-    const text = jest.spyOn(File.prototype, 'text');
-    await expect(pickBackup()).rejects.toThrow('larger than 50 MB');
-    expect([text.mock.calls, file.exists]).toEqual([[], os === 'android']);
+    if (size === null) file.write(new Uint8Array(SIZE_LIMIT_BYTES + 1));
+    const bytes = jest.spyOn(File.prototype, 'bytes');
+    await expect(pickFile()).rejects.toThrow('The limit is 80 MB');
+    expect([bytes.mock.calls, file.exists]).toEqual([[], os === 'android']);
   });
 });

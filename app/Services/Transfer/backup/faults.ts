@@ -1,3 +1,5 @@
+import { Refusal } from '../Refusal';
+
 const SHOWN_LENGTH = 40;
 
 const fieldOf = (record: unknown, field: PropertyKey): unknown =>
@@ -15,16 +17,17 @@ export function shown(value: unknown): string {
 
 /** `Task 3 ("Pay rent")`: its place in the list, and something to search the file for. */
 export function recordName(kind: string, index: number, record: unknown): string {
-  const label = [fieldOf(record, 'title'), fieldOf(record, 'id')].find(
-    (value) => typeof value === 'string' && value.trim() !== '',
-  );
+  const label = ['title', 'id', 'taskId']
+    .map((name) => fieldOf(record, name))
+    .find((value) => typeof value === 'string' && value.trim() !== '');
   return `${kind} ${index + 1}${label ? ` (${shown(label)})` : ''}`;
 }
 
 /** With an empty `path`, the record as a whole is at fault. */
-export function refusal(name: string, record: unknown, path: string[], wanted: string): Error {
+export function fault(name: string, record: unknown, path: string[], wanted: string): Refusal {
   const subject = path.length === 0 ? name : `${name}: "${path.join('.')}"`;
-  return new Error(
+  return new Refusal(
+    'damaged',
     `${subject} must be ${wanted}, but it is ${shown(path.reduce(fieldOf, record))}.`,
   );
 }
