@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { readBackup } from '@Services/Transfer/backup/readBackup';
 import { writeBackup } from '@Services/Transfer/backup/writeBackup';
+import { Refusal } from '@Services/Transfer/Refusal';
 
 import { deleteStep, editStep, recordsOf, RUNS, takeStep, viewOf } from '../support/histories';
 import { openWorld } from '../support/world';
@@ -12,15 +13,12 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] })
 
 const TEXT = fixture('backup-v1.json');
 
-const REFUSAL =
-  /^(This (file|backup) is |Line \d+ of this file |(The backup|Settings|(Task|Occurrence state) \d+).* must be .+, but it is ).*\.$/s;
-
 /** Resolves to whether the file was accepted, having checked all that follows from either answer. */
 async function tryImport(text, step) {
   const world = await openWorld('2027-03-10T07:00');
   const now = world.clock.now();
   const contents = await readBackup(text, now).catch((error) => {
-    expect([error.name, error.message]).toEqual(['Error', expect.stringMatching(REFUSAL)]);
+    expect(error).toBeInstanceOf(Refusal);
     expect(error.message.length).toBeLessThan(700);
   });
   if (!contents) return false;
@@ -123,6 +121,8 @@ test('so is one with characters dropped, added or changed', () => {
 test('a file cut short anywhere is refused', async () => {
   const now = (await openWorld('2027-03-10T07:00')).clock.now();
   for (let length = 1; length < TEXT.trimEnd().length; length += 7) {
-    await expect(readBackup(TEXT.slice(0, length), now)).rejects.toThrow('cut short');
+    await expect(readBackup(TEXT.slice(0, length), now)).rejects.toThrow(
+      'This backup is incomplete',
+    );
   }
 });

@@ -33,26 +33,33 @@ export function decodeChunk(task: Task, text: string): HistoryChunk {
   return chunk;
 }
 
+const packedIfAny = (states: readonly OccurrenceState[] = []) =>
+  states.length > 0 ? packStates(states) : undefined;
+
 /** `displaced` is the stored name for `rescheduled`. */
 export const encodeSummary = ({ rescheduled, renamed, task, ...summary }: TaskSummary): string =>
   versioned({
     task: withoutFallbacks(task),
     ...summary,
-    displaced: rescheduled.length > 0 ? packStates(rescheduled) : undefined,
-    renamed: renamed && (renamed.length > 0 ? packStates(renamed) : []),
+    displaced: packedIfAny(rescheduled),
+    renamed: packedIfAny(renamed),
   });
 
 export function decodeSummary(text: string): TaskSummary {
   const { stored, version } = parseVersioned(text);
-  const { settledCount, changedAt, revision, displaced } = stored;
+  const { settledCount, changedAt, revision } = stored;
   const isWhole =
     typeof settledCount === 'number' &&
     typeof changedAt === 'number' &&
     typeof revision === 'string';
   if (!isWhole) throw new Error('A task’s summary is incomplete');
   const task = readTask(stored.task, version);
-  const rescheduled = displaced === undefined ? [] : statesIn(task, displaced, version);
-  return { task, settledCount, rescheduled, changedAt, revision };
+  const statesIfAny = (packed: unknown) =>
+    packed === undefined ? [] : statesIn(task, packed, version);
+  const rescheduled = statesIfAny(stored.displaced);
+  // Version 1 did not list these, so they are read from the history when they are needed.
+  const renamed = version === 1 ? undefined : statesIfAny(stored.renamed);
+  return { task, settledCount, rescheduled, renamed, changedAt, revision };
 }
 
 export const encodeSettings = (settings: Settings): string => versioned(settings);
