@@ -72,7 +72,7 @@ test('what the preview says is what is then drawn and armed, in both scopes', as
         expect(ring).toMatchObject({ dueAt: next.dueAt, title: titleOf(next) });
       }
       const { schedule } = preview;
-      if (schedule.recurrence && !next.state && occursAt(schedule, next.dueAt)) {
+      if (schedule?.recurrence && !next.state && occursAt(schedule, next.dueAt)) {
         expect(endDayOf(draftOf(taskIndex, next))).toBe(endDayOf(schedule));
       }
       // A start that is still to come, with nothing saved on it, is the ring that the form promised.
@@ -102,6 +102,8 @@ test("clearing, moving, splitting, exporting and flying never change a past day'
     const world = await play(history);
     await takeStep(world, { kind: 'wait', minutes: 4000 });
     for (const step of tidying) {
+      // Deleting a one-off takes its outcome with it, as its sheet says.
+      if (step.kind === 'delete' && !picked(world, step.pick)?.task.recurrence) continue;
       const now = world.clock.now();
       const lastDay = now.day - (step.kind === 'travel' ? 4 : 1);
       const before = pastCounts(world, lastDay);

@@ -1,4 +1,4 @@
-import type { Change } from '@Types/records';
+import type { Change, OccurrenceState } from '@Types/records';
 import type { RepeatEnd, Schedule } from '@Types/recurrence';
 import type { Moment, WallTime } from '@Types/time';
 import { newId } from '@Utils/newId';
@@ -41,15 +41,16 @@ export function cutOf(parts: readonly Schedule[], end: RepeatEnd, from: WallTime
   return Infinity;
 }
 
-/** Ends the series at `cut`. Its Dones stay, and its last part holds `end` as it was chosen. */
+/** Ends the series at `cut`. The states that `isKept` stay, and its last part holds `end` as it was chosen. */
 export function endAt(
   parts: readonly TaskHistory[],
   cut: WallTime,
   end: RepeatEnd,
+  isKept: (state: OccurrenceState) => boolean,
   now: Moment,
 ): Change {
   if (!end || cut === Infinity) return NO_CHANGE;
-  const endings = parts.map((part) => endPart(part, cut, (state) => state.status === 'done', now));
+  const endings = parts.map((part) => endPart(part, cut, isKept, now));
   const last = parts.findLast(({ task }) => countBefore(task, cut) > 0)?.task;
   const chosen = last && withEnd(last, 'until' in end ? end : { count: countBefore(last, cut) });
   // A part that stopped earlier must not gain occurrences from the later date.

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
-import type { Change, Task, TaskDetails, TaskDraft } from '@Types/records';
-import type { Moment } from '@Types/time';
+import type { Change, OccurrenceState, Task, TaskDetails, TaskDraft } from '@Types/records';
+import type { Moment, WallTime } from '@Types/time';
 
-import { findOccurrence, type Occurrence, occurrenceOf, refOf } from '../occurrences';
+import { findOccurrence, type Occurrence, occurrenceOf, refOf, titleOf } from '../occurrences';
 import { dueAtOf, isAnswered } from '../occurrences/states';
 import { dismissedState } from '../occurrences/statusChanges';
 import { endDayOf, endOf, isRepeating, isSameSchedule, withEnd } from '../recurrence';
@@ -44,11 +44,19 @@ export function editAllFuture(
   const isNewEnd = !isEqual(end, endOf(before));
   const lastDay = endDayOf(draft) ?? Infinity;
 
+  function endSeriesAt(cut: WallTime): void {
+    // Only an end that the person has just chosen takes away days that have passed.
+    const at = isNewEnd ? cut : Math.max(cut, timeOn(now.day));
+    const isKept = (state: OccurrenceState) =>
+      state.status === 'done' || (isHistory(state, now) && dueAtOf(state) < at);
+    series.add(endAt(series.parts, at, end, isKept, now));
+  }
+
   if (isNewEnd && lastDay < Math.min(dayOf(occurrenceAt), dayOf(draft.startAt))) {
     if (series.tasks.every((part) => dayOf(part.startAt) > lastDay)) {
       throw new DraftError('repeatUntil', END_BEFORE_START);
     }
-    series.add(endAt(series.parts, timeOn(lastDay + 1), end, now));
+    endSeriesAt(timeOn(lastDay + 1));
     return { change: series.net(), subject: { seriesId: task.seriesId, from: occurrenceAt } };
   }
   // An occurrence may have been moved past the end by itself. The series cannot follow it there.
@@ -57,9 +65,9 @@ export function editAllFuture(
     throw new DraftError('repeatUntil', END_BEFORE_START);
   }
 
-  series.add(
-    changeDetails(series.parts, occurrence, draft.title, changedDetails(before, draft), now),
-  );
+  const details = changedDetails(before, draft);
+  if (draft.title !== titleOf(occurrence)) details.title = draft.title;
+  series.add(changeDetails(series.parts, occurrence, draft.title, details, now));
   let rule: RuleChange | undefined;
   const keepsRule = isSameSchedule(withEnd(draft, null), withEnd(before, null));
   if (!isPastEnd && !(keepsRule && draft.startAt === dueAt)) {
@@ -76,12 +84,15 @@ export function editAllFuture(
     series.add(rule.change);
   }
 
-  const from = Math.min(occurrenceAt, draft.startAt);
   let cut = Infinity;
   if (isRepeating(draft) && (rule || isNewEnd)) {
     series.add(removeEnd(series.parts, now));
-    cut = cutOf(series.tasks, end, dayOf(from) < now.day ? from : (rule?.startAt ?? from));
-    series.add(endAt(series.parts, cut, end, now));
+    cut = cutOf(
+      series.tasks,
+      end,
+      (dayOf(occurrenceAt) >= now.day && rule?.startAt) || occurrenceAt,
+    );
+    endSeriesAt(cut);
     series.add(skipAgain(series.parts, now));
   }
   return {

@@ -47,6 +47,9 @@ const ZONE_SPREAD_MINUTES = 26 * 60;
  */
 export function afterFlyingWest(task: Task, now: Moment): Task | null {
   const ahead = task.activeFrom - now.wall;
-  const hasFlown = ahead > 0 && ahead <= ZONE_SPREAD_MINUTES && now.instant >= task.updatedAt;
+  const hasFlown =
+    ahead > 0 &&
+    ahead <= ZONE_SPREAD_MINUTES &&
+    now.instant >= Math.max(task.createdAt, task.updatedAt);
   return hasFlown && task.recurrence ? { ...task, activeFrom: now.wall } : null;
 }
