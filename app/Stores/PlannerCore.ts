@@ -29,13 +29,14 @@ export interface PlannerState {
   permission: PermissionState | null;
   nextAlarm: TimedRing | null;
   armedCount: number;
+  /** When a test alarm will ring, if one is pending. */
+  testAlarmAt: Instant | null;
   /** The last top-up failed, and the next will try again. */
   armingFails: boolean;
   lastFailure: PermissionState['lastFailure'];
   alerts: Alert[];
   /** What Undo would take back, while it is on offer. */
   undoMessage: string | null;
-  undoable: string[];
   /** The occurrence that a notification asked to open. */
   openRequest: OccurrenceRef | null;
 }
@@ -65,11 +66,11 @@ export class PlannerCore {
       permission: null,
       nextAlarm: null,
       armedCount: 0,
+      testAlarmAt: null,
       armingFails: false,
       lastFailure: null,
       alerts: [],
       undoMessage: null,
-      undoable: [],
       openRequest: null,
     }));
     this.repository.onRepaired = () => this.publish();
@@ -99,12 +100,13 @@ export class PlannerCore {
   /** Never rejects: a failure is recorded, and the next top-up tries again. */
   async topUp(): Promise<boolean> {
     try {
-      const { permission, armed } = await this.alarms.run();
+      const { permission, armed, testAlarmAt } = await this.alarms.run();
       const known = this.store.getState().permission;
       this.store.setState({
         permission: JSON.stringify(known) === JSON.stringify(permission) ? known : permission,
         nextAlarm: armed[0] ?? null,
         armedCount: armed.length,
+        testAlarmAt,
         armingFails: false,
       });
       return true;

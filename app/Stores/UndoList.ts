@@ -117,7 +117,7 @@ export class UndoList {
   private show(): void {
     if (this.entries.length === 0) clearTimeout(this.timer);
     const undoMessage = messageFor(this.entries.map(({ label }) => label));
-    this.core.store.setState({ undoMessage, undoable: undoMessage ? [undoMessage] : [] });
+    this.core.store.setState({ undoMessage });
   }
 }
 

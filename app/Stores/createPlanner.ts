@@ -19,7 +19,7 @@ export type Planner = ReturnType<typeof createPlanner>;
 const changeFor = (action: AlarmAction, occurrence: Occurrence, zone: Zone): Change =>
   action.action === 'snooze'
     ? snooze(occurrence, action.snoozedUntil)
-    : markDone(occurrence, action.at, toWall(action.at, zone));
+    : markDone(occurrence, action.at, action.localAt ?? toWall(action.at, zone));
 
 /** The state and every command. A command that cannot write throws, and has changed nothing. */
 export function createPlanner(dependencies: Dependencies) {
@@ -111,8 +111,7 @@ export function createPlanner(dependencies: Dependencies) {
       const armed = core.commit(saved.change);
       undoList.settleSeries(edited?.seriesId);
       repository.purge(deletedTaskIds(saved.change));
-      const next = saved.nextRing === null ? undefined : { fireAt: saved.nextRing };
-      return { ...saved, seriesId: edited?.seriesId, next, armed };
+      return { ...saved, seriesId: edited?.seriesId, armed };
     },
 
     ...occurrenceCommands(core, undoList),
@@ -124,6 +123,11 @@ export function createPlanner(dependencies: Dependencies) {
     async rescheduleAll(): Promise<boolean> {
       await core.alarms.resendAll().catch((error: unknown) => core.noteFailure(error));
       return catchUp();
+    },
+
+    async sendTest(): Promise<void> {
+      await core.alarms.sendTest();
+      await core.topUp();
     },
 
     /** Adds imported tasks and their states, all or nothing. */

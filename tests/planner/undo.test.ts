@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import {
+  clearEarlierStep,
   deleteStep,
   play,
   recordsOf,
   RUNS,
-  skipEarlierStep,
   takeStep,
   tangledHistories,
   viewOf,
@@ -13,7 +13,7 @@ import {
 
 jest.setTimeout(RUNS * 600);
 
-const removals = fc.array(fc.oneof(deleteStep('occurrence', 'future', 'task'), skipEarlierStep), {
+const removals = fc.array(fc.oneof(deleteStep('occurrence', 'future', 'task'), clearEarlierStep), {
   minLength: 1,
   maxLength: 3,
 });

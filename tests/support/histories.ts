@@ -98,7 +98,7 @@ export const editStep = (...scopes) =>
   step('edit', { pick, scope: fc.constantFrom(...scopes), changes: fc.oneof(changes, fewChanges) });
 export const deleteStep = (...scopes) =>
   step('delete', { pick, scope: fc.constantFrom(...scopes) });
-export const skipEarlierStep = step('skipEarlier', { nth: fc.nat(3) });
+export const clearEarlierStep = step('clearEarlier', { nth: fc.nat(3) });
 
 const clearStep = step('clearOverdue', { how: fc.constantFrom('clear', 'today', 'tomorrow') });
 const moveStep = step('move', { pick, minutes: days(1, 9000) });
@@ -112,7 +112,7 @@ const splitStep = editStep('future').map(
 /** The steps that must leave past days' figures alone. */
 export const TIDYING = [
   clearStep,
-  skipEarlierStep,
+  clearEarlierStep,
   moveStep,
   skipUntilStep,
   travelStep,
@@ -132,7 +132,7 @@ const WEIGHTED_STEPS = [
   [2, step('snooze', { pick })],
   [2, step('answerAlert', { action: fc.constantFrom('done', 'snooze') })],
   [2, deleteStep('occurrence', 'occurrence', 'future', 'future', 'task')],
-  [1, skipEarlierStep],
+  [1, clearEarlierStep],
   [1, step('undo')],
   [5, step('wait', { minutes: fc.oneof(days(1, 180), days(600, 3000), days(3000, 20_000)) })],
   [1, step('setClock', { minutes: days(-3000, 3000) })],
@@ -157,7 +157,7 @@ export function histories({ maxSteps = 30, without = [] } = {}) {
 
 /** Half of them keep to one series, so that its edits pile up on each other. */
 export const tangledHistories = () =>
-  fc.oneof(histories(), histories({ without: ['add', 'answerAlert', 'relaunch', 'skipEarlier'] }));
+  fc.oneof(histories(), histories({ without: ['add', 'answerAlert', 'relaunch', 'clearEarlier'] }));
 
 const nthOf = (items, nth) => items[nth % items.length];
 
@@ -222,7 +222,7 @@ const COMMANDS = {
     const done = states.filter((state) => state.status === 'done');
     return done.length > 0 && world.planner.markOpen(nthOf(done, nth));
   },
-  skipEarlier(world, { nth }) {
+  clearEarlier(world, { nth }) {
     const row = nthOf(world.agenda().overdue, nth);
     return row && world.planner.clearEarlier(refOf(row));
   },

@@ -3,9 +3,9 @@ import type { Moment } from '@Types/time';
 
 import { findOccurrence, type Occurrence, statusOf } from '../occurrences';
 import { skippedState } from '../occurrences/statusChanges';
-import { fitted, isRepeating, withEnd } from '../recurrence';
+import { fitted, isRepeating } from '../recurrence';
 import type { TaskIndex } from '../tasks/TaskIndex';
-import { type DraftProblems, draftProblems, requireValid, tidyDraft } from '../tasks/validation';
+import { requireValid } from '../tasks/validation';
 import { deleteAllFuture, deleteSeries, editAllFuture } from './seriesEdits';
 import { deleted } from './seriesParts';
 import { addTask, editOneOff, editThisOccurrence, type PlannedEdit } from './singleEdits';
@@ -24,13 +24,6 @@ export function requireOccurrence(taskIndex: TaskIndex, ref: OccurrenceRef): Occ
   if (!occurrence) throw new Error('That task has been changed or deleted');
   return occurrence;
 }
-
-export const problemsWith = (
-  draft: TaskDraft,
-  before: TaskDraft | null,
-  _only: boolean,
-): DraftProblems =>
-  draftProblems(tidyDraft(before && _only ? { ...draft, ...withEnd(draft, null) } : draft));
 
 /** What saving `draft` does: a new task, or an edit of `target`. A bad schedule throws `DraftError`. */
 export function planSave(

@@ -75,13 +75,3 @@ export function requireValid(schedule: Schedule, { mayEndEarlier = false } = {})
   if (!isInRange(endDayOf(schedule) ?? FIRST_DAY))
     throw new DraftError('repeatUntil', OUT_OF_RANGE);
 }
-
-export function draftProblems(draft: TaskDraft): DraftProblems {
-  const problems = textProblems(draft);
-  try {
-    requireValid(draft);
-  } catch (error) {
-    if (error instanceof DraftError) problems[error.field] = error.message;
-  }
-  return problems;
-}
