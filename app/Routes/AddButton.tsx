@@ -12,17 +12,10 @@ import { circleSize } from './CurvedBar';
 
 export const ADD_BUTTON_SIZE = 60;
 
-/** The bar's centre: "+" in its notch, or on a tab with nothing to add, the notch closed. */
+/** The "+" in the bar's notch. On Calendar, the new task starts on the selected day. */
 export function AddButton({ tab }: { tab: TabName }) {
   const styles = useStyles();
   const navigation = useStackNavigation();
-  if (tab !== 'Today' && tab !== 'Calendar') {
-    return (
-      <View style={[styles.slot, styles.behindTabs]}>
-        <View style={styles.closedNotch} />
-      </View>
-    );
-  }
   const add = () =>
     navigation.navigate('TaskEditor', {
       day: tab === 'Calendar' ? useView.getState().calendarDay : null,
@@ -41,8 +34,6 @@ const useStyles = themedStyles((theme) => {
   const size = Math.min(notch, ADD_BUTTON_SIZE);
   return {
     slot: { width: notch + 8, alignItems: 'center' },
-    behindTabs: { zIndex: -1, pointerEvents: 'none' },
-    closedNotch: { width: notch * 2.2, height: '90%', backgroundColor: theme.tabBar },
     button: {
       width: size,
       height: size,

@@ -11,6 +11,7 @@ import { layout } from '@Components/ui/layout';
 import { Questions } from '@Components/ui/Questions';
 import { AdvancedSettingsScreen } from '@Screens/AdvancedSettings';
 import { AlarmScreen } from '@Screens/Alarm';
+import { ColourNamesScreen } from '@Screens/ColourNames';
 import { SeriesHistoryScreen } from '@Screens/History';
 import { SearchScreen } from '@Screens/Search';
 import { TaskEditorScreen } from '@Screens/TaskEditor';
@@ -47,6 +48,7 @@ export function AppRoutes() {
           <Stack.Screen name="TaskEditor" getComponent={() => TaskEditorScreen} />
           <Stack.Screen name="Search" getComponent={() => SearchScreen} />
           <Stack.Screen name="History" getComponent={() => SeriesHistoryScreen} />
+          <Stack.Screen name="ColourNames" getComponent={() => ColourNamesScreen} />
           <Stack.Screen name="AdvancedSettings" getComponent={() => AdvancedSettingsScreen} />
           <Stack.Screen
             name="Alarm"

@@ -1,9 +1,14 @@
+import { View } from 'react-native';
+
 import { AppPressable } from '@Components/ui/AppPressable';
 import { AppText } from '@Components/ui/AppText';
 import { Icon } from '@Components/ui/Icon';
 import { layout } from '@Components/ui/layout';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
+import { themedStyles } from '@Hooks/useTheme';
 import type { TabName } from '@Types/routes';
+
+export const BAR_HEIGHT = 64;
 
 const ICONS = {
   Today: 'today',
@@ -14,6 +19,7 @@ const ICONS = {
 
 export function TabButton({ name, selected }: { name: TabName; selected: boolean }) {
   const navigation = useStackNavigation();
+  const styles = useStyles();
   const tone = selected ? 'white' : 'tabIdle';
   return (
     <AppPressable
@@ -21,8 +27,9 @@ export function TabButton({ name, selected }: { name: TabName; selected: boolean
       aria-label={name}
       selected={selected}
       onPress={() => navigation.navigate('Tabs', { screen: name })}
-      style={layout.centre}
+      style={[layout.centre, styles.tab]}
     >
+      {selected && <View style={styles.marker} />}
       <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
       <AppText size="caption" tone={tone} strong={selected} maxScale={1.1} numberOfLines={1}>
         {name}
@@ -30,3 +37,17 @@ export function TabButton({ name, selected }: { name: TabName; selected: boolean
     </AppPressable>
   );
 }
+
+const useStyles = themedStyles((theme) => ({
+  tab: { height: BAR_HEIGHT },
+  marker: {
+    position: 'absolute',
+    top: 0,
+    width: 32,
+    height: 4,
+    borderBottomLeftRadius: 4,
+    borderBottomRightRadius: 4,
+    // White would vanish into the light theme's page.
+    backgroundColor: theme.name === 'dark' ? theme.white : theme.accent,
+  },
+}));

@@ -1,9 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FRAME_WIDTH } from '@Constants/theme';
+import { useFrameWidth } from '@Hooks/useFrameWidth';
 import { useTheme } from '@Hooks/useTheme';
 import { AnalyticsScreen } from '@Screens/Analytics';
 import { CalendarScreen } from '@Screens/Calendar';
@@ -12,9 +11,7 @@ import { TodayScreen } from '@Screens/Today';
 
 import { ADD_BUTTON_SIZE, AddButton } from './AddButton';
 import { CurvedBar, unscaled } from './CurvedBar';
-import { TabButton } from './TabButton';
-
-const BAR_HEIGHT = 64;
+import { BAR_HEIGHT, TabButton } from './TabButton';
 
 /** A tab that is not showing is not mounted, so a change costs it nothing. */
 function WhileSelected({ name, children }: { name: string; children: ReactNode }) {
@@ -23,9 +20,8 @@ function WhileSelected({ name, children }: { name: string; children: ReactNode }
 
 export function Tabs() {
   const { tabBar, background } = useTheme();
-  const window = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const width = Platform.OS === 'web' ? Math.min(window.width, FRAME_WIDTH) : window.width;
+  const width = useFrameWidth();
   return (
     <CurvedBar.Navigator
       // The bar reads its width only when it mounts.
@@ -33,8 +29,6 @@ export function Tabs() {
       width={width}
       height={unscaled(BAR_HEIGHT)}
       circleWidth={unscaled(ADD_BUTTON_SIZE)}
-      // Keeps the closed notch above the page, which a flattened view would not.
-      style={{ zIndex: 0 }}
       bgColor={tabBar}
       borderTopLeftRight
       shadowStyle={{ borderBottomWidth: bottom, borderColor: tabBar, backgroundColor: background }}

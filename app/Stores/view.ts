@@ -7,6 +7,8 @@ import type { Day } from '@Types/time';
 interface View {
   /** Null follows today. */
   calendarDay: Day | null;
+  /** The day of the month that paging keeps, so that the 31st comes back after February. */
+  calendarDate: number | null;
   calendarSpan: Span;
   periodDays: 7 | 30;
   /** The colours that Today and Calendar show; all of them when empty. */
@@ -16,6 +18,7 @@ interface View {
 
 export const useView = create<View>(() => ({
   calendarDay: null,
+  calendarDate: null,
   calendarSpan: 'month',
   periodDays: 7,
   colours: [],

@@ -11,6 +11,7 @@ export type StackRoutes = {
   TaskEditor: EditorSubject;
   Search: undefined;
   History: { seriesId: string };
+  ColourNames: undefined;
   AdvancedSettings: undefined;
   Alarm: undefined;
 };

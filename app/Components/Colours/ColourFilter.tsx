@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { colourName, inSwatchOrder } from '@Constants/swatches';
+import { inSwatchOrder } from '@Constants/swatches';
 import { useTaskQuery } from '@Hooks/useTaskQuery';
+import { useTints } from '@Hooks/useTheme';
 import type { TaskIndex } from '@Planner/tasks/TaskIndex';
 import { clearColourFilter, toggleColour, useView } from '@Stores/view';
 
@@ -10,7 +11,9 @@ import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
-import { Swatch } from './Swatch';
+import { useColourName } from './useColourName';
+
+const HEIGHT_SHARE = 0.27;
 
 const coloursInUse = (taskIndex: TaskIndex) => taskIndex.coloursInUse();
 
@@ -27,23 +30,47 @@ export function ColourFilterButton() {
   );
 }
 
-/** The colours in use. While any is chosen, it says so and offers the way out. */
-export function ColourFilter() {
-  const isShown = useView((view) => view.showsColourFilter);
+function ColourChip({
+  colour,
+  name,
+  selected,
+}: {
+  colour: string;
+  name: string;
+  selected: boolean;
+}) {
+  const tints = useTints(colour);
+  return (
+    <Chip
+      label={name}
+      colour={colour}
+      resting={tints}
+      selected={selected}
+      onPress={() => toggleColour(colour)}
+    />
+  );
+}
+
+function Choices() {
+  const nameOf = useColourName();
   const chosen = useView((view) => view.colours);
   const inUse = useTaskQuery(coloursInUse);
-  if (!isShown) return null;
   const offered = [...new Set([...inUse, ...chosen])].sort(inSwatchOrder);
+  const { height } = useWindowDimensions();
   return (
     <View role="group" aria-label="Colour filter" style={layout.gutters}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      {/* Large text, or many imported colours, must leave room for the list. */}
+      <ScrollView
+        persistentScrollbar
+        style={{ maxHeight: height * HEIGHT_SHARE }}
+        contentContainerStyle={layout.wrap}
+      >
         {offered.map((colour) => (
-          <Swatch
+          <ColourChip
             key={colour}
             colour={colour}
-            size={30}
+            name={nameOf(colour)}
             selected={chosen.includes(colour)}
-            onPress={toggleColour}
           />
         ))}
       </ScrollView>
@@ -53,12 +80,8 @@ export function ColourFilter() {
         </AppText>
       ) : (
         <View style={layout.row}>
-          <AppText size="small" style={layout.fill}>
-            Showing only{' '}
-            {[...chosen]
-              .sort(inSwatchOrder)
-              .map((colour) => colourName(colour))
-              .join(', ')}
+          <AppText size="small" maxScale={1.3} numberOfLines={2} style={layout.fill}>
+            Showing only {[...chosen].sort(inSwatchOrder).map(nameOf).join(', ')}
           </AppText>
           <Chip
             label="Clear filter"
@@ -69,4 +92,9 @@ export function ColourFilter() {
       )}
     </View>
   );
+}
+
+/** The colours in use, by name. While any is chosen, it says so and offers the way out. */
+export function ColourFilter() {
+  return useView((view) => view.showsColourFilter) ? <Choices /> : null;
 }

@@ -21,7 +21,6 @@ export const SwatchGrid = memo(function SwatchGrid({ value, onChange, disabled }
           selected={colour === value}
           onPress={onChange}
           disabled={disabled}
-          style={styles.cell}
         />
       ))}
     </View>
@@ -30,5 +29,4 @@ export const SwatchGrid = memo(function SwatchGrid({ value, onChange, disabled }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '20%' },
 });

@@ -1,11 +1,15 @@
 import { inSwatchOrder } from '@Constants/swatches';
 import type { Moment } from '@Types/time';
 
-import { byDueTime, type Occurrence } from '../occurrences';
+import { byDueTime, isAnyTime, type Occurrence } from '../occurrences';
 import type { TaskIndex } from '../tasks/TaskIndex';
-import { type DayOutcomes, hasEverHadOutcome, outcomesByDay } from './outcomes';
+import { dayOf, minuteOfDay, weekdayOf } from '../time';
+import { type DayOutcomes, hasEverHadOutcome, outcomesByDay, streakOf } from './outcomes';
 
 const MOST_MISSED_COUNT = 3;
+
+export const DAY_PARTS = ['Morning', 'Afternoon', 'Evening', 'Night', 'Any time'] as const;
+export type DayPart = (typeof DAY_PARTS)[number];
 
 export interface Tally {
   done: number;
@@ -20,6 +24,13 @@ export interface ColourTally extends Tally {
 export interface MissedSeries {
   count: number;
   latest: Occurrence;
+}
+
+/** The outcomes of what was due in one part of the day. */
+export interface DayPartTally {
+  part: DayPart;
+  /** Seven, from Sunday. */
+  weekdays: Tally[];
 }
 
 export interface Analytics extends Tally {
@@ -39,24 +50,15 @@ export function rateOf({ done, missed }: Tally): number | null {
   return Math.min(Math.max(percent, done > 0 ? 1 : 0), missed > 0 ? 99 : 100);
 }
 
+export function rateWords(tally: Tally): string {
+  const rate = rateOf(tally);
+  return rate === null ? '—' : `${rate}%`;
+}
+
 const tallyOf = (days: DayOutcomes[]): Tally => ({
   done: days.reduce((sum, day) => sum + day.done.length, 0),
   missed: days.reduce((sum, day) => sum + day.missed.length, 0),
 });
-
-/** Walks back from `recent`, which ends today, reading older days only while the streak lasts. */
-function streakOf(taskIndex: TaskIndex, recent: DayOutcomes[], now: Moment): number {
-  let streak = 0;
-  for (let days = recent; ;) {
-    let earliest = now.day;
-    for (const { day, done, missed } of [...days].reverse()) {
-      if (missed.length > 0 || (done.length === 0 && day < now.day)) return streak;
-      if (done.length > 0) streak += 1;
-      earliest = day;
-    }
-    days = outcomesByDay(taskIndex, earliest - streak - 1, earliest - 1, now);
-  }
-}
 
 function coloursOf(days: DayOutcomes[]): ColourTally[] {
   const groups = new Map<string, Tally & { series: Set<string> }>();
@@ -87,6 +89,29 @@ function mostMissedOf(days: DayOutcomes[]): MissedSeries[] {
   return [...bySeries.values()]
     .sort((a, b) => b.count - a.count || byDueTime(b.latest, a.latest))
     .slice(0, MOST_MISSED_COUNT);
+}
+
+function dayPartOf(occurrence: Occurrence): DayPart {
+  if (isAnyTime(occurrence)) return 'Any time';
+  const hour = minuteOfDay(occurrence.dueAt) / 60;
+  if (hour < 5 || hour >= 22) return 'Night';
+  return hour < 12 ? 'Morning' : hour < 17 ? 'Afternoon' : 'Evening';
+}
+
+/** By due time, which a miss has too. A part of the day with no outcome is left out. */
+export function dayPartsOf(days: DayOutcomes[]): DayPartTally[] {
+  const parts = DAY_PARTS.map((part) => ({
+    part,
+    weekdays: Array.from({ length: 7 }, () => ({ done: 0, missed: 0 })),
+  }));
+  for (const outcome of ['done', 'missed'] as const) {
+    for (const occurrence of days.flatMap((day) => day[outcome])) {
+      const row = parts[DAY_PARTS.indexOf(dayPartOf(occurrence))];
+      const tally = row?.weekdays[weekdayOf(dayOf(occurrence.dueAt))];
+      if (tally) tally[outcome] += 1;
+    }
+  }
+  return parts.filter(({ weekdays }) => weekdays.some(({ done, missed }) => done + missed > 0));
 }
 
 /** Null while nothing has ever been done or missed. */

@@ -1,7 +1,9 @@
 import type { WeekStart } from '@Types/records';
 import type { Day } from '@Types/time';
 
-import { type Occurrence, occurrencesByDay } from '../occurrences';
+import { byDueTime, type Occurrence, occurrencesByDay } from '../occurrences';
+import { isAnswered } from '../occurrences/states';
+import { repeatOf } from '../recurrence';
 import { inColours, type TaskIndex } from '../tasks/TaskIndex';
 import { FIRST_DAY, LAST_DAY } from '../tasks/validation';
 import { clampedDay, dayOfMonth, firstDayOf, monthOf, weekdayOf } from '../time';
@@ -16,7 +18,7 @@ export interface CalendarPage {
   dayCount: number;
 }
 
-const startOfWeek = (day: Day, weekStart: WeekStart): Day =>
+export const startOfWeek = (day: Day, weekStart: WeekStart): Day =>
   day - ((weekdayOf(day) + (weekStart === 'mon' ? 6 : 0)) % 7);
 
 export function pageAround(day: Day, span: Span, weekStart: WeekStart): CalendarPage {
@@ -30,10 +32,9 @@ export function pageAround(day: Day, span: Span, weekStart: WeekStart): Calendar
   return { index: month, firstDay, dayCount };
 }
 
-/** The same weekday or day of the month, `steps` pages on. */
-export function dayAfterPaging(day: Day, span: Span, steps: number): Day {
-  const next =
-    span === 'week' ? day + 7 * steps : clampedDay(monthOf(day) + steps, dayOfMonth(day));
+/** The same weekday, or that `date` of the month, `steps` pages on. */
+export function dayAfterPaging(day: Day, span: Span, steps: number, date = dayOfMonth(day)): Day {
+  const next = span === 'week' ? day + 7 * steps : clampedDay(monthOf(day) + steps, date);
   return Math.min(Math.max(next, FIRST_DAY), LAST_DAY);
 }
 
@@ -50,4 +51,32 @@ export function filledPage(
   const { firstDay, dayCount } = page;
   const histories = inColours(tasks.near(firstDay, firstDay + dayCount - 1), colours);
   return { ...page, days: occurrencesByDay(histories, firstDay, dayCount) };
+}
+
+export const DOT_LIMIT = 3;
+
+const ROUTINE_RANK = { none: 0, yearly: 0, monthly: 1, weekly: 2, daily: 3 };
+const ANSWERED_RANK = 4;
+const SECOND_DOT_RANK = 8;
+
+/** The occurrences that get a day's dots, in time order: open before done, rare before routine. */
+export function dottedOf(due: Occurrence[]): Occurrence[] {
+  if (due.length <= DOT_LIMIT) return due;
+  const rankOf = ({ task, state }: Occurrence, chosen: Occurrence[]) =>
+    ROUTINE_RANK[repeatOf(task)] +
+    (isAnswered(state) ? ANSWERED_RANK : 0) +
+    (chosen.some((each) => each.task === task) ? SECOND_DOT_RANK : 0);
+  const chosen: Occurrence[] = [];
+  while (chosen.length < DOT_LIMIT) {
+    let best = due[0] as Occurrence;
+    let bestRank = Infinity;
+    for (const each of due) {
+      const rank = rankOf(each, chosen);
+      if (rank >= bestRank || chosen.includes(each)) continue;
+      best = each;
+      bestRank = rank;
+    }
+    chosen.push(best);
+  }
+  return chosen.sort(byDueTime);
 }

@@ -1,6 +1,7 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useListUnderGrid } from '@Components/Days/useListUnderGrid';
 import { type ListItem, OccurrenceList } from '@Components/Occurrences/OccurrenceList';
 import { AppText } from '@Components/ui/AppText';
 import { EmptyState } from '@Components/ui/EmptyState';
@@ -20,10 +21,12 @@ import type { Day, Moment } from '@Types/time';
 
 import { ByColour } from './Components/ByColour';
 import { ByDay } from './Components/ByDay';
+import { ByTime } from './Components/ByTime';
 import { Headlines } from './Components/Headlines';
 import { MostMissed } from './Components/MostMissed';
 
 const PERIODS = [7, 30] as const;
+const FIRST_COLOURS = 5;
 
 export function AnalyticsScreen() {
   const formats = useFormats();
@@ -36,6 +39,9 @@ export function AnalyticsScreen() {
     ),
   );
   const [chosenDay, chooseDay] = useState<Day | null>(null);
+  const { list, measureFrame, measureHeader, showFirstRow } = useListUnderGrid('tabs');
+  // The first frame draws only what is on screen.
+  const isComplete = useDeferredValue(true, false);
   const chosen = analytics?.days.find(({ day }) => day === chosenDay);
   const items = useMemo((): ListItem[] => {
     if (!chosen) return [];
@@ -58,27 +64,38 @@ export function AnalyticsScreen() {
         />
       </View>
       {analytics ? (
-        <OccurrenceList
-          items={items}
-          firstDay={chosen?.day ?? today}
-          top={480}
-          header={
-            <View style={[layout.stack, styles.heading]}>
-              <Headlines analytics={analytics} />
-              <ByDay
-                analytics={analytics}
-                chosenDay={chosen?.day}
-                onChoose={(day) => chooseDay(day === chosenDay ? null : day)}
-              />
-            </View>
-          }
-          footer={
-            <View style={layout.stack}>
-              <ByColour colours={analytics.colours} />
-              <MostMissed series={analytics.mostMissed} />
-            </View>
-          }
-        />
+        <View style={layout.fill} onLayout={measureFrame}>
+          <OccurrenceList
+            ref={list}
+            items={items}
+            firstDay={chosen?.day ?? today}
+            top={480}
+            header={
+              <View style={[layout.stack, styles.heading]} onLayout={measureHeader}>
+                <Headlines analytics={analytics} />
+                <ByDay
+                  analytics={analytics}
+                  chosenDay={chosen?.day}
+                  onChoose={(day) => {
+                    chooseDay(day === chosenDay ? null : day);
+                    if (day !== chosenDay) showFirstRow();
+                  }}
+                />
+              </View>
+            }
+            footer={
+              <View style={layout.stack}>
+                <ByColour
+                  colours={
+                    isComplete ? analytics.colours : analytics.colours.slice(0, FIRST_COLOURS)
+                  }
+                />
+                {isComplete && <ByTime days={analytics.days} />}
+                {isComplete && <MostMissed series={analytics.mostMissed} />}
+              </View>
+            }
+          />
+        </View>
       ) : (
         <EmptyState
           picture={<Icon name="stats-chart" size={56} tone="accentText" />}

@@ -1,14 +1,30 @@
 import { useMemo } from 'react';
 
 import { usePlanner } from '@Hooks/usePlanner';
-import { type FilledPage, filledPage, pageAround, type Span } from '@Planner/queries/calendar';
+import {
+  dayAfterPaging,
+  type FilledPage,
+  filledPage,
+  pageAround,
+  type Span,
+} from '@Planner/queries/calendar';
+import { dayOfMonth } from '@Planner/time';
 import { planner } from '@Stores/planner';
 import { useView } from '@Stores/view';
 import type { Day } from '@Types/time';
 
-/** Selecting today goes back to following it past midnight. */
-export const selectDay = (day: Day): void =>
-  useView.setState({ calendarDay: day === planner().store.getState().now.day ? null : day });
+const today = () => planner().store.getState().now.day;
+
+/** Selecting today, or null, goes back to following today past midnight. */
+export const selectDay = (day: Day | null, calendarDate: number | null = null): void =>
+  useView.setState({ calendarDay: day === today() ? null : day, calendarDate });
+
+export function turnPage(span: Span, steps: number): void {
+  const { calendarDay, calendarDate } = useView.getState();
+  const day = calendarDay ?? today();
+  const date = (calendarDay === null ? null : calendarDate) ?? dayOfMonth(day);
+  selectDay(dayAfterPaging(day, span, steps, date), span === 'month' ? date : null);
+}
 
 /** The month or week around `day`, with its occurrences. */
 export function usePage(day: Day, span: Span): FilledPage {

@@ -1,64 +1,89 @@
 import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ColourFilter } from '@Components/Colours/ColourFilter';
+import { useListUnderGrid } from '@Components/Days/useListUnderGrid';
 import { OccurrenceList } from '@Components/Occurrences/OccurrenceList';
-import { Button } from '@Components/ui/Button';
-import { EmptyState } from '@Components/ui/EmptyState';
+import { layout } from '@Components/ui/layout';
 import { Screen } from '@Components/ui/Screen';
+import { GUTTER } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
-import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useFormats } from '@Hooks/useTheme';
-import { dayAfterPaging } from '@Planner/queries/calendar';
-import { longDayWords } from '@Planner/text/wording';
 import { useView } from '@Stores/view';
+import type { Day } from '@Types/time';
 
 import { CalendarHeading } from './Components/CalendarHeading';
+import { NothingPlanned } from './Components/NothingPlanned';
 import { Pager } from './Components/Pager';
-import { selectDay, usePage } from './days';
+import { dayItems } from './dayItems';
+import { selectDay, turnPage, usePage } from './days';
 
 export function CalendarScreen() {
-  const navigation = useStackNavigation();
   const formats = useFormats();
   const today = usePlanner((state) => state.now.day);
   const day = useView((view) => view.calendarDay) ?? today;
   const span = useView((view) => view.calendarSpan);
-  const isFiltered = useView((view) => view.colours.length > 0);
   const page = usePage(day, span);
-  const due = page.days[day - page.firstDay];
   const items = useMemo(
-    () => [{ heading: longDayWords(day, today, formats), count: due?.length }, ...(due ?? [])],
-    [day, today, formats, due],
+    () => dayItems(page, day, span, today, formats),
+    [page, day, span, today, formats],
   );
-  const turn = useCallback(
-    (steps: number) => selectDay(dayAfterPaging(day, span, steps)),
-    [day, span],
+  const { list, measureFrame, measureHeader, showTop, showFirstRow } = useListUnderGrid('tabs');
+  const onSelect = useCallback(
+    (tapped: Day) => {
+      selectDay(tapped);
+      if (span === 'week') showTop();
+      else showFirstRow();
+    },
+    [span, showTop, showFirstRow],
   );
+  const onTurn = useCallback(
+    (steps: number) => {
+      turnPage(span, steps);
+      showTop();
+    },
+    [span, showTop],
+  );
+  const pager = { page, day, span, onSelect, onTurn };
+  const listed = {
+    ref: list,
+    testID: 'day-list',
+    items,
+    footer: items.length > 1 ? null : <NothingPlanned page={page} day={day} span={span} />,
+  };
 
   return (
     <Screen>
-      <CalendarHeading day={day} span={span} onTurn={turn} />
+      <CalendarHeading day={day} span={span} onMoved={showTop} />
       <ColourFilter />
-      <OccurrenceList
-        testID="day-list"
-        items={items}
-        firstDay={day}
-        top={span === 'month' ? 400 : 190}
-        header={<Pager key={span} page={page} day={day} span={span} onTurn={turn} />}
-        footer={
-          items.length > 1 ? null : (
-            <EmptyState
-              title={isFiltered ? 'Nothing in these colours' : 'Nothing planned'}
-              hint={isFiltered ? 'Clear the filter to see the whole day.' : 'This day is free.'}
-            >
-              <Button
-                label="Add a task"
-                kind="plain"
-                onPress={() => navigation.navigate('TaskEditor', { day })}
-              />
-            </EmptyState>
-          )
-        }
-      />
+      {span === 'week' ? (
+        // The days stay in view, and a swipe anywhere turns the week.
+        <Pager {...pager}>
+          <OccurrenceList
+            {...listed}
+            firstDay={page.firstDay}
+            lastDay={page.firstDay + 6}
+            top={180}
+            swipes={false}
+          />
+        </Pager>
+      ) : (
+        <View style={layout.fill} onLayout={measureFrame}>
+          <OccurrenceList
+            {...listed}
+            firstDay={day}
+            top={400}
+            header={
+              <View style={styles.edgeToEdge} onLayout={measureHeader}>
+                <Pager {...pager} />
+              </View>
+            }
+          />
+        </View>
+      )}
     </Screen>
   );
 }
+
+// So that a day is as wide as the phone allows.
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -GUTTER } });

@@ -1,27 +1,23 @@
-import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Banners } from '@Components/AlarmHealth/Banners';
-import { SwatchGrid } from '@Components/Colours/SwatchGrid';
 import { AppText } from '@Components/ui/AppText';
-import { Dot } from '@Components/ui/Dot';
 import { layout } from '@Components/ui/layout';
 import { LinkRow } from '@Components/ui/LinkRow';
 import { Screen, useContentPadding } from '@Components/ui/Screen';
-import { Sheet } from '@Components/ui/Sheet';
-import { colourName } from '@Constants/swatches';
 import { changeSettings, useSettings } from '@Hooks/useSettings';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { SNOOZE_CHOICES, THEME_CHOICES, WEEK_STARTS } from '@Types/records';
 import { capitalised } from '@Utils/text';
 
 import { ChoiceCard } from './Components/ChoiceCard';
+import { ColourRows } from './Components/ColourRows';
+import { RingAgainRow } from './Components/RingAgainRow';
 
 export function SettingsScreen() {
   const navigation = useStackNavigation();
   const settings = useSettings();
   const padding = useContentPadding('tabs');
-  const [isChoosingColour, setChoosingColour] = useState(false);
   return (
     <Screen>
       <ScrollView contentContainerStyle={padding}>
@@ -46,17 +42,8 @@ export function SettingsScreen() {
             value={settings.snoozeMinutes}
             onChange={(snoozeMinutes) => changeSettings({ snoozeMinutes })}
           />
-          <LinkRow
-            icon="color-palette-outline"
-            label="Default colour"
-            onPress={() => setChoosingColour(true)}
-            value={
-              <View style={layout.row}>
-                <Dot colour={settings.defaultColour} size={20} />
-                <AppText tone="muted">{colourName(settings.defaultColour)}</AppText>
-              </View>
-            }
-          />
+          <RingAgainRow />
+          <ColourRows />
           <ChoiceCard
             icon="calendar-outline"
             name="First day of the week"
@@ -72,18 +59,6 @@ export function SettingsScreen() {
           />
         </View>
       </ScrollView>
-      {isChoosingColour && (
-        <Sheet title="Default colour" onClose={() => setChoosingColour(false)}>
-          <AppText tone="muted">New tasks start in {colourName(settings.defaultColour)}.</AppText>
-          <SwatchGrid
-            value={settings.defaultColour}
-            onChange={(defaultColour) => {
-              changeSettings({ defaultColour });
-              setChoosingColour(false);
-            }}
-          />
-        </Sheet>
-      )}
     </Screen>
   );
 }

@@ -1,17 +1,16 @@
-import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Rect, Text } from 'react-native-svg';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
 
-import { FONTS, TYPE_SIZES } from '@Constants/theme';
 import { useFormats, useTheme } from '@Hooks/useTheme';
 import type { DayOutcomes } from '@Planner/queries/outcomes';
 import type { Day } from '@Types/time';
+
+import { chartLabel, OUTLINE, useChartWidth } from '../charts';
 
 const TOP = 16;
 const PLOT_HEIGHT = 130;
 const BASE = TOP + PLOT_HEIGHT;
 const HEIGHT = BASE + 24;
-const OUTLINE = 1.5;
 const DIGIT_WIDTH = 8;
 const WEEK = 7;
 
@@ -28,11 +27,17 @@ function gridStep(highest: number): number {
   return Math.ceil(half / unit) * unit;
 }
 
+/** The outline of a bar with a rounded top, as path data. */
+function barPath(x: number, base: number, width: number, height: number): string {
+  const r = Math.min(width / 4, height);
+  return `M${x} ${base}v${r - height}q0 ${-r} ${r} ${-r}h${width - 2 * r}q${r} 0 ${r} ${r}v${height - r}z`;
+}
+
 /** A week's bars stand side by side. A month's are too thin for that, so missed stands on done. */
 export function BarChart({ days, chosenDay, onChoose }: Props) {
   const theme = useTheme();
   const formats = useFormats();
-  const [width, setWidth] = useState(0);
+  const width = useChartWidth();
   const stacks = days.length > WEEK;
   const heights = days.map(({ done, missed }) =>
     stacks ? done.length + missed.length : Math.max(done.length, missed.length),
@@ -42,58 +47,45 @@ export function BarChart({ days, chosenDay, onChoose }: Props) {
   const slot = (width - left) / days.length;
   const bar = stacks ? slot * 0.7 : Math.min(slot * 0.36, 16);
   const rise = (count: number) => (count * PLOT_HEIGHT) / (2 * step);
-  const label = { fill: theme.muted, fontSize: TYPE_SIZES.caption, fontFamily: FONTS.regular };
+  const label = chartLabel(theme);
 
-  function column({ day, done, missed }: DayOutcomes, index: number) {
-    const middle = left + (index + 0.5) * slot;
+  const middleOf = (index: number) => left + (index + 0.5) * slot;
+  const levels = [0, step, 2 * step];
+  const chosenIndex = days.findIndex(({ day }) => day === chosenDay);
+
+  // One path for each kind of bar, however many days there are.
+  let doneBars = '';
+  let missedBars = '';
+  days.forEach(({ done, missed }, index) => {
+    const x = middleOf(index) - bar / 2;
     const apart = !stacks && done.length > 0 && missed.length > 0 ? bar / 2 + 1 : 0;
-    const below = stacks ? rise(done.length) : 0;
-    const isLast = index === days.length - 1;
+    const below = stacks && done.length > 0 ? rise(done.length) + 1 : 0;
+    if (done.length > 0) doneBars += barPath(x - apart, BASE, bar, rise(done.length));
+    if (missed.length > 0) {
+      const height = Math.max(rise(missed.length) - OUTLINE - Math.sign(below), 1);
+      missedBars += barPath(
+        x + apart + OUTLINE / 2,
+        BASE - below - OUTLINE / 2,
+        bar - OUTLINE,
+        height,
+      );
+    }
+  });
+
+  function dayLabel({ day }: DayOutcomes, index: number) {
+    const daysAgo = days.length - 1 - index;
+    if (stacks && daysAgo % WEEK !== 0) return null;
+    const isAtEdge = stacks && daysAgo === 0;
     return (
-      <G key={day}>
-        {day === chosenDay && (
-          <Rect
-            x={middle - slot / 2}
-            y={TOP - 6}
-            width={slot}
-            height={PLOT_HEIGHT + 10}
-            rx={4}
-            fill={theme.line}
-          />
-        )}
-        {done.length > 0 && (
-          <Rect
-            x={middle - bar / 2 - apart}
-            y={BASE - rise(done.length)}
-            width={bar}
-            height={rise(done.length)}
-            rx={bar / 4}
-            fill={theme.accentText}
-          />
-        )}
-        {missed.length > 0 && (
-          <Rect
-            x={middle - bar / 2 + apart + OUTLINE / 2}
-            y={BASE - below - rise(missed.length) + OUTLINE / 2}
-            width={bar - OUTLINE}
-            height={Math.max(rise(missed.length) - OUTLINE - (below > 0 ? 1 : 0), 1)}
-            rx={bar / 4}
-            fill={theme.card}
-            stroke={theme.danger}
-            strokeWidth={OUTLINE}
-          />
-        )}
-        {(!stacks || (days.length - 1 - index) % WEEK === 0) && (
-          <Text
-            {...label}
-            x={stacks && isLast ? width : middle}
-            y={HEIGHT - 4}
-            textAnchor={stacks && isLast ? 'end' : 'middle'}
-          >
-            {stacks ? formats.date(day) : formats.shortWeekday(day)}
-          </Text>
-        )}
-      </G>
+      <Text
+        key={day}
+        {...label}
+        x={isAtEdge ? width : middleOf(index)}
+        y={HEIGHT - 4}
+        textAnchor={isAtEdge ? 'end' : 'middle'}
+      >
+        {stacks ? formats.date(day) : formats.shortWeekday(day)}
+      </Text>
     );
   }
 
@@ -102,28 +94,31 @@ export function BarChart({ days, chosenDay, onChoose }: Props) {
       accessible
       role="img"
       aria-label={`Bar chart of done and missed tasks over ${days.length} days. The list has the same figures.`}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={styles.chart}
     >
-      {width > 0 && (
-        <Svg width={width} height={HEIGHT}>
-          {[0, step, 2 * step].map((count) => (
-            <G key={count}>
-              <Line
-                x1={left}
-                x2={width}
-                y1={BASE - rise(count)}
-                y2={BASE - rise(count)}
-                stroke={theme.line}
-              />
-              <Text {...label} x={0} y={BASE - rise(count) + 4}>
-                {count}
-              </Text>
-            </G>
-          ))}
-          {days.map(column)}
-        </Svg>
-      )}
+      <Svg width={width} height={HEIGHT}>
+        <Path
+          d={levels.map((count) => `M${left} ${BASE - rise(count)}H${width}`).join('')}
+          stroke={theme.line}
+        />
+        {chosenIndex >= 0 && (
+          <Rect
+            x={left + chosenIndex * slot}
+            y={TOP - 6}
+            width={slot}
+            height={PLOT_HEIGHT + 10}
+            rx={4}
+            fill={theme.line}
+          />
+        )}
+        <Path d={doneBars} fill={theme.accentText} />
+        <Path d={missedBars} fill={theme.card} stroke={theme.danger} strokeWidth={OUTLINE} />
+        {levels.map((count) => (
+          <Text key={count} {...label} x={0} y={BASE - rise(count) + 4}>
+            {count}
+          </Text>
+        ))}
+        {days.map(dayLabel)}
+      </Svg>
       <View aria-hidden style={[styles.columns, { left }]}>
         {days.map(({ day }) => (
           <Pressable
@@ -140,7 +135,6 @@ export function BarChart({ days, chosenDay, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: HEIGHT },
   columns: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -8,7 +8,6 @@ import { Icon } from '@Components/ui/Icon';
 import { layout } from '@Components/ui/layout';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useTheme } from '@Hooks/useTheme';
-import { refOf } from '@Planner/occurrences';
 import type { MissedSeries } from '@Planner/queries/analytics';
 import { tintsOf } from '@Utils/tints';
 
@@ -24,7 +23,7 @@ export function MostMissed({ series }: { series: MissedSeries[] }) {
       {series.map(({ latest, count }) => (
         <AppPressable
           key={latest.task.seriesId}
-          onPress={() => navigation.navigate('TaskEditor', { ref: refOf(latest) })}
+          onPress={() => navigation.navigate('History', { seriesId: latest.task.seriesId })}
           style={layout.row}
         >
           <Dot colour={tintsOf(latest.task.colour, theme).text} />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ColourFilterButton } from '@Components/Colours/ColourFilter';
+import { SearchButton } from '@Components/Search/SearchButton';
 import { AppPressable } from '@Components/ui/AppPressable';
 import { AppText } from '@Components/ui/AppText';
 import { Chip } from '@Components/ui/Chip';
@@ -10,13 +11,13 @@ import { IconButton } from '@Components/ui/IconButton';
 import { layout } from '@Components/ui/layout';
 import { Segments } from '@Components/ui/Segments';
 import { useFormats, useTints } from '@Hooks/useTheme';
-import { dayAfterPaging, type Span } from '@Planner/queries/calendar';
+import type { Span } from '@Planner/queries/calendar';
 import { monthOf } from '@Planner/time';
 import { useView } from '@Stores/view';
 import type { Day } from '@Types/time';
 import { capitalised } from '@Utils/text';
 
-import { selectDay } from '../days';
+import { selectDay, turnPage } from '../days';
 import { MonthSheet } from './MonthSheet';
 
 const SPANS = ['month', 'week'] as const;
@@ -24,14 +25,19 @@ const SPANS = ['month', 'week'] as const;
 interface Props {
   day: Day;
   span: Span;
-  onTurn: (steps: number) => void;
+  /** Called when the heading has put other days on show. */
+  onMoved: () => void;
 }
 
-export function CalendarHeading({ day, span, onTurn }: Props) {
+export function CalendarHeading({ day, span, onMoved }: Props) {
   const formats = useFormats();
   const accent = useTints();
   const [isJumping, setJumping] = useState(false);
   const month = monthOf(day);
+  const moving = (move: () => void) => () => {
+    move();
+    onMoved();
+  };
   return (
     <View style={layout.gutters}>
       <View style={layout.tight}>
@@ -50,8 +56,16 @@ export function CalendarHeading({ day, span, onTurn }: Props) {
           </AppText>
           <Icon name="chevron-down" size={18} tone="muted" />
         </AppPressable>
-        <IconButton icon="chevron-back" label={`Previous ${span}`} onPress={() => onTurn(-1)} />
-        <IconButton icon="chevron-forward" label={`Next ${span}`} onPress={() => onTurn(1)} />
+        <IconButton
+          icon="chevron-back"
+          label={`Previous ${span}`}
+          onPress={moving(() => turnPage(span, -1))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={`Next ${span}`}
+          onPress={moving(() => turnPage(span, 1))}
+        />
       </View>
       <View style={layout.spread}>
         <Segments
@@ -62,19 +76,16 @@ export function CalendarHeading({ day, span, onTurn }: Props) {
           onChange={(calendarSpan) => useView.setState({ calendarSpan })}
         />
         <View style={layout.tight}>
+          <SearchButton />
           <ColourFilterButton />
-          <Chip
-            label="Today"
-            resting={accent}
-            onPress={() => useView.setState({ calendarDay: null })}
-          />
+          <Chip label="Today" resting={accent} onPress={moving(() => selectDay(null))} />
         </View>
       </View>
       {isJumping && (
         <MonthSheet
           month={month}
           onClose={() => setJumping(false)}
-          onChoose={(chosen) => selectDay(dayAfterPaging(day, 'month', chosen - month))}
+          onChoose={(chosen) => moving(() => turnPage('month', chosen - month))()}
         />
       )}
     </View>

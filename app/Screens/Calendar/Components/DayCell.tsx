@@ -1,125 +1,111 @@
 import { memo } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 
 import { AppPressable } from '@Components/ui/AppPressable';
-import { AppText } from '@Components/ui/AppText';
+import { textStyle } from '@Components/ui/AppText';
 import { Dot } from '@Components/ui/Dot';
 import { PILL } from '@Constants/theme';
-import { themedStyles, useFormats, useTheme } from '@Hooks/useTheme';
-import { isDone, type Occurrence } from '@Planner/occurrences';
+import { themedStyles } from '@Hooks/useTheme';
 import { dayOfMonth } from '@Planner/time';
 import { dayText } from '@Planner/time/text';
 import type { Day } from '@Types/time';
-import { counted } from '@Utils/text';
-import { tintsOf } from '@Utils/tints';
 
-import { selectDay } from '../days';
+/** Follows the colour of a dot whose task is done. */
+export const DONE_MARK = '✓';
+const DATE_SCALE = 1.3;
 
-const DOT_LIMIT = 3;
-const DONE_MARK = '✓';
-
-/** Plain values, so that a cell is drawn again only when it would look different. */
-export function marksOf(due: Occurrence[]) {
-  const dots = due
-    .slice(0, DOT_LIMIT)
-    .map((each) => each.task.colour + (isDone(each) ? DONE_MARK : ''))
-    .join(' ');
-  return { dots, count: due.length, doneCount: due.filter(isDone).length };
+/** Plain values and no hooks: a page has up to 42 cells, each drawn again only when it changes. */
+interface Props {
+  day: Day;
+  spoken: string;
+  /** Colours, with spaces between. */
+  dots: string;
+  more: number;
+  isToday: boolean;
+  isSelected: boolean;
+  isOutside: boolean;
+  styles: ReturnType<typeof useDayStyles>;
+  onSelect: (day: Day) => void;
 }
 
-const Marks = memo(function Marks({ dots, more }: { dots: string; more: number }) {
-  const theme = useTheme();
-  const styles = useStyles();
+const Marks = memo(function Marks({ dots, more, styles }: Pick<Props, 'dots' | 'more' | 'styles'>) {
   return (
     <View aria-hidden style={styles.dots}>
-      {dots !== '' &&
-        dots
-          .split(' ')
-          .map((dot, index) => (
-            <Dot
-              key={index}
-              size={6}
-              colour={tintsOf(dot.replace(DONE_MARK, ''), theme).dot}
-              dimmed={dot.endsWith(DONE_MARK)}
-            />
-          ))}
+      {dots.split(' ').map((dot, index) => (
+        <Dot
+          key={index}
+          size={6}
+          colour={dot.replace(DONE_MARK, '')}
+          dimmed={dot.endsWith(DONE_MARK)}
+        />
+      ))}
       {more > 0 && (
-        <AppText size="caption" tone="muted" maxScale={1} numberOfLines={1} style={styles.more}>
-          +{more}
-        </AppText>
+        <Text allowFontScaling={false} style={styles.more}>
+          {`+${more}`}
+        </Text>
       )}
     </View>
   );
 });
 
-interface Props extends ReturnType<typeof marksOf> {
-  day: Day;
-  isToday: boolean;
-  isSelected: boolean;
-  isOutside: boolean;
-}
-
 export const DayCell = memo(function DayCell(props: Props) {
-  const { day, dots, count, doneCount, isToday, isSelected, isOutside } = props;
-  const styles = useStyles();
-  const formats = useFormats();
-  const spoken = [
-    `${formats.weekday(day)} ${formats.longDate(day)}`,
-    count > 0 ? counted(count, 'task') : 'no tasks',
-    doneCount > 0 && `${doneCount} done`,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  const { day, spoken, dots, more, isToday, isSelected, isOutside, styles, onSelect } = props;
+  const plain = isOutside ? styles.outside : styles.inside;
   // On the web a button's own label must contain its text, and "+2" is not worth speaking.
-  const speaksByContent = Platform.OS === 'web' && count > DOT_LIMIT;
+  const speaksByContent = Platform.OS === 'web' && more > 0;
   return (
     <AppPressable
       testID={`day-${dayText(day)}`}
       aria-label={speaksByContent ? undefined : spoken}
       aria-current={isToday ? 'date' : undefined}
       selected={isSelected}
-      onPress={() => selectDay(day)}
+      onPress={() => onSelect(day)}
       style={styles.cell}
     >
-      <View
+      <Text
         {...(speaksByContent ? { role: 'img', 'aria-label': spoken } : { 'aria-hidden': true })}
-        style={[styles.date, isToday && styles.today, isSelected && styles.selected]}
+        maxFontSizeMultiplier={DATE_SCALE}
+        style={isSelected ? styles.selected : isToday ? styles.today : plain}
       >
-        <AppText
-          strong={!isOutside}
-          maxScale={1.4}
-          tone={isSelected ? 'white' : isToday ? 'accentText' : isOutside ? 'muted' : 'text'}
-        >
-          {dayOfMonth(day)}
-        </AppText>
-      </View>
-      <Marks dots={dots} more={Math.max(count - DOT_LIMIT, 0)} />
+        {dayOfMonth(day)}
+      </Text>
+      {dots !== '' && <Marks dots={dots} more={more} styles={styles} />}
     </AppPressable>
   );
 });
 
-const useStyles = themedStyles((theme) => ({
-  cell: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'flex-start', paddingTop: 2 },
-  date: {
-    minWidth: 36,
-    minHeight: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
+export const useDayStyles = themedStyles((theme) => {
+  const date = (color: string, strong = true) => ({
+    ...textStyle('body', strong, DATE_SCALE),
+    minWidth: 32,
+    paddingVertical: 3.5,
+    textAlign: 'center' as const,
     borderWidth: 1.5,
     borderRadius: PILL,
     borderColor: theme.background,
-  },
-  today: { borderColor: theme.accentText },
-  selected: { backgroundColor: theme.accent },
-  dots: {
-    minHeight: 16,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'center',
-    columnGap: 2,
-    maxWidth: '100%',
-  },
-  more: { flexShrink: 0 },
-}));
+    color,
+  });
+  return {
+    cell: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'flex-start' },
+    inside: date(theme.text),
+    outside: date(theme.muted, false),
+    today: { ...date(theme.accentText), borderColor: theme.accentText },
+    selected: {
+      ...date(theme.white),
+      borderColor: theme.accent,
+      backgroundColor: theme.accent,
+      overflow: 'hidden',
+    },
+    dots: {
+      minHeight: 15,
+      maxWidth: '100%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      alignContent: 'center',
+      justifyContent: 'center',
+      columnGap: 2,
+    },
+    more: { ...textStyle('caption', false, 1), color: theme.muted },
+  };
+});

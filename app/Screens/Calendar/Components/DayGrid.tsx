@@ -1,63 +1,56 @@
-import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
 
-import { AppText } from '@Components/ui/AppText';
+import { WeekRows } from '@Components/Days/WeekRows';
 import { usePlanner } from '@Hooks/usePlanner';
-import { useFormats } from '@Hooks/useTheme';
-import type { FilledPage } from '@Planner/queries/calendar';
+import { useFormats, useTheme } from '@Hooks/useTheme';
+import { isDone } from '@Planner/occurrences';
+import { DOT_LIMIT, dottedOf, type FilledPage } from '@Planner/queries/calendar';
 import { monthOf } from '@Planner/time';
 import type { Day } from '@Types/time';
+import { counted } from '@Utils/text';
+import { tintsOf } from '@Utils/tints';
 
-import { DayCell, marksOf } from './DayCell';
+import { DayCell, DONE_MARK, useDayStyles } from './DayCell';
 
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
-
-export const Weekdays = memo(function Weekdays({ first }: { first: Day }) {
-  const formats = useFormats();
-  return (
-    <View aria-hidden style={[styles.week, styles.weekdays]}>
-      {WEEK.map((offset) => (
-        <AppText
-          key={offset}
-          size="caption"
-          tone="muted"
-          centred
-          maxScale={1.3}
-          style={styles.weekday}
-        >
-          {formats.shortWeekday(first + offset)}
-        </AppText>
-      ))}
-    </View>
-  );
-});
-
-export function DayGrid({ page, selected }: { page: FilledPage; selected: Day }) {
-  const { firstDay, dayCount, days } = page;
-  const today = usePlanner((state) => state.now.day);
-  const marks = useMemo(() => days.map(marksOf), [days]);
-  const cells = marks.map((mark, offset) => {
-    const day = firstDay + offset;
-    return (
-      <DayCell
-        key={offset}
-        day={day}
-        {...mark}
-        isToday={day === today}
-        isSelected={day === selected}
-        isOutside={dayCount > WEEK.length && monthOf(day) !== monthOf(selected)}
-      />
-    );
-  });
-  return Array.from({ length: dayCount / WEEK.length }, (_, row) => (
-    <View key={row} style={styles.week}>
-      {cells.slice(row * WEEK.length, (row + 1) * WEEK.length)}
-    </View>
-  ));
+interface Props {
+  page: FilledPage;
+  selected: Day;
+  onSelect: (day: Day) => void;
 }
 
-const styles = StyleSheet.create({
-  week: { flexDirection: 'row', paddingHorizontal: 2 },
-  weekdays: { paddingTop: 10, paddingBottom: 4 },
-  weekday: { flex: 1 },
-});
+export function DayGrid({ page, selected, onSelect }: Props) {
+  const { firstDay, dayCount, days } = page;
+  const theme = useTheme();
+  const formats = useFormats();
+  const styles = useDayStyles();
+  const today = usePlanner((state) => state.now.day);
+  const contents = useMemo(
+    () =>
+      days.map((due, offset) => {
+        const day = firstDay + offset;
+        const doneCount = due.filter(isDone).length;
+        const tasks = due.length > 0 ? counted(due.length, 'task') : 'no tasks';
+        return {
+          day,
+          spoken: `${formats.weekday(day)} ${formats.longDate(day)}, ${tasks}${doneCount > 0 ? `, ${doneCount} done` : ''}`,
+          dots: dottedOf(due)
+            .map((each) => tintsOf(each.task.colour, theme).dot + (isDone(each) ? DONE_MARK : ''))
+            .join(' '),
+          more: Math.max(due.length - DOT_LIMIT, 0),
+        };
+      }),
+    [days, firstDay, formats, theme],
+  );
+  const cells = contents.map((content, offset) => (
+    <DayCell
+      key={offset}
+      {...content}
+      isToday={content.day === today}
+      isSelected={content.day === selected}
+      isOutside={dayCount > 7 && monthOf(content.day) !== monthOf(selected)}
+      styles={styles}
+      onSelect={onSelect}
+    />
+  ));
+  return <WeekRows cells={cells} />;
+}

@@ -10,13 +10,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { GAP, GUTTER } from '@Constants/theme';
+import { Weekdays } from '@Components/Days/WeekRows';
+import { layout } from '@Components/ui/layout';
 import { dayAfterPaging, type FilledPage, type Span } from '@Planner/queries/calendar';
 import { ignoreClickAfterDrag } from '@Services/Display/dragClicks';
 import type { Day } from '@Types/time';
 
 import { usePage } from '../days';
-import { DayGrid, Weekdays } from './DayGrid';
+import { DayGrid } from './DayGrid';
 
 const START_DISTANCE = 12;
 /** The share of the width past which a drag turns the page. */
@@ -41,19 +42,22 @@ function Slide({ isBeside, index, position, children }: SlideProps) {
   return <Animated.View style={[isBeside && styles.beside, shift]}>{children}</Animated.View>;
 }
 
-function Neighbour({ day, span }: { day: Day; span: Span }) {
-  return <DayGrid page={usePage(day, span)} selected={day} />;
+function Neighbour({ day, span, onSelect }: Pick<Props, 'day' | 'span' | 'onSelect'>) {
+  return <DayGrid page={usePage(day, span)} selected={day} onSelect={onSelect} />;
 }
 
 interface Props {
   page: FilledPage;
   day: Day;
   span: Span;
+  onSelect: (day: Day) => void;
   onTurn: (steps: number) => void;
+  /** Fills the room under the grid, where a swipe turns the page too. */
+  children?: ReactNode;
 }
 
 /** The grid, which follows the finger. Its neighbours are drawn only during a drag. */
-export function Pager({ page, day, span, onTurn }: Props) {
+export function Pager({ page, day, span, onSelect, onTurn, children }: Props) {
   const { index, firstDay } = page;
   /** In pages, so that a page stays where it is when it becomes the current one. */
   const position = useSharedValue(index);
@@ -88,28 +92,29 @@ export function Pager({ page, day, span, onTurn }: Props) {
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
       <View
-        style={styles.pager}
+        collapsable={false}
+        style={children ? layout.fill : undefined}
         onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
       >
         <Weekdays first={firstDay % 7} />
-        <View>
+        <View style={styles.pages}>
           <Slide index={index} position={position}>
-            <DayGrid page={page} selected={day} />
+            <DayGrid page={page} selected={day} onSelect={onSelect} />
           </Slide>
           {isDragging &&
             [-1, 1].map((steps) => (
               <Slide key={steps} isBeside index={index + steps} position={position}>
-                <Neighbour day={dayAfterPaging(day, span, steps)} span={span} />
+                <Neighbour day={dayAfterPaging(day, span, steps)} span={span} onSelect={onSelect} />
               </Slide>
             ))}
         </View>
+        {children}
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  // Edge to edge, so that a day is as wide as the phone allows.
-  pager: { marginHorizontal: -GUTTER, marginBottom: GAP, overflow: 'hidden' },
+  pages: { overflow: 'hidden' },
   beside: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

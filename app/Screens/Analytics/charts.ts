@@ -1,0 +1,19 @@
+import { useFrameWidth } from '@Hooks/useFrameWidth';
+import { useCardStyles } from '@Components/ui/Card';
+import { FONTS, GUTTER, type Theme, TYPE_SIZES } from '@Constants/theme';
+import { StyleSheet } from 'react-native';
+
+/** The room inside a card. Measuring it would leave the first frame without its chart. */
+export function useChartWidth(): number {
+  const { padding } = StyleSheet.flatten(useCardStyles().card);
+  return useFrameWidth() - 2 * (GUTTER + padding);
+}
+
+/** The stroke of a miss, which is hollow so that it does not depend on colour. */
+export const OUTLINE = 1.5;
+
+export const chartLabel = (theme: Theme) => ({
+  fill: theme.muted,
+  fontSize: TYPE_SIZES.caption,
+  fontFamily: FONTS.regular,
+});
