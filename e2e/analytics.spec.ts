@@ -37,15 +37,16 @@ test('counts, rate, streak and colours follow the period', async ({ app, page })
 
 test('a bar lists its day, where a late Done mends the figures', async ({ app, page }) => {
   await openAnalytics(app);
-  await page.getByTestId('chart-bar').nth(3).click();
+  await app.press(page.getByTestId('chart-bar').nth(3));
   await expect(app.text('Sunday, 3 Jan')).toBeVisible();
   await expect(app.rows()).toHaveText([/Vitamins.*Missed/]);
   await app.tick('Vitamins');
   await expect.poll(() => figures(app)).toEqual(['7', '1', '88%', '5']);
 });
 
-test('the chart has a list in words, and the most missed task opens its editor', async ({
+test('the chart has a list in words, and the most missed task opens its history', async ({
   app,
+  page,
 }) => {
   await openAnalytics(app);
   await app.tap('30 days');
@@ -53,7 +54,7 @@ test('the chart has a list in words, and the most missed task opens its editor',
   await app.tap(/Fri 1 Jan.*1 done, 1 missed/);
   await expect(app.rows()).toHaveText([/Vitamins/, /Gas bill/]);
   await app.tap(/Vitamins.*2 missed/);
-  await expect(app.field('Date')).toHaveValue('2027-01-03');
+  await expect(page.getByTestId(/^history-(run|best|rate)$/)).toHaveText(['3', '9', '90%']);
 });
 
 test('a period with nothing to count shows a dash, not the empty state', async ({ app }) => {
@@ -63,4 +64,29 @@ test('a period with nothing to count shows a dash, not the empty state', async (
   );
   await app.tab('analytics');
   await expect.poll(() => figures(app)).toEqual(['0', '0', '—', '0']);
+});
+
+test('a colour’s bar is filled as far as its rate, and the day is broken down', async ({
+  app,
+  page,
+}) => {
+  await openAnalytics(app);
+  const filled = page.getByTestId('colour-tally').locator('rect:last-child');
+  await expect(filled.first()).toHaveAttribute('width', '86%');
+  await expect(filled.last()).toHaveAttribute('width', '0%');
+  await expect(page.getByTestId('time-chart')).toHaveAccessibleName(
+    /Friday morning: 1 done, 1 missed. Saturday morning: 1 done, 0 missed. Sunday morning: 0 done, 1 missed/,
+  );
+});
+
+test('"+" is on every tab, and a tab that was left shows what changed since', async ({ app }) => {
+  await openAnalytics(app);
+  await expect(app.stat('done')).toHaveText('6');
+  await app.tab('settings');
+  await app.add('Stretch at 11am');
+  await app.tab('today');
+  await app.tick('Stretch');
+  await app.tab('analytics');
+  await expect(app.stat('done')).toHaveText('7');
+  await expect(app.button('Add task')).toBeVisible();
 });

@@ -12,7 +12,6 @@ interface NavigatorProps {
   circleWidth: number;
   bgColor: string;
   borderTopLeftRight: boolean;
-  style: ViewStyle;
   /** The style of the view around the bar's shape. */
   shadowStyle: ViewStyle;
   screenOptions: BottomTabNavigationOptions;

@@ -60,3 +60,13 @@ export const backup = (tasks, occurrenceStates = [], settings = {}) => ({
 
 export const daysAfter = (time, days) =>
   new Date(Date.parse(`${time}Z`) + days * 86_400_000).toISOString().slice(0, 16);
+
+/** A version 2 file. Its tasks repeat by `recurrence`, not by `repeat`. */
+export const backupV2 = (tasks, occurrenceStates, settings) => ({
+  ...backup(
+    tasks.map(({ repeat, repeatUntil, ...fields }) => fields),
+    occurrenceStates,
+    settings,
+  ),
+  version: 2,
+});

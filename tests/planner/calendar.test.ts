@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
-import { dayAfterPaging, pageAround } from '@Planner/queries/calendar';
+import { dayAfterPaging, dottedOf, pageAround } from '@Planner/queries/calendar';
 import { dayText } from '@Planner/time/text';
 
 import { day } from '../support/time';
+import { openWorld } from '../support/world';
 
 test.each([
   ['2027-01-06', 'month', 'mon', '2026-12-28', 35],
@@ -46,4 +47,23 @@ test('a page is whole weeks around its day, and paging reaches its neighbours', 
       }
     }),
   );
+});
+
+test('paging back from a short month returns to the date that it left', () => {
+  expect(dayText(dayAfterPaging(day('2027-02-28'), 'month', -1, 31))).toBe('2027-01-31');
+});
+
+test('the dots go to open tasks, then to rare ones, and to a task twice only when there is room', async () => {
+  const world = await openWorld('2027-01-06T06:00');
+  const dotted = (date) => dottedOf(world.occurrencesOn(date)).map(({ task }) => task.title);
+  const recurrence = { frequency: 'daily', interval: 1, times: [420, 425, 430], end: null };
+  await world.add('Drops', '2027-01-06T07:00', { recurrence });
+  await world.add('Walk', '2027-01-06T08:00', { repeat: 'daily' });
+  await world.add('Swim', '2027-01-06T09:00', { repeat: 'weekly' });
+  await world.add('Dentist', '2027-01-06T14:00');
+  await world.add('Birthday', '2027-01-06T18:00', { repeat: 'yearly' });
+  expect(dotted('2027-01-06')).toEqual(['Swim', 'Dentist', 'Birthday']);
+  expect(dotted('2027-01-07')).toEqual(['Drops', 'Drops', 'Walk']);
+  await world.planner.markDone(world.refAt('2027-01-06T14:00'));
+  expect(dotted('2027-01-06')).toEqual(['Drops', 'Swim', 'Birthday']);
 });
