@@ -1,7 +1,8 @@
-import { useFrameWidth } from '@Hooks/useFrameWidth';
+import { StyleSheet } from 'react-native';
+
 import { useCardStyles } from '@Components/ui/Card';
 import { FONTS, GUTTER, type Theme, TYPE_SIZES } from '@Constants/theme';
-import { StyleSheet } from 'react-native';
+import { useFrameWidth } from '@Hooks/useFrameWidth';
 
 /** The room inside a card. Measuring it would leave the first frame without its chart. */
 export function useChartWidth(): number {

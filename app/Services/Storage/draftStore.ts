@@ -3,8 +3,8 @@ import { createMMKV } from 'react-native-mmkv';
 import * as v from 'valibot';
 
 import type { ManualOverrides } from '@Planner/editing/capture';
-import { FREQUENCIES } from '@Types/recurrence';
 import { RING_AGAIN_CHOICES, type TaskDraft } from '@Types/records';
+import { FREQUENCIES } from '@Types/recurrence';
 import type { Day, Instant } from '@Types/time';
 
 import { ignoreErrors } from './keyValue';

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { StatCard } from './StatCard';
 import { type Analytics, rateOf, rateWords } from '@Planner/queries/analytics';
 import { counted } from '@Utils/text';
+
+import { StatCard } from './StatCard';
 
 function trendWords(analytics: Analytics): string | null {
   const rate = rateOf(analytics);

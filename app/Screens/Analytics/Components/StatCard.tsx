@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import type { ThemeColour } from '@Constants/theme';
-
 import { AppText } from '@Components/ui/AppText';
 import { Card } from '@Components/ui/Card';
 import { Icon, type IconName } from '@Components/ui/Icon';
+import type { ThemeColour } from '@Constants/theme';
 
 interface Props {
   icon: IconName;
