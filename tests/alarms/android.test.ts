@@ -1,6 +1,8 @@
-import { readdirSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { inflateSync } from 'node:zlib';
 
+import release1 from '../fixtures/release-1/android.json';
 import { describeOn, openPhone } from './support/phoneWorld';
 
 jest.setTimeout(60_000);
@@ -11,8 +13,19 @@ const voices = (notices) =>
 
 /** The file of each task, with what tells a rewritten one apart. */
 function taskFiles({ folder }) {
-  const paths = readdirSync(join(folder, 'tasks')).map((name) => join(folder, 'tasks', name));
+  const paths = readdirSync(join(folder, 'device/tasks')).map((name) =>
+    join(folder, 'device/tasks', name),
+  );
   return new Map(paths.map((path) => [path, statSync(path, { bigint: true }).mtimeNs]));
+}
+
+/** All the text in the files under a folder, which are compressed and in UTF-16. */
+function textIn(folder) {
+  return readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => inflateSync(readFileSync(join(parentPath, name)).subarray(1)))
+    .map((bytes) => bytes.toString('latin1').replaceAll('\0', ''))
+    .join();
 }
 
 async function withTea(fields) {
@@ -42,7 +55,7 @@ describeOn('android')("the Android module's Kotlin", () => {
   test('a full-screen alarm rings for 75 s and leaves a silent notification', async () => {
     const world = await withTea({ fullScreen: true, colour: '#FD4E43' });
     await world.runTo(at('08:01:14'));
-    expect(await world.phone.tray()).toMatchObject([{ voice: 'ringing', colour: '#FD4E43' }]);
+    expect(await world.phone.tray()).toMatchObject([{ voice: 'service', colour: '#FD4E43' }]);
     await world.runTo(at('08:01:15'));
     expect(voices(await world.phone.tray())).toEqual(['Tea silent']);
   });
@@ -53,7 +66,7 @@ describeOn('android')("the Android module's Kotlin", () => {
     await world.add('Toast', '2027-03-01T08:01');
     await world.kill();
     await world.runTo('2027-03-01T08:01');
-    expect(voices(world.phone.posts)).toEqual(['Tea ringing', 'Toast once']);
+    expect(voices(world.phone.posts)).toEqual(['Tea service', 'Toast once']);
     expect(await world.phone.tray()).toHaveLength(2);
   });
 
@@ -148,7 +161,7 @@ describeOn('android')("the Android module's Kotlin", () => {
 
   test('a damaged file of no task is removed, and stops asking for the app', async () => {
     const world = await withTea();
-    writeFileSync(join(world.phone.folder, 'tasks', 'stray_0'), 'damage');
+    writeFileSync(join(world.phone.folder, 'device/tasks', 'stray_0'), 'damage');
     await world.launch();
     await world.kill();
     await world.phone.systemEvent();
@@ -166,6 +179,71 @@ describeOn('android')("the Android module's Kotlin", () => {
     await world.press(world.rings[0], 'done');
     await world.launch();
     expect(world.linesOn('2027-03-01')).toEqual([`2027-03-01T08:00 ${odd.title} done`]);
+  });
+
+  test('no title or note is in device-protected storage, and none outlives its task', async () => {
+    const world = await withTea({ repeat: 'daily', notes: 'Oolong', earlyAlerts: [30] });
+    await world.runTo('2027-03-02T08:00');
+    await world.press(world.rings.at(-1), 'snooze');
+    const { folder } = world.phone;
+    expect(textIn(join(folder, 'device'))).toMatch(/snoozedUntil/);
+    expect(textIn(join(folder, 'device'))).not.toMatch(/Tea|Oolong/);
+    expect(textIn(join(folder, 'texts'))).toMatch(/Tea.*Oolong/s);
+    await world.launch();
+    await world.planner.remove(world.refAt('2027-03-03T08:00'), 'task');
+    await world.phone.settle();
+    expect(textIn(folder)).not.toMatch(/Tea|Oolong/);
+  });
+
+  test("release 1.0.0's files move out of private storage, and leave their titles", async () => {
+    const world = await openPhone('android', '2027-03-03T08:45', { staysClosed: true });
+    const { folder } = world.phone;
+    mkdirSync(join(folder, 'tasks'));
+    for (const [name, bytes] of Object.entries(release1.files)) {
+      writeFileSync(join(folder, name), bytes, 'base64');
+    }
+    await world.phone.systemEvent();
+    const [{ title }] = await world.phone.shown();
+    expect(readdirSync(folder).sort()).toEqual(['device', 'texts']);
+    expect(textIn(join(folder, 'texts'))).toContain(title);
+    expect(textIn(join(folder, 'device'))).not.toContain(title);
+  });
+
+  test('a task whose texts are lost still rings, and has them again at launch', async () => {
+    const world = await withTea();
+    rmSync(join(world.phone.folder, 'texts'), { recursive: true });
+    await world.runTo('2027-03-01T08:00');
+    expect(await world.phone.tray()).toMatchObject([{ title: '', voice: 'once' }]);
+    await world.launch();
+    expect(voices(await world.phone.tray())).toEqual(['Tea silent']);
+  });
+
+  test('an early alert says how long was left when it rang', async () => {
+    const world = await withTea({ earlyAlerts: [10, 30] });
+    await world.switchOff();
+    await world.runTo('2027-03-01T07:37');
+    await world.switchOn();
+    await world.runTo('2027-03-01T08:00');
+    expect(world.phone.posts.map(({ minutesAhead }) => minutesAhead)).toEqual([23, 10, 0]);
+  });
+
+  test('24 times a day with three early alerts, all ignored, is a small file', async () => {
+    const world = await withTea({
+      repeat: 'daily',
+      notes: 'x'.repeat(500),
+      ringAgain: 30,
+      earlyAlerts: [5, 20, 1440],
+    });
+    await world.launch();
+    const { tasks, settings } = await world.planner.exportContents();
+    const times = Array.from({ length: 24 }, (_, hour) => hour * 60 + (hour === 8 ? 0 : hour));
+    const hourly = { ...tasks[0], recurrence: { ...tasks[0].recurrence, times } };
+    await world.planner.replaceAll({ tasks: [hourly], states: [], settings });
+    await world.kill();
+    await world.runTo('2027-03-05T08:00');
+    expect(world.rings.length).toBeGreaterThan(4 * 24 * 4);
+    const [path] = taskFiles(world.phone).keys();
+    expect(statSync(path).size).toBeLessThan(12_000);
   });
 
   test.each([60, 1000])('a tick among %i tasks touches only its own file', async (count) => {

@@ -16,10 +16,13 @@ const refOf = ({ taskId, occurrenceAt }) => ({ taskId, occurrenceAt });
 
 /** The real AndroidDevice over the module's real Kotlin decisions and files, on the JVM. */
 export class AndroidPhone {
+  /** The private folder. The stand-in for device-protected storage is `device` inside it. */
   folder = mkdtempSync(join(process.env.ALARM_FILES ?? tmpdir(), 'alarms-'));
   canNotify = true;
   mayArmExactly = true;
-  /** `arm` or `post`: the call to Android that throws. */
+  /** False from a restart until the first unlock. */
+  isUnlocked = true;
+  /** `arm`, `post` or `service`: the call to Android that throws. */
   failing = null;
   armed = { exactAt: null, backstopAt: null };
   /** Every notification posted, in order. */
@@ -37,9 +40,9 @@ export class AndroidPhone {
   }
 
   call(name, ...values) {
-    const { folder, canNotify, failing } = this;
+    const { folder, canNotify, isUnlocked, failing } = this;
     const { instant, zone } = this.clock;
-    const conditions = { folder, canNotify, failing, instant, zoneId: zone.id };
+    const conditions = { folder, canNotify, isUnlocked, failing, instant, zoneId: zone.id };
     const reply = callJvm({ ...conditions, name, arguments: values }).then(
       ({ value, error, exactAt, backstopAt, posts, rings, changed }) => {
         this.calls.delete(reply);
@@ -55,7 +58,7 @@ export class AndroidPhone {
     return reply;
   }
 
-  /** What PlannerAlarmsModule.kt does: all but these two go straight to the station. */
+  /** What PlannerAlarmsModule.kt does: all but these two go straight to the controller. */
   startProcess() {
     const listeners = (this.listeners = new Set());
     const own = {
@@ -102,7 +105,8 @@ export class AndroidPhone {
     return this.systemEvent();
   }
 
-  press = (alert, action) => this.receive('answer', refOf(alert), action);
+  press = (alert, action, minutes = null) =>
+    this.receive('answer', { ...refOf(alert), minutes }, action);
 
   async swipe(alert) {
     await this.call('swipe', `alert|${alert.taskId}|${alert.occurrenceAt}`);
@@ -125,6 +129,38 @@ export class AndroidPhone {
 
   onScreen = async () => (await this.call('alerts')).filter(({ takesScreen }) => takesScreen);
   asksToOpen = async () => (await this.tray()).some(({ tag }) => tag === 'open-app');
+
+  /** For tests/alarms/scenarios.android.txt. */
+  verbs({ world }) {
+    const notices = async () => (await this.tray()).filter(({ voice }) => voice);
+    return {
+      bootLocked: async () => {
+        await world.switchOff();
+        this.isUnlocked = false;
+        await world.switchOn();
+      },
+      unlock: () => {
+        this.isUnlocked = true;
+        return this.systemEvent();
+      },
+      fail: (call = null) => (this.failing = call),
+      playbackFails: async () => {
+        const { tag } = (await notices()).find(({ voice }) => voice === 'service');
+        await this.call('serviceFailed', tag, 'No audio');
+      },
+      /** Presses a button on the lock screen, whose alarm may have no title yet. */
+      onLockScreen: async (action, minutes) =>
+        action === 'back'
+          ? this.receive('silenceAll')
+          : this.press(await this.call('lockScreen'), action, minutes && Number(minutes)),
+      /** Each notification's title and voice. "?" is a title that cannot be read. */
+      tray: async (...wanted) => {
+        const lines = (await notices()).map(({ title, voice }) => `${title || '?'} ${voice}`);
+        expect(lines.sort()).toEqual(wanted.sort());
+      },
+      failure: (message) => expect(world.state.permission.lastFailure?.message).toBe(message),
+    };
+  }
 
   async settle() {
     do {

@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 /** The module's plain Kotlin with Bridge.kt, as `.ci/kotlin` compiles it. */
 export const KOTLIN_JAR = process.env.ALARM_CORE_JAR;
 
-// The codec of FieldsCodec.kt.
+// The codec of BridgeMap.kt.
 const [NULL, BOOLEAN, NUMBER, TEXT, LIST, OBJECT] = [0, 1, 2, 3, 4, 5];
 
 function header(tag, count) {

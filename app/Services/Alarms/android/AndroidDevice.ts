@@ -88,6 +88,10 @@ export class AndroidDevice implements AlarmDevice {
     }
   }
 
+  rearm(): Promise<void> {
+    return this.native.recheck();
+  }
+
   async answer(
     alert: OccurrenceRef,
     action: AlarmAction['action'],
