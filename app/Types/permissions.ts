@@ -17,7 +17,7 @@ export interface PermissionState {
   showsOnLockScreen: boolean | null;
   timeSensitive: boolean | null;
   /** iOS's permission for alarms that sound through the silent switch. Null until first asked. */
-  systemAlarms?: boolean | null;
+  systemAlarms: boolean | null;
   /** The platform's last failure to arm or post. */
   lastFailure: { at: Instant; message: string } | null;
 }

@@ -68,21 +68,37 @@ test('Android reports every field of the permission state', () => {
   );
 });
 
-test("Android knows every system page, and the battery's is the app's own", () => {
-  const [pages] = found(alarmTypes, /type SystemSetting = (.*);/g);
-  expect([...found(read(`${KOTLIN}/Health.kt`), /setting == "(\w+)"/g), 'battery']).toEqual(
-    found(pages, /'(\w+)'/g),
-  );
+test("Android knows every system page, but for those that are the app's own", () => {
+  const [pages] = found(alarmTypes, /type SystemSetting =(.*);/gs);
+  expect(
+    [...found(read(`${KOTLIN}/Health.kt`), /setting == "(\w+)"/g), 'battery', 'hibernation'].sort(),
+  ).toEqual(found(pages, /'(\w+)'/g).sort());
 });
 
-test('every Android resource that the Kotlin names exists, and none is unused', () => {
+test('every Android resource that is named exists, and none is unused', () => {
   const filesIn = (folder) => readdirSync(join(ROOT, folder)).filter((name) => name.includes('.'));
-  const kotlin = filesIn(KOTLIN).map((name) => read(`${KOTLIN}/${name}`));
   const resources = `${MODULE}/android/src/main/res`;
   const texts = read(`${resources}/values/strings.xml`).matchAll(/<(\w+) name="(\w+)"/g);
+  const layout = read(`${resources}/layout/planner_alarm.xml`);
   const defined = [
     ...[...texts].map(([, kind, name]) => `${kind}.${name}`),
-    ...filesIn(`${resources}/drawable`).map((name) => `drawable.${name.replace('.xml', '')}`),
+    ...found(layout, /@\+(id\/\w+)/g),
+    ...['drawable', 'layout', 'raw'].flatMap((kind) =>
+      filesIn(`${resources}/${kind}`).map((name) => `${kind}.${name.split('.')[0]}`),
+    ),
   ];
-  expect(new Set(found(kotlin.join(), /\bR\.(\w+\.\w+)/g))).toEqual(new Set(defined));
+  const kotlin = filesIn(KOTLIN).map((name) => read(`${KOTLIN}/${name}`));
+  const named = [
+    ...found(kotlin.join(), /\bR\.(\w+\.\w+)/g),
+    ...found(layout, /@(drawable\/\w+)/g),
+  ];
+  const asSet = (names) => new Set(names.map((name) => name.replace('/', '.')));
+  expect(asSet(named)).toEqual(asSet(defined));
+});
+
+test("the lock screen's typefaces are among the assets that the module packs", () => {
+  const [folder] = found(read(`${MODULE}/android/build.gradle`), /assets.srcDir '(.*)'/g);
+  const fonts = found(read(`${KOTLIN}/AlarmView.kt`), /"(\S+\.ttf)"/g);
+  const packed = readdirSync(join(ROOT, MODULE, 'android', folder));
+  expect(fonts.filter((name) => packed.includes(name))).toHaveLength(2);
 });

@@ -6,6 +6,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { projectCopy, ROOT } from './support/prebuild';
 
 const MODULE = 'modules/planner-alarms/android/src/main';
+const APP_CLASSES = 'android/app/src/main/java/app/personalplanner/reminders';
 const PACKAGE = 'app.personalplanner.alarms';
 
 const { folder: copy, read, autolink, prebuild } = projectCopy();
@@ -57,6 +58,8 @@ test('a phone build has its splash screen, and writes only to ignored folders', 
 describe('Android permissions', () => {
   test('a release build asks only for what alarms need', async () => {
     expect(await permissionsOf('release')).toEqual([
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_SYSTEM_EXEMPTED',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
@@ -87,23 +90,31 @@ describe('Android permissions', () => {
 });
 
 describe('Android components', () => {
-  const components = () => [...own.application[0].receiver, ...own.application[0].activity];
+  const components = () =>
+    ['receiver', 'service', 'activity'].flatMap((kind) => own.application[0][kind]);
   const component = (name) => components().find((each) => nameOf(each) === name);
 
-  test('every receiver and activity in the Kotlin is declared, and none is exported', () => {
+  test('every component is declared, runs before the first unlock, and is not exported', () => {
     const folder = `${MODULE}/java/${PACKAGE.replaceAll('.', '/')}`;
     const classes = readdirSync(join(copy, folder))
       .filter((name) => name.endsWith('.kt'))
       .flatMap((name) => [
-        ...read(`${folder}/${name}`).matchAll(/^class (\w+) : \w*(?:Receiver|Activity)\(/gm),
+        ...read(`${folder}/${name}`).matchAll(
+          /^class (\w+) : \w*(?:Receiver|Service|Activity)\(/gm,
+        ),
       ])
-      .map(([, name]) => [name, 'false']);
-    const declared = components().map((each) => [nameOf(each), each.$['android:exported']]);
+      .map(([, name]) => [name, 'true', 'false']);
+    const declared = components().map((each) => [
+      nameOf(each),
+      each.$['android:directBootAware'],
+      each.$['android:exported'],
+    ]);
     expect(declared.sort()).toEqual(classes.sort());
   });
 
   test('a reboot, an update, a new clock or zone, and a returned permission are all heard', () => {
     expect(component('SystemEventReceiver')['intent-filter'][0].action.map(nameOf)).toEqual([
+      'android.intent.action.LOCKED_BOOT_COMPLETED',
       'android.intent.action.BOOT_COMPLETED',
       'android.intent.action.MY_PACKAGE_REPLACED',
       'android.intent.action.TIME_SET',
@@ -125,9 +136,7 @@ describe('Android components', () => {
       'android:taskAffinity': '',
       'android:turnScreenOn': 'true',
     });
-    expect(
-      read('android/app/src/main/java/app/personalplanner/reminders/MainActivity.kt'),
-    ).not.toMatch(/when_?locked/i);
+    expect(read(`${APP_CLASSES}/MainActivity.kt`)).not.toMatch(/when_?locked/i);
   });
 
   test('nothing is backed up or moved to another phone', () => {
@@ -136,13 +145,36 @@ describe('Android components', () => {
     const rules = read(`${MODULE}/res/${$['android:dataExtractionRules'].slice(1)}.xml`);
     expect(rules).not.toContain('<include');
     for (const route of ['cloud-backup', 'device-transfer']) {
-      expect(rules.split(route)[1]).toMatch(/exclude domain="root".*exclude domain="file"/s);
+      expect(rules.split(route)[1]).toMatch(
+        /exclude domain="root".*exclude domain="file".*"device_root"/s,
+      );
     }
   });
 
   test('the lowest Android version has java.time', () => {
     expect(read('android/gradle.properties')).toMatch(/^android.minSdkVersion=26$/m);
   });
+});
+
+test('React Native and Expo wait for the first unlock', () => {
+  const application = read(`${APP_CLASSES}/MainApplication.kt`);
+  expect(application).toMatch(
+    /super.onCreate\(\)\s+\S+FirstUnlock.runAfter\(this, ::startApp\)\s+}/,
+  );
+  expect(application).toMatch(/fun startApp.*loadReactNative\(this\).*onApplicationCreate/s);
+  expect(application).toMatch(/isPending\) return\s+ApplicationLifecycleDispatcher.onConfig/);
+  expect(application).toMatch(/by lazy {\s+\S+FirstUnlock.runPending/);
+  expect(read(`${APP_CLASSES}/MainActivity.kt`)).toMatch(/runPending\(\)\s+return ReactActivity/);
+});
+
+test("a release is signed with the owner's key, and only a debug build with the debug key", () => {
+  const gradle = read('android/app/build.gradle');
+  const keys = [...gradle.matchAll(/(\w+) {\s+signingConfig signingConfigs.(\w+)/g)];
+  expect(keys.map(([, buildType, key]) => `${buildType} ${key}`)).toEqual([
+    'debug debug',
+    'release release',
+  ]);
+  expect(gradle).toMatch(/signingConfigs {\s+release {[^]*PLANNER_KEYSTORE/);
 });
 
 test('autolinking finds the module', () => {

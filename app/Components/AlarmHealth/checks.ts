@@ -53,7 +53,7 @@ export const SYSTEM_ALARMS: Check = {
   setting: 'notifications',
   icon: 'alarm-outline',
   name: 'Alarms through silent mode',
-  passes: ({ systemAlarms }) => systemAlarms ?? null,
+  passes: ({ systemAlarms }) => systemAlarms,
   good: 'Allowed',
   bad: 'The silent switch mutes full-screen alerts',
   reason: 'Without it, a full-screen alert is an ordinary notification, which silent mode mutes.',

@@ -44,9 +44,10 @@ export class AndroidPhone {
     const { instant, zone } = this.clock;
     const conditions = { folder, canNotify, isUnlocked, failing, instant, zoneId: zone.id };
     const reply = callJvm({ ...conditions, name, arguments: values }).then(
-      ({ value, error, exactAt, backstopAt, posts, rings, changed }) => {
+      ({ value, error, exactAt, backstopAt, hasService, posts, rings, changed }) => {
         this.calls.delete(reply);
         this.armed = { exactAt, backstopAt };
+        this.hasService = hasService;
         this.posts.push(...posts);
         rings.forEach(this.onRing);
         if (changed) this.listeners?.forEach((listener) => listener());
@@ -82,10 +83,10 @@ export class AndroidPhone {
     return this.call('endProcess');
   }
 
-  /** With the app closed, each broadcast gets a new process that knows only the files. */
+  /** With no app or service running, each broadcast gets a process that knows only the files. */
   async receive(name, ...values) {
     await this.call(name, ...values).catch(() => {});
-    if (!this.listeners) await this.endProcess();
+    if (!this.listeners && !this.hasService) await this.endProcess();
   }
 
   wakeAt() {
