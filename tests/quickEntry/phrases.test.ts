@@ -1,7 +1,6 @@
-import { readQuickEntry } from '@Planner/quickEntry';
-
 import { LABELLED } from './labelled';
+import { summaryOf } from './summary';
 
-test.each(LABELLED)('$text (at $now)', ({ text, now, order, expected }) => {
-  expect(readQuickEntry(text, now, order)).toMatchObject(expected);
+test.each(LABELLED)('$text (at $options.now)', ({ text, options, reads }) => {
+  expect(summaryOf(text, options)).toBe(reads);
 });

@@ -1,31 +1,42 @@
-import { clash, continues, hasOwnPreposition } from './context';
-import { textAfter, textBefore } from './scan';
+import { continues, hasOwnPreposition } from './context';
+import { clash, hasOnly, meaningOf, namesDay, namesTime, overlap, repeats } from './meaning';
+import { REMIND_ME } from './phrases/earlyAlerts';
+import { inTextOrder, textBefore } from './source';
 import type { Meaning, Phrase, Span } from './types';
-import { anyOf, UNTIL } from './words';
+import { anyOf, ASKS_TO_SCHEDULE, UNTIL } from './words';
 
 /** Phrases side by side that tell of one moment: "every Friday at 9am". */
-interface Run extends Span {
+export interface Run extends Span {
   phrases: Phrase[];
   means: Meaning;
 }
 
-/** After these a date is what the task is about, not when to do it: "slides for Monday". */
-const SUBJECT_WORD = new RegExp(
-  `(?:^| )(?:${anyOf('for from of about re since before after than to between dated not except')}|${UNTIL}) $|^plan $`,
-);
-const ALTERNATIVE = /^,? ?(?:and|or|&|\+|\/|to|-|and again|then|and then) ?$/;
-const LIST_GAP = /^,? ?$/;
-const ANOTHER_HOUR =
-  /^(?:, \d\d?)*,? (?:and|&|or) (?:at )?\d\d?(?:$|[,.](?!\d)| (?:every|each|daily|on|tomorrow)\b)/;
+export interface Choice {
+  chosen: Phrase[];
+  /** Runs that lost to another, or that say what the task is about. */
+  left: (Run & { isRival: boolean })[];
+}
 
-export const meaningOf = (phrases: readonly Phrase[]): Meaning =>
-  phrases.reduce<Meaning>((all, { means }) => ({ ...all, ...means }), {});
+/** After these a day is what the task is about, not when to do it: "notes from Monday". */
+const SUBJECT_WORD = new RegExp(
+  `(?:^| )(?:(for|to|about|of|after)|${anyOf('from re since than between dated not or')}|${UNTIL}) (?:(?:an?|the|my|our) )?$|^plan $`,
+);
+const ALERT_LEAD_IN = new RegExp(
+  `(?:^|[ ,(])((?:${REMIND_ME}|(?:(?:and|so|but) )?(?:(?:need to|must) )?(?:leave(?: home| work| the house)?|arrive|set off|(?:be|get) there))(?: for)? )$`,
+);
 
 function runsOf(phrases: readonly Phrase[], folded: string): Run[] {
   const runs: Run[] = [];
   phrases.forEach((phrase, index) => {
     const run = runs[runs.length - 1];
-    if (run && continues(phrases[index - 1], phrase, folded) && !clash(run.means, phrase.means)) {
+    const previous = phrases[index - 1];
+    const isSameKind = !phrase.describes && !previous?.describes;
+    if (
+      run &&
+      isSameKind &&
+      continues(previous, phrase, folded) &&
+      !overlap(run.means, phrase.means)
+    ) {
       run.phrases.push(phrase);
       run.means = meaningOf(run.phrases);
       run.end = phrase.end;
@@ -36,65 +47,66 @@ function runsOf(phrases: readonly Phrase[], folded: string): Run[] {
   return runs;
 }
 
-function isSubject(run: Run, folded: string): boolean {
-  const [first] = run.phrases;
-  return !!first && !hasOwnPreposition(first, folded) && SUBJECT_WORD.test(textBefore(folded, run));
+const describes = (run: Run): boolean => run.phrases.some((phrase) => phrase.describes);
+
+const isDayAndTime = ({ means }: Run): boolean =>
+  !!means.times && (namesDay(means) || repeats(means));
+
+/** "Slides for Monday" is about Monday. With a clock time, or in a request, it is when. */
+function isSubject(run: Run, folded: string, asks: boolean): boolean {
+  if (hasOwnPreposition(run, folded) || describes(run) || repeats(run.means)) return false;
+  const [word, mayBeWhen] = SUBJECT_WORD.exec(textBefore(folded, run)) ?? [];
+  if (!word || run.means.alerts || run.means.until) return false;
+  if (mayBeWhen && run.means.times) return false;
+  return !(asks && mayBeWhen && mayBeWhen !== 'after');
 }
 
-/** "8am and 8pm", "today or tomorrow": a task has one moment, and choosing would be a guess. */
-function listsOf(runs: readonly Run[], folded: string): Run[][] {
-  const lists: Run[][] = [];
-  runs.forEach((run, index) => {
-    const next = runs[index + 1];
-    const gap = next ? folded.slice(run.end, next.start) : '';
-    const isListed =
-      ALTERNATIVE.test(gap) || (LIST_GAP.test(gap) && run.means.time && next?.means.time);
-    if (next && isListed && clash(run.means, next.means)) lists.push([run, next]);
-    else if (run.means.time && ANOTHER_HOUR.test(textAfter(folded, run))) lists.push([run]);
+/** A second time after "remind me", "leave" or "arrive" is an early alert. */
+function withAlerts(runs: readonly Run[], folded: string): Run[] {
+  const [first] = runs;
+  const full = runs.find(isDayAndTime);
+  const isTimed = runs.find(({ means }) => means.times);
+  return runs.map((run) => {
+    const { means } = run;
+    if (!hasOnly(means, 'day', 'times', 'parts')) return run;
+    const isSecond =
+      run !== first &&
+      [first, isTimed].some((due) => due && due.start < run.start && clash(due.means, means));
+    if (!isSecond && !(full && hasOnly(means, 'times'))) return run;
+    const [, lead] = ALERT_LEAD_IN.exec(textBefore(folded, run)) ?? [];
+    if (!lead) return run;
+    // An opening "Leave" is the title's own verb.
+    const start = run.start > lead.length ? run.start - lead.length : run.start;
+    const alert: Phrase = { start, end: run.end, means: { alerts: [means] }, needs: 'nothing' };
+    return { ...alert, phrases: [alert] };
   });
-  return lists;
 }
 
-/** A repeat counts most, then a fuller run, then one at either end of the text. */
-function weightOf(run: Run, folded: string): number {
-  const isAtEnd = !/\w/.test(textAfter(folded, run));
-  const opensFirmly = run.start === 0 && run.phrases[0]?.needs === 'nothing';
-  const edge = isAtEnd ? 3 : opensFirmly ? 2 : 0;
-  return (run.means.repeat ? 16 : 0) + Object.keys(run.means).length * 2 + edge;
+function competes(read: Meaning, run: Run): boolean {
+  const { means } = run;
+  if (clash(read, means)) return true;
+  if (!describes(run)) return false;
+  return (namesTime(read) && !!means.times) || (namesDay(read) && namesDay(means));
 }
 
-export type Choice = { phrases: Phrase[] } | { unsupported: Span };
-
-const spanning = (spans: readonly Span[]): Span => ({
-  start: Math.min(...spans.map(({ start }) => start)),
-  end: Math.max(...spans.map(({ end }) => end)),
-});
-
-/** Picks the phrases that say when the task is. The rest stay in the title. */
+/** Picks the phrases that say when the task is. Of rivals, the first is taken. */
 export function choose(phrases: readonly Phrase[], folded: string): Choice {
-  const unsupported = phrases.find(({ means }) => means.repeat === 'unsupported');
-  if (unsupported) return { unsupported };
+  const runs = withAlerts(runsOf(phrases, folded), folded);
+  const asks = ASKS_TO_SCHEDULE.test(folded);
+  const hasFull = runs.some(isDayAndTime);
+  const rankOf = (run: Run) =>
+    describes(run) ? 2 : hasFull && hasOnly(run.means, 'times') ? 1 : 0;
 
-  const runs = runsOf(phrases, folded);
-  const lists = listsOf(runs, folded);
-  const repeat = phrases.find(({ means }) => means.repeat);
-  if (repeat && lists.length > 0) return { unsupported: spanning([repeat, ...lists.flat()]) };
-
-  const listed = new Set(lists.flat());
-  const candidates = runs
-    .filter((run) => !listed.has(run) && !isSubject(run, folded))
-    .map((run) => ({ run, weight: weightOf(run, folded) }))
-    .sort((a, b) => b.weight - a.weight || b.run.start - a.run.start);
-
-  const chosen: Phrase[] = [];
-  for (const { run } of candidates) {
-    const isUsable = run.phrases.every(({ unusable }) => !unusable);
-    if (isUsable && !clash(meaningOf(chosen), run.means)) chosen.push(...run.phrases);
+  const choice: Choice = { chosen: [], left: [] };
+  let read: Meaning = {};
+  for (const run of runs.sort((a, b) => rankOf(a) - rankOf(b) || a.start - b.start)) {
+    const isRival = competes(read, run);
+    if (isRival || isSubject(run, folded, asks)) choice.left.push({ ...run, isRival });
+    else {
+      choice.chosen.push(...run.phrases);
+      read = { ...read, ...run.means };
+    }
   }
-  const repeats = chosen.some(({ means }) => means.repeat);
-  return {
-    phrases: chosen
-      .filter(({ means }) => repeats || !means.until)
-      .sort((a, b) => a.start - b.start),
-  };
+  choice.chosen.sort(inTextOrder);
+  return choice;
 }

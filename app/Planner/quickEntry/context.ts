@@ -1,14 +1,20 @@
-import { textAfter, textBefore } from './scan';
-import type { Meaning, Phrase, Source } from './types';
-import { anyOf, JOINING_WORD, TASK_VERB } from './words';
+import { overlap } from './meaning';
+import { inTextOrder, textAfter, textBefore } from './source';
+import type { Phrase, Source, Span } from './types';
+import { anyOf, ASKS_TO_SCHEDULE, JOINING_WORD, TASK_VERB } from './words';
 
 const BREAK = new RegExp(
   `^(?: ?(?:$|[,;:.!?()\\[\\]*#]|- |-$|[$_]\\d)| ${JOINING_WORD}(?![\\w'-]))`,
 );
 const NEXT_VERB = new RegExp(`^ ${TASK_VERB}(?![\\w'-])`);
-const OWN_PREPOSITION = /^(?:(?:at|on|by|in|every|each)\b|@)/;
+const OWN_PREPOSITION = /^(?:(?:at|on|by|in|for|every|each|before)\b|@)/;
 const DETERMINER = /(?:^| )(?:the|my|our|your|their|some) $/;
 const ARTICLE = /(?:^| )an? $/;
+const OWNING = /(?:'s|(?:today|row|tonight)s)$/;
+/** After these, "tomorrow's viewing" is the event itself, where "print tomorrow's tickets" is not. */
+const INTRODUCES_EVENT = new RegExp(
+  `(?:^|(?:^| )${anyOf('about of for attend add book schedule set up create forget have got remember need want')} )(?:(?:an?|the|my|our) )?$`,
+);
 const PREVIOUS_VERB = new RegExp(`(?:^| )(?:${TASK_VERB}|catch|join|record|reschedule|skip) $`);
 const TAKES_IN = /(?:^| )(?:hand|put|fill|log|turn|send|check|book) $/;
 const BEFORE_WORK = /\b(?:[Rr]ead|[Ww]atch) ((?:\d )?[A-Z][a-z]+ )?$/;
@@ -19,9 +25,7 @@ const STREET = new RegExp(
   `^(?: [a-z']+){1,2} ${anyOf('street st road rd avenue ave lane close drive way square place')}\\b`,
 );
 
-export const clash = (a: Meaning, b: Meaning): boolean => Object.keys(a).some((key) => key in b);
-
-export const hasOwnPreposition = ({ start, end }: Phrase, folded: string): boolean =>
+export const hasOwnPreposition = ({ start, end }: Span, folded: string): boolean =>
   OWN_PREPOSITION.test(folded.slice(start, end));
 
 /** True when the two stand side by side and say different things, as "Friday, 9am" does. */
@@ -30,7 +34,7 @@ export function continues(
   second: Phrase | undefined,
   folded: string,
 ): boolean {
-  if (!first || !second || clash(first.means, second.means)) return false;
+  if (!first || !second || overlap(first.means, second.means)) return false;
   return /^[ ,(]*(?:- )?$/.test(folded.slice(first.end, second.start));
 }
 
@@ -66,29 +70,27 @@ function isWrittenAsName(phrase: Phrase, closed: boolean, { typed, folded }: Sou
   return isCapitalised && (isObject || isBeforeCapital(phrase, typed));
 }
 
-/** "the 8:15", "cancel 3pm meeting", "Sam's 21st", "Psalm 23:10", "at 10 Downing Street" */
-function namesAThing(phrase: Phrase, closed: boolean, folded: string): boolean {
+/** "Sam's 21st", "Psalm 23:10", "at 10 Downing Street", "hand in 2 weeks notice" */
+function isLabel(phrase: Phrase, closed: boolean, folded: string): boolean {
   const before = textBefore(folded, phrase);
   const words = folded.slice(phrase.start, phrase.end);
-  if (hasOwnPreposition(phrase, folded)) {
-    if (closed) return false;
-    // "hand in 2 weeks notice"
-    if (words.startsWith('in ')) return TAKES_IN.test(before);
-    return phrase.needs !== 'nothing' && STREET.test(textAfter(folded, phrase));
-  }
-  if (DETERMINER.test(before)) return true;
-  if (/^[\d/:.-]+$/.test(words) && NUMBER_LABEL.test(before)) return true;
-  if (/^\d+(?:st|nd|rd|th)$/.test(words) && before.endsWith("'s ")) return true;
-  const mayDescribe = /\d/.test(words) || phrase.needs !== 'nothing';
-  return !closed && (ARTICLE.test(before) || (mayDescribe && PREVIOUS_VERB.test(before)));
+  if (/^[\d/:.-]+$/.test(words)) return NUMBER_LABEL.test(before);
+  if (/^\d+(?:st|nd|rd|th)$/.test(words)) return before.endsWith("'s ");
+  if (closed || !hasOwnPreposition(phrase, folded)) return false;
+  if (words.startsWith('in ')) return TAKES_IN.test(before);
+  return phrase.needs !== 'nothing' && STREET.test(textAfter(folded, phrase));
 }
 
-function withoutNames(phrases: readonly Phrase[], source: Source): Phrase[] {
-  return phrases.filter((phrase, index) => {
-    // A verb closes nothing here, since in "move 10am call" it is a noun.
-    const closed = isAtBreak(phrase, phrases[index + 1], source.folded);
-    return !isWrittenAsName(phrase, closed, source) && !namesAThing(phrase, closed, source.folded);
-  });
+/** "the 8:15", "cancel 3pm meeting", "tomorrow's viewing", "a Friday meeting" */
+function describesNoun(phrase: Phrase, closed: boolean, folded: string): boolean {
+  const before = textBefore(folded, phrase);
+  const words = folded.slice(phrase.start, phrase.end);
+  if (phrase.means.alerts || phrase.means.every) return false;
+  if (OWNING.test(words)) return !closed;
+  if (hasOwnPreposition(phrase, folded)) return false;
+  if (DETERMINER.test(before)) return true;
+  const mayDescribe = /\d/.test(words) || phrase.needs !== 'nothing';
+  return !closed && (ARTICLE.test(before) || (mayDescribe && PREVIOUS_VERB.test(before)));
 }
 
 /** The phrases that follow on from one that can stand first. */
@@ -103,36 +105,68 @@ function precededAmong(phrases: readonly Phrase[], folded: string): Set<Phrase> 
 }
 
 /** The phrases that have what they need around them. */
-export function believable(candidates: readonly Phrase[], source: Source): Phrase[] {
-  const { typed, folded } = source;
-  const phrases = withoutNames(candidates, source);
+function supportedAmong(phrases: readonly Phrase[], { typed, folded }: Source): Phrase[] {
   const allPreceded = precededAmong(phrases, folded);
 
-  function isSupported(phrase: Phrase, later: readonly Phrase[]): boolean {
-    const closed = isClosed(phrase, later[0], folded);
+  function isSupported(phrase: Phrase, next: Phrase | undefined): boolean {
+    if (phrase.needs === 'nothing') return true;
+    const closed = isClosed(phrase, next, folded);
     const preceded = allPreceded.has(phrase);
-    const opensText = phrase.start === 0;
     switch (phrase.needs) {
-      case 'nothing':
-        return true;
       case 'closed':
         return closed;
       case 'closedOrPreceded':
-        // In "Friday dentist 3pm", the time alone would ring on the wrong day.
-        if (opensText && phrase.means.day && later.some(({ means }) => means.time)) return true;
         return closed || preceded;
       case 'notDescribing':
-        return closed || preceded || opensText || isBeforeCapital(phrase, typed);
+        return closed || preceded || phrase.start === 0 || isBeforeCapital(phrase, typed);
       case 'neighbour':
-        return continues(phrase, later[0], folded) || (closed && preceded);
+        return continues(phrase, next, folded) || (closed && preceded);
       case 'preceded':
         return closed && preceded;
     }
   }
 
   // Backwards, because a phrase can be closed by the one after it.
-  return phrases.reduceRight<Phrase[]>(
-    (later, phrase) => (isSupported(phrase, later) ? [phrase, ...later] : later),
-    [],
-  );
+  const supported: Phrase[] = [];
+  for (const phrase of [...phrases].reverse()) {
+    if (isSupported(phrase, supported[supported.length - 1])) supported.push(phrase);
+  }
+  return supported.reverse();
+}
+
+/**
+ * Sorts what the rules found by the words around it. Phrases that are neither `believed` nor
+ * `names` are left for the safety net.
+ */
+export function inContext(candidates: readonly Phrase[], source: Source) {
+  const { folded } = source;
+  const names: Phrase[] = [];
+  const standing: Phrase[] = [];
+  const describing: Phrase[] = [];
+  candidates.forEach((phrase, index) => {
+    // A verb closes nothing here, since in "move 10am call" it is a noun.
+    const closed = isAtBreak(phrase, candidates[index + 1], folded);
+    if (isWrittenAsName(phrase, closed, source) || isLabel(phrase, closed, folded))
+      names.push(phrase);
+    else (describesNoun(phrase, closed, folded) ? describing : standing).push(phrase);
+  });
+  const believed = supportedAmong(standing, source);
+
+  // In "about tomorrow's viewing at 10am" or "Friday dentist 3pm", the time alone would be wrong.
+  const hasTime = believed.some(({ means }) => means.times);
+  const isWanted = believed.length > 0 || ASKS_TO_SCHEDULE.test(folded);
+  const isEvent = (phrase: Phrase) =>
+    isWanted &&
+    INTRODUCES_EVENT.test(textBefore(folded, phrase)) &&
+    (phrase.start > 0 || hasTime || !phrase.means.day);
+  const isPlain = ({ needs, means, doubt }: Phrase) =>
+    !doubt && (needs === 'nothing' || (!!means.day && /Preceded|Describing/.test(needs)));
+  const isBelieved = new Set(believed);
+  const beforeNoun = standing.filter((phrase) => !isBelieved.has(phrase));
+  const events = [
+    ...describing.filter((phrase) => isPlain(phrase) && isEvent(phrase)),
+    ...beforeNoun.filter((phrase) => isPlain(phrase) && (hasTime || isEvent(phrase))),
+  ].map((phrase) => ({ ...phrase, describes: true }));
+
+  return { believed: [...believed, ...events].sort(inTextOrder), names };
 }

@@ -1,26 +1,43 @@
-import type { Span } from './types';
+import { masked, textBefore } from './source';
+import type { Phrase, Span } from './types';
 
-const REQUEST =
-  /^(?:(?:please|pls|can you|could you),? )*(?:(remind me|(?:set|add) (?:a )?reminder)(?: (to|about|that|of))?|(?:remember|don'?t forget|reminder) to|reminder(?=:))(?![\w'])/;
-const LATE_REQUEST = /^,? (remind me (?:to|about|that)|to|about|that)(?= |$)/;
+// These look at the text with the phrases masked, which may stand anywhere among the words.
+const GAP = '[ ,*]+';
+const POLITE = `(?:(?:please|pls|(?:can|could|will|would) you|i (?:need|want) you to)${GAP})*`;
+const REMINDER = `(?:(?:set|add|create|make)(?: up| me)?|give me|i need|new) (?:an? )?[ *]*reminder(?:${GAP}for me)?`;
+const OPENING_REQUEST = new RegExp(
+  `^[ ,*]*${POLITE}(?:(?:remind me|${REMINDER})(?:${GAP}(?:to|about|that|of|for))?` +
+    `|(?:remember|don'?t (?:let me )?forget|reminder) to|reminder(?=:)|about(?= \\*))(?![\\w'])`,
+);
+const CLOSING_REQUEST = /(?<!\S)(?:(?:and )?(?:please )?remind me(?: please)?|please)(?=[ .!*]*$)/;
+const WORDS = /[\w']+(?:,? [\w']+)*/g;
 
-/**
- * The words that only ask for a reminder. They may stand around the date, as in
- * "remind me tomorrow to call", or after it.
- */
+/** The words that only ask for a reminder, as in "remind me tomorrow to call". */
 export function requestWords(folded: string, phrases: readonly Span[]): Span[] {
-  const [opening = '', asking, link] = REQUEST.exec(folded) ?? [];
-  const spans = opening ? [{ start: 0, end: opening.length }] : [];
-  if (opening && (link || !asking)) return spans;
+  const rest = masked(folded, phrases);
+  const [opening = ''] = OPENING_REQUEST.exec(rest) ?? [];
+  const spans = [...opening.matchAll(WORDS)].map(({ 0: words, index }) => ({
+    start: index,
+    end: index + words.length,
+  }));
+  const closing = phrases.length > 0 ? CLOSING_REQUEST.exec(rest) : null;
+  if (!closing || closing.index < opening.length) return spans;
+  return [...spans, { start: closing.index, end: closing.index + closing[0].length }];
+}
 
-  let reached = opening.length;
-  for (const { start, end } of phrases) {
-    if (!/\w/.test(folded.slice(reached, start))) reached = end;
-  }
-  const [whole = '', late] = LATE_REQUEST.exec(folded.slice(reached)) ?? [];
-  if (!late || !(opening || late.startsWith('remind'))) return spans;
-  const end = reached + whole.length;
-  return [...spans, { start: end - late.length, end }];
+const PREPOSITION =
+  /(?:^| )((?:(?:and )?(?<!^)remind me )?(?:(?:for|to|about|around|from|after|(on)) )?)$/;
+const ARTICLE = /(?:^| )(an? )$/;
+const TAKES_ON = /\b(?:turn|switch|put|try|log|sign|pass|carry|get|leave|keep|go|come|is)\b/;
+
+/** Takes in the words that would dangle once the phrase has left: "booked for", "an 8am taxi". */
+export function withDanglingWords(phrase: Phrase, folded: string, reached: number): Phrase {
+  if (phrase.means.colour) return phrase;
+  const before = textBefore(folded, phrase);
+  const [, lead = '', on] = (phrase.describes ? ARTICLE : PREPOSITION).exec(before) ?? [];
+  const start = phrase.start - lead.length;
+  // "Turn the heating on tomorrow"
+  return start < reached || (on && TAKES_ON.test(before)) ? phrase : { ...phrase, start };
 }
 
 const SEPARATORS = ' ,;:-–—';

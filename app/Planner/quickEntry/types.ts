@@ -1,38 +1,17 @@
-import type { Repeat } from '@Types/recurrence';
-import type { Day, WallTime } from '@Types/time';
+// What the steps of reading pass to each other. The input and the result are in `entry.ts`.
+import type { Frequency, MonthlyDay } from '@Types/recurrence';
+import type { Day, Instant, WallTime, Zone } from '@Types/time';
 
-export type DateOrder = 'dmy' | 'mdy';
+import type { DateOrder, Length } from './entry';
 
-export type QuickEntryField = 'date' | 'time' | 'repeat' | 'until';
-
-export interface QuickEntryChip {
-  /** The words as typed that left the title. */
-  text: string;
-  /** Empty for words that only ask, such as "remind me to". */
-  fields: QuickEntryField[];
-}
-
-/** A null field is one that the text did not give. */
-export interface QuickEntry {
-  /** The text less the words that were read. Empty when nothing else was typed. */
-  title: string;
-  date: string | null;
-  time: string | null;
-  /** For "in 8 hours", which a clock change puts at another time than `date` and `time`. */
-  minutesFromNow: number | null;
-  repeat: Repeat;
-  until: string | null;
-  /** The text asks for a repeat that the app cannot keep, so nothing was read. */
-  unsupported: boolean;
-  unsupportedText: string | null;
-  /** 31 for "monthly on the 31st" when `date` falls in a shorter month. */
-  anchorDay: number | null;
-  chips: QuickEntryChip[];
-}
-
-export interface Setting {
+/** What typed days and times are counted from. */
+export interface Reference {
   now: WallTime;
   today: Day;
+  /** Where weekdays and day numbers count from: today, or a later day selected in Calendar. */
+  baseDay: Day;
+  instant: Instant;
+  zone: Zone;
   dateOrder: DateOrder;
 }
 
@@ -51,33 +30,47 @@ export interface Span {
 export type NamedDay =
   | { kind: 'fixed'; day: Day }
   | { kind: 'weekday'; weekday: number; mayBeToday: boolean }
-  | { kind: 'ofMonth'; date: number; orLast?: boolean }
+  | { kind: 'ofMonth'; date: number }
+  | { kind: 'inMonth'; on: MonthlyDay }
   | { kind: 'ofYear'; monthOfYear: number; date: number };
 
 export interface NamedTime {
   hour: number;
   /** Negative for "ten to six". */
   minute: number;
-  /** A bare hour could be morning or afternoon. One counted from now is beyond all doubt. */
-  form: 'bare' | 'stated' | 'midnight' | 'counted';
+  /** A bare hour could be morning or afternoon. */
+  form: 'bare' | 'stated' | 'midnight';
 }
 
-export type DayPart = 'morning' | 'lunchtime' | 'afternoon' | 'evening' | 'night';
-
-export interface Length {
-  months: number;
-  days: number;
-  minutes: number;
+export interface DayPart {
+  name: 'morning' | 'midday' | 'afternoon' | 'evening' | 'night';
+  /** When it rings if no clock time is given, as a minute of the day. */
+  usual: number;
 }
 
-/** Two phrases that give the same key cannot both be read. */
+/** Minutes before the due time, or a time of its own. */
+export type Alert = number | (Pick<Meaning, 'day' | 'times' | 'parts'> & { daysBefore?: number });
+
+/** Two phrases that give one key different values cannot both be read. Alerts add up. */
 export interface Meaning {
   day?: NamedDay;
   firstDay?: NamedDay;
-  time?: NamedTime;
-  part?: DayPart;
-  repeat?: Exclude<Repeat, 'none'> | 'unsupported';
-  until?: NamedDay | { kind: 'after'; length: Length };
+  times?: NamedTime[];
+  /** The 5 of "from 9 to 5". */
+  lastTime?: NamedTime;
+  parts?: DayPart[];
+  anyTime?: true;
+  /** A period that the words state: "every 2 weeks". */
+  every?: { frequency: Frequency; interval: number };
+  /** A period that holds unless one is stated: "every morning" is daily. */
+  implied?: Frequency;
+  weekdays?: number[];
+  exceptWeekdays?: number[];
+  /** "Twice a day", or "every 8 hours". */
+  withinDay?: { count: number } | { stepMinutes: number };
+  until?: NamedDay | { kind: 'after'; length: Length } | { kind: 'count'; count: number };
+  alerts?: Alert[];
+  colour?: string;
 }
 
 /**
@@ -93,10 +86,19 @@ export type Needs =
   | 'preceded'; // "tomorrow 9", but not "room 9"
 
 export interface Finding {
+  /** Empty for words that only look like a day, such as "Black Friday". */
   means: Meaning;
   needs: Needs;
-  /** Words such as "31 Feb" or "yesterday": they stay in the title, with the time beside them. */
-  unusable?: boolean;
+  /** Other likely readings, which are offered. */
+  others?: Meaning[];
+  /** The words stay in the title with a notice: "31 Feb" is unread, "every 5 hours" unsupported. */
+  doubt?: 'unread' | 'unsupported';
 }
 
-export interface Phrase extends Span, Finding {}
+export interface Phrase extends Span, Finding {
+  /** It describes a noun, as in "tomorrow's viewing", so any other phrase comes first. */
+  describes?: boolean;
+  /** It is read, and its words still belong to the title: "birthday". */
+  staysInTitle?: boolean;
+}
+export type { DateOrder } from './entry';

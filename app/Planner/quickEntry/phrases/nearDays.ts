@@ -1,53 +1,53 @@
 import { comingWeekday, weekdayOf } from '../../time';
-import { dayAfter, fixed, inWeekOf, SATURDAY, SUNDAY } from '../days';
-import { type Family, found, rule, UNUSABLE_DAY } from '../scan';
-import {
-  anyOf,
-  FULL_WEEKDAY,
-  MONTH,
-  ORDINAL,
-  TODAY,
-  TOMORROW,
-  WEEKDAY,
-  weekdayNamed,
-} from '../words';
+import { dayAfter, fixed, FRIDAY, inWeekOf, SATURDAY, SUNDAY } from '../days';
+import { type Family, found, rule, unclearDay } from '../scan';
+import type { NamedDay } from '../types';
+import { anyOf, FULL_WEEKDAY, TODAY, TOMORROW, WEEKDAY, weekdayNamed } from '../words';
 
-const NEXT = '(?:next|nxt)';
-const HOLIDAY = "(?:christmas|xmas|easter|new year'?s?|boxing|valentine'?s?)";
+const NEXT = '(?:(?:the )?(?:next|nxt)|the following)';
+const OWNING = "(?:'s)?";
 const ORDINARY_WORD = /^(?:sun|sat|wed)$/;
 
 const todayOrTomorrow = rule(
-  `(?:later (?:on )?)?${TODAY}|((?:the )?day after )?(${TOMORROW})`,
-  ([, dayAfterIt, tomorrow], { today }) =>
-    found({ day: fixed(today + (tomorrow ? 1 : 0) + (dayAfterIt ? 1 : 0)) }),
+  `(?:(?:later (?:on )?)?${TODAY}|((?:the )?day after )?(${TOMORROW}))(?:'?s)?|(tod)`,
+  ([, dayAfterIt, tomorrow, short], { today }) =>
+    found(
+      { day: fixed(today + (tomorrow ? 1 : 0) + (dayAfterIt ? 1 : 0)) },
+      short ? 'closed' : 'nothing',
+    ),
 );
 
-const comingDay = rule(`(this coming |this |coming )?(${WEEKDAY})`, ([, which, name = '']) => {
-  const day = {
-    kind: 'weekday',
-    weekday: weekdayNamed(name),
-    mayBeToday: which === 'this ',
-  } as const;
-  if (which) return found({ day });
-  return found({ day }, ORDINARY_WORD.test(name) ? 'closed' : 'closedOrPreceded');
-});
+const comingDay = rule(
+  `(this (?:up)?coming |this |(?:the )?(?:up)?coming )?(${WEEKDAY})${OWNING}`,
+  ([, which, name = '']) => {
+    const day = {
+      kind: 'weekday',
+      weekday: weekdayNamed(name),
+      mayBeToday: which === 'this ',
+    } as const;
+    if (which) return found({ day });
+    return found({ day }, ORDINARY_WORD.test(name) ? 'closed' : 'closedOrPreceded');
+  },
+);
 
 const dayOfNextWeek = rule(
-  `${NEXT} (?:week,? (?:on )?)?(${WEEKDAY})|(${WEEKDAY}),? (?:of )?${NEXT} week`,
-  ([, after, name = after ?? ''], { today }) =>
-    found({ day: fixed(inWeekOf(today + 7, weekdayNamed(name))) }),
+  `${NEXT} (?:week,? (?:on )?)?(${WEEKDAY})(?:'?s)?|(${WEEKDAY}),? (?:of )?${NEXT} week`,
+  ([words, after, name = after ?? ''], { today, baseDay }) =>
+    found({
+      day: fixed(inWeekOf((words.includes('week') ? today : baseDay) + 7, weekdayNamed(name))),
+    }),
 );
 
 const dayOfThisWeek = rule(
   `this week,? (?:on )?(${WEEKDAY})|(${WEEKDAY}) this week`,
   ([, after, name = after ?? ''], { today }) => {
     const day = inWeekOf(today, weekdayNamed(name));
-    return day < today ? UNUSABLE_DAY : found({ day: fixed(day) });
+    return day < today ? unclearDay(fixed(day + 7)) : found({ day: fixed(day) });
   },
 );
 
-const nextWeekOrMonth = rule(`${NEXT} (?:(week|wk)|month)`, ([, week], { today }) => {
-  const day = week ? today + 7 : dayAfter(today, { months: 1, days: 0, minutes: 0 });
+const nextWeekOrMonth = rule(`${NEXT} (?:(week|wk)|month)${OWNING}`, ([, week], { today }) => {
+  const day = week ? today + 7 : dayAfter(today, { months: 1, days: 0 });
   return found({ day: fixed(day) }, 'closedOrPreceded');
 });
 
@@ -59,39 +59,67 @@ const weekend = rule(
   },
 );
 
-/** Days that are past or open to two readings. A time beside them must not ring today. */
-const unclearDay = rule(
-  [
-    `yesterday|last (?:night|week|${WEEKDAY})`,
-    `(?:${ORDINAL}|last) ${WEEKDAY} (?:of|in) (?:${MONTH}|next month)`,
-    `(?:${WEEKDAY}|week) after next|(?:${FULL_WEEKDAY}|${TOMORROW}) week`,
-    `${WEEKDAY}(?: ?[/&+-] ?| (?:and|or|to) |,? )${WEEKDAY}`,
-    `${HOLIDAY} (?:day|eve)|(?<=on )${HOLIDAY}|halloween`,
-    `the ${ORDINAL} in ${MONTH}|in ${MONTH},? on the ${ORDINAL}`,
-    `(?:in|mid|early|late|next)[ -]${MONTH}(?! ?(?:the )?\\d\\d?(?:st|nd|rd|th)?\\b(?![:.]\\d| ?[ap]m))`,
-    `(?:this|end of(?: the)?) week|${NEXT} (?:year|day)`,
-    'in (?:(?:a few|several|\\d+(?:-| to | or )\\d+) (?:days|weeks|months)|\\w+ (?:working|business) days?)',
-  ].join('|'),
-  () => UNUSABLE_DAY,
+const endOfWeek = rule(`(?:the )?end of (?:the |this |(next) )?week|eow`, ([, next], { today }) =>
+  found({ day: fixed(Math.max(today, inWeekOf(today + (next ? 7 : 0), FRIDAY))) }, 'closed'),
+);
+
+// "Friday week", "the Tuesday after next"
+const weekLater = rule(
+  `(?:the )?(?:(${WEEKDAY})|week) after next|(?:(${FULL_WEEKDAY})|(${TOMORROW})) week`,
+  ([, afterNext, name = afterNext, tomorrow], { today }) => {
+    if (!name) return found({ day: fixed(today + (tomorrow ? 8 : 14)) }, 'closed');
+    const weekday = weekdayNamed(name);
+    const weekOn = fixed(comingWeekday(today + 1, weekday) + 7);
+    if (!afterNext) return found({ day: weekOn }, 'closed');
+    return unclearDay(weekOn, fixed(inWeekOf(today + 14, weekday)));
+  },
+);
+
+const vagueDay = rule('(?:later )?this week|(?:the )?(next day)', ([, nextDay], { today }) => ({
+  ...unclearDay(fixed(today + 1), ...(nextDay ? [] : [fixed(comingWeekday(today, FRIDAY))])),
+  needs: 'closed',
+}));
+
+/** Only worth a notice beside a time, which would otherwise ring today. */
+const pastDay = rule(`(?:yesterday|last (?:night|week|month|year|${WEEKDAY}))${OWNING}`, () => ({
+  ...unclearDay(),
+  needs: 'neighbour',
+}));
+
+const HOLIDAYS: [name: string, month: number, date: number][] = [
+  ['(?:christmas|xmas) eve', 12, 24],
+  ['(?:christmas|xmas)(?: day)?', 12, 25],
+  ['boxing day', 12, 26],
+  ["new year'?s eve|nye", 12, 31],
+  ["new year'?s(?: day)?", 1, 1],
+  ["valentine'?s(?: day)?", 2, 14],
+  ['halloween', 10, 31],
+];
+
+/** After "on" a holiday is when. Anywhere else it is as often what the task is about. */
+const holiday = rule(
+  `(?<=(?:on|every) )(?:${HOLIDAYS.map(([name]) => `(${name})`).join('|')})`,
+  ([, ...names]) => {
+    const [, month = 1, date = 1] = HOLIDAYS[names.findIndex(Boolean)] ?? [];
+    const day: NamedDay = { kind: 'ofYear', monthOfYear: month - 1, date };
+    return found({ day }, 'closed');
+  },
 );
 
 /** Names with a day or an hour in them. They mean nothing, and keep other rules off their words. */
 const nameWithDay = rule(
   `${anyOf('black blue casual good cyber ash shrove palm easter maundy pancake mothering happy freaky tgi mrs?')} ${FULL_WEEKDAY}s?` +
-    `|sunday ${anyOf('roast school times papers? best league')}|usa today|high noon|1(?:-|[ -](?:to|on|2)[ -])1|[23] for [12]` +
-    '|(?:(?:in|get|catch|avoid|enjoy|full) sun|get wed)(?! (?:at )?\\d)',
+    `|sunday ${anyOf('roast school times papers? best league')}|usa today|high noon|1(?:-|[ -](?:to|on|2)[ -])1|[23] for [12]|24/7` +
+    `|sun ${anyOf('cream screen lotion block hats? glasses')}|sat ?nav` +
+    '|(?:(?:in|get|catch|avoid|enjoy|full|some|the) sun|get wed)(?! (?:at )?\\d)',
   () => found({}),
 );
 
 export const NEAR_DAYS: Family = {
-  rules: [
-    todayOrTomorrow,
-    comingDay,
-    dayOfNextWeek,
-    dayOfThisWeek,
-    nextWeekOrMonth,
-    weekend,
-    unclearDay,
-    nameWithDay,
-  ],
+  rules: [todayOrTomorrow, comingDay, pastDay, holiday, nameWithDay],
+};
+
+export const NEAR_WEEKS: Family = {
+  cue: /week|wk|next|nxt|following|eow/,
+  rules: [dayOfNextWeek, dayOfThisWeek, nextWeekOrMonth, weekend, endOfWeek, weekLater, vagueDay],
 };

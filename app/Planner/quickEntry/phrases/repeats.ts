@@ -1,85 +1,168 @@
-import { clampedDay, firstDayOf, monthOf } from '../../time';
-import { fixed, inWeekOf, LAST_OF_MONTH, MONDAY, SUNDAY } from '../days';
-import { type Family, found, rule } from '../scan';
-import type { Meaning } from '../types';
+import { INTERVAL_LIMIT, TIMES_PER_DAY_LIMIT } from '@Constants/limits';
+import type { Frequency } from '@Types/recurrence';
+
+import { clampedDay, firstDayOf, MINUTES_PER_DAY, monthOf } from '../../time';
+import { fixed, inWeekOf, MONDAY, SUNDAY } from '../days';
+import { LENGTH, lengthNamed } from '../lengths';
+import { every } from '../meaning';
+import { type Family, found, rule, unsupported } from '../scan';
+import type { Finding, Meaning, Needs } from '../types';
 import {
-  AND,
   anyOf,
+  ASKS_TO_SCHEDULE,
   EVERY,
-  FULL_WEEKDAY,
   MONTH,
-  NUMBER_WORD,
+  NUMBER,
+  numberNamed,
   ORDINAL,
-  ORDINAL_DIGITS,
   WEEKDAY,
-  weekdayNamed,
 } from '../words';
 import { comingMonth, dateNamed } from './calendarDates';
 import { DAY_PART, partNamed } from './partsOfDay';
 
-const periodNamed = (word: string): Meaning['repeat'] =>
-  /^(?:w|7)/.test(word) ? 'weekly' : word.startsWith('m') ? 'monthly' : 'daily';
+const PERIOD = '(?:days?|weeks?|wks?|fortnights?|months?|mths?|quarters?|years?|yrs?)';
+
+/** By a period's first letter. */
+const PERIODS: Record<string, [Frequency, number]> = {
+  w: ['weekly', 1],
+  f: ['weekly', 2],
+  m: ['monthly', 1],
+  q: ['monthly', 3],
+  y: ['yearly', 1],
+  a: ['yearly', 1],
+};
+
+function everyPeriods(count: number, period: string, needs: Needs = 'nothing'): Finding {
+  const [frequency, size] = PERIODS[period.charAt(0)] ?? ['daily', 1];
+  const interval = count * size;
+  if (interval < 1 || interval > INTERVAL_LIMIT) return unsupported();
+  return found(
+    frequency === 'daily' && interval === 7 ? every('weekly') : every(frequency, interval),
+    needs,
+  );
+}
+
+const HOW_MANY = `(?:(other|alternate|couple(?: of)?)|(${ORDINAL})|(${NUMBER})|single)`;
 
 const everyPeriod = rule(
-  `(?:${EVERY} (?:single |1 |one )?|once (?:a|per|every) )(day(?: of the week)?|week|wk|month|mth)|${EVERY} (7 days|24 ?(?:hours|hrs|h))`,
-  ([, period, length]) => found({ repeat: periodNamed(period ?? length ?? '') }),
-);
-
-const adverb = rule(
-  '(repeat(?:s|ing)? |recurring |once )?(daily|everyday|nightly|weekly|monthly)',
-  ([, lead, word = '']) => {
-    const repeat = periodNamed(word);
-    const isPlain = lead && !lead.startsWith('recurring');
-    return found(
-      word === 'nightly' ? { repeat, part: 'night' } : { repeat },
-      isPlain ? 'nothing' : 'closed',
-    );
+  `(?:(?:once )?${EVERY}|once (?:a|per)|(?:on )?(alternate))(?: ${HOW_MANY})?(?: |(?<=\\d))(?:(${PERIOD})(?: of the week)?|(${DAY_PART})s?)(?! of (?:the )?month)`,
+  ([, alternate, other = alternate, ordinal, count = '1', period = 'day', part]) => {
+    const interval = other ? 2 : ordinal ? (dateNamed(ordinal) ?? 0) : numberNamed(count);
+    if (!part) return everyPeriods(interval, period);
+    const repeat: Meaning = interval === 1 ? { implied: 'daily' } : every('daily', interval);
+    return interval < 1 ? unsupported() : found({ ...repeat, parts: [partNamed(part)] });
   },
 );
 
-const everyPartOfDay = rule(`${EVERY} (${DAY_PART})|(mornings|evenings)`, ([, part, plural]) =>
-  found({ repeat: 'daily', part: partNamed(part ?? plural ?? '') }, part ? 'nothing' : 'neighbour'),
+const ADVERB = 'daily|everyday|nightly|weekly|fortnightly|monthly|quarterly|yearly|annual(?:ly)?';
+
+const adverb = rule(
+  `(repeat(?:s|ing|ed)? |recurring |once |on an? (?=\\w+ basis))?(?:(bi|semi|half)[ -]?)?(${ADVERB}|(hourly))(?: basis)?(?=( (?:reminder|alarm|alert|event|meeting|appointment|call))?)`,
+  ({ input, 1: lead, 2: prefix, 3: word = '', 4: hourly, 5: noun }) => {
+    // "Weekly review" is a name, and "set a weekly reminder" a request.
+    const isPlain =
+      (lead && !lead.startsWith('recurring')) || (noun && ASKS_TO_SCHEDULE.test(input));
+    const needs = isPlain ? 'nothing' : 'closed';
+    if (hourly) return found({ withinDay: { stepMinutes: 60 } }, needs);
+    if (word === 'nightly') return found({ implied: 'daily', parts: [partNamed(word)] }, needs);
+    if (!prefix) return everyPeriods(1, word, needs);
+    if (/^[ya]/.test(word)) return everyPeriods(6, 'months', needs);
+    return prefix === 'bi' ? everyPeriods(2, word, needs) : unsupported(needs);
+  },
+);
+
+const partsOfDays = rule('(?:in the )?(mornings|afternoons|evenings|nights)', ([, part = '']) =>
+  found({ implied: 'daily', parts: [partNamed(part)] }, 'neighbour'),
 );
 
 const everyAtTime = rule(
   `${EVERY}(?= (?:noon|midday|midnight|\\d\\d?(?::\\d\\d)? ?[ap]m)\\b)`,
-  () => found({ repeat: 'daily' }),
+  () => found({ implied: 'daily' }),
 );
 
-const everyWeekday = rule(
-  `(?:${EVERY}|(?:weekly|${EVERY} week) on) (${WEEKDAY})s?|(on )?(${FULL_WEEKDAY})(?:s| (${DAY_PART})s)`,
-  ([, name, on, plural, part]) => {
-    const weekday = weekdayNamed(name ?? plural ?? '');
-    const means: Meaning = {
-      repeat: 'weekly',
-      day: { kind: 'weekday', weekday, mayBeToday: true },
-    };
-    if (part) means.part = partNamed(part);
-    // "Mondays meeting" is a possessive without its apostrophe.
-    return found(means, name || on ? 'nothing' : 'closed');
+// "every 8 hours", "every half hour". Whether the steps fit a day is settled with the times.
+const everyStep = rule(
+  `(?:(?:once )?${EVERY}|once an?) (?:(other )?hour|(half[ -]hour)|(${LENGTH}))`,
+  ([, other, half, words]) => {
+    const {
+      months = 1,
+      days = 0,
+      minutes = 0,
+    } = (words ? lengthNamed(words) : { months: 0, minutes: half ? 30 : other ? 120 : 60 }) ?? {};
+    if (minutes === 0) return null;
+    if (months > 0 || days > 0) return unsupported();
+    if (minutes % MINUTES_PER_DAY === 0) return everyPeriods(minutes / MINUTES_PER_DAY, 'days');
+    return found({ withinDay: { stepMinutes: minutes } });
   },
 );
 
-const OF_THE_MONTH = ' of (?:the )?month';
+const TIMES = `(?:(twice)|(thrice)|(${NUMBER}) ?(?:times|x))`;
 
-const everyDayOfMonth = rule(
-  `(?:on )?(?:the )?(?:(${ORDINAL}|\\d\\d?)(?: day)?|last day|(?:at the )?end|(?:at the )?(start|beginning)) of ${EVERY} month` +
-    `|${EVERY} (?:(${ORDINAL_DIGITS})|(${ORDINAL})(?: day)?(?=${OF_THE_MONTH})|last day(?=${OF_THE_MONTH}))(${OF_THE_MONTH})?` +
-    `|(?:monthly|${EVERY} month) on (?:the last day|(?:the |day )?(\\d\\d?)(?! ${MONTH}))`,
-  ([, before, start, digits, word, ofMonth, after]) => {
-    const ordinal = before ?? digits ?? word ?? after ?? (start && '1');
-    if (!ordinal) return found({ repeat: 'monthly', day: LAST_OF_MONTH });
-    const date = dateNamed(ordinal);
-    if (date === null) return null;
-    const needs = digits && !ofMonth ? 'closed' : 'nothing';
-    return found({ repeat: 'monthly', day: { kind: 'ofMonth', date } }, needs);
+const countNamed = (twice?: string, thrice?: string, count = ''): number =>
+  twice ? 2 : thrice ? 3 : numberNamed(count);
+
+const SPREAD_OVER_WEEK = [
+  [1],
+  [1, 4],
+  [1, 3, 5],
+  [1, 2, 4, 5],
+  [1, 2, 3, 4, 5],
+  [1, 2, 3, 4, 5, 6],
+];
+
+const timesPerPeriod = rule(
+  `(?:${TIMES}|(${NUMBER}) (?:days|nights))(?:(?: (?:an?|per|each|every) |/)(${PERIOD}|hour)| (${ADVERB}))`,
+  ([, twice, thrice, times, days, named, period = named ?? '']) => {
+    const count = countNamed(twice, thrice, times ?? days);
+    if (count === 7 && period.startsWith('w')) return found(every('daily'));
+    if (count === 1 && period !== 'hour') return everyPeriods(1, period);
+    if (/^[de]/.test(period) && count > 1 && count <= TIMES_PER_DAY_LIMIT)
+      return found({ withinDay: { count } });
+    if (/^[ya]/.test(period) && 12 % count === 0) return everyPeriods(12 / count, 'months');
+    // "Three times a week" does not say on which days.
+    const weekdays = period.startsWith('w') ? SPREAD_OVER_WEEK[count - 1] : undefined;
+    return weekdays ? { ...unsupported('nothing', { weekdays }), doubt: 'unread' } : unsupported();
+  },
+);
+
+const unsupportedPeriod = rule(
+  `${EVERY} (?:(?:few|several|\\d+(?:[.-]| to | or )\\d+) (?:${PERIOD}|hours|minutes|mins)|(?:${NUMBER} )?sec(?:ond)?s?(?! ${WEEKDAY})|minute|` +
+    `${anyOf('term spring summer autumn fall winter easter')})`,
+  () => unsupported('closed'),
+);
+
+export const REPEATS: Family = {
+  cue: /eve?ry|each|ly\b|annual|once|ice |times|\d ?x|alternate|(?:ing|noon|night|day)s/,
+  rules: [
+    everyPeriod,
+    adverb,
+    partsOfDays,
+    everyAtTime,
+    everyStep,
+    timesPerPeriod,
+    unsupportedPeriod,
+  ],
+};
+
+const forLength = rule(`(?:for|over) (?:the next |up to )?(${LENGTH})`, ([, words = '']) => {
+  const length = lengthNamed(words);
+  return length?.minutes === 0 ? found({ until: { kind: 'after', length } }, 'closed') : null;
+});
+
+const forCount = rule(
+  `(?:for |up to )?(?:${TIMES}|(${NUMBER}) (?:occurrences|sessions|doses|lessons)|x ?(\\d+))(?: only| in (?:all|total))?`,
+  ([, twice, thrice, times, named, after]) => {
+    const count = countNamed(twice, thrice, times ?? named ?? after);
+    return count > 0 && count < 1000
+      ? found({ until: { kind: 'count', count } }, 'preceded')
+      : null;
   },
 );
 
 // "every day next week", "every Monday in March"
 const withinPeriod = rule(
-  `(?<=(?:${EVERY} (?:day|${DAY_PART}|${WEEKDAY})|daily)(?: (?:at )?\\d[\\d:.]{0,4} ?(?:[ap]m)?)? )` +
-    `(?:(this|next) (week|month)|(?:in|during|throughout) (${MONTH}))`,
+  `(?<=(?:${EVERY} (?:day|weekday|${DAY_PART}|${WEEKDAY})|daily|days)(?: (?:at )?\\d[\\d:.]{0,4} ?(?:[ap]m)?)? )` +
+    `(?:(?:for )?(this|next|the rest of the) (week|month)|(?:in|of|during|throughout) (${MONTH}))`,
   ([, which, period, name], { today }) => {
     const ahead = which === 'next' ? 1 : 0;
     const month = name ? comingMonth(name, today) : monthOf(today) + ahead;
@@ -92,72 +175,8 @@ const withinPeriod = rule(
   },
 );
 
-const PERIOD = anyOf(`seconds? secs? minutes? mins? hours? hrs? days? nights? mornings? evenings?
-  weeks? wks? weekends? fortnights? months? mths? quarters? years? yrs?`);
-const SEVERAL = `(?:\\d+(?:[.-]\\d+)?|${NUMBER_WORD}|other|alternate|few|several|couple(?: of)?|half(?: an?)?|${ORDINAL})`;
-const A_DAY = `${WEEKDAY}s?`;
-const MORE_DAYS = `(?:(?:${AND}| or | )(?:every )?${A_DAY})`;
-const WHICH = `(?:${ORDINAL}|last)`;
-const WORKDAY = '(?:week ?day|work(?:ing)? ?day|business day|week ?night|school (?:day|night))';
-const OF_MONTH = '(?:of|in) (?:the|every|each) month';
-const MONTHLY = `(?:monthly|${EVERY} month)`;
-const DAILY = `(?:daily|${EVERY} (?:day|${DAY_PART})|everyday)`;
-
-const unsupportedEvery = rule(
-  `${EVERY} (?:${[
-    `${WHICH}(?:${AND}${WHICH})? (?:${WEEKDAY}|${WORKDAY})(?: ${OF_MONTH})?`,
-    `(?!(?:1|one) (?:day|week|month)|7 days|24 ?h|${ORDINAL} day${OF_THE_MONTH})${SEVERAL} ?(?:${PERIOD}|${A_DAY}|[mhdw])`,
-    `${A_DAY}(?:${MORE_DAYS}+|(?: ?- ?| (?:to|through|thru) )${A_DAY})`,
-    `${DAY_PART}${AND}(?:every )?${DAY_PART}`,
-    `${ORDINAL_DIGITS}(?:${AND}${ORDINAL_DIGITS})+`,
-    `(?:(?:${ORDINAL}|\\d\\d?)(?: of)? )?${MONTH}`,
-    `${WORKDAY}s?|mwf`,
-    anyOf(`minute hour weekend fortnight quarter year yr term spring summer autumn fall winter
-      christmas easter`),
-  ].join('|')})`,
-  () => found({ repeat: 'unsupported' }),
-);
-
-const unsupportedPattern = rule(
-  [
-    `(?:twice|thrice|(?:\\d+|${NUMBER_WORD}) ?(?:times|x))(?:(?: (?:an?|per|each|every) |/)${PERIOD}| daily| weekly| monthly)`,
-    `(?:[2-6]|two|three|four|five|six) (?:days|nights) (?:a|per) week`,
-    'once (?:a|an|per) (?:hour|fortnight|quarter|year)',
-    `${WHICH}(?:${AND}${WHICH})? (?:${WEEKDAY}|${WORKDAY}|weekend) ${OF_MONTH}`,
-    `${MONTHLY},? (?:on )?(?:the )?(?:${WHICH} (?:${WEEKDAY}|${WORKDAY})|${ORDINAL}${AND}(?:the )?${ORDINAL})`,
-    `${ORDINAL}${AND}(?:the )?${ORDINAL} (?:${OF_MONTH}|${MONTHLY})`,
-    `(?:weekly|${EVERY} week),? (?:on )?${A_DAY}${MORE_DAYS}+`,
-    `${A_DAY}${MORE_DAYS}+ (?:weekly|${EVERY} week)`,
-    `${DAILY},? (?:except|but not|but(?= ${WEEKDAY})|apart from|excluding)(?: on)?(?: ${A_DAY}| weekends?)?`,
-    `(?:on )?(?:alternate (?:days|weeks|months|${A_DAY})|${FULL_WEEKDAY}s${MORE_DAYS}+)`,
-    `${WEEKDAY}${MORE_DAYS}{2,6}`,
-    `${DAY_PART}${AND}${DAY_PART},? ${DAILY}|${DAILY},? ${DAY_PART}${AND}${DAY_PART}`,
-    `(?:on|at) (?:${WORKDAY}|weekend)s`,
-  ].join('|'),
-  () => found({ repeat: 'unsupported' }),
-);
-
-/** These also describe nouns: "quarterly report". */
-const unsupportedAdverb = rule(
-  `(?:(?:bi|semi|half)[ -]?(?:weekly|monthly|yearly|annually)|hourly|fortnightly|quarterly|yearly|annually` +
-    `|${WORKDAY}s|weekday ${DAY_PART}s|weekends|m-f|mon(?:day)?(?: ?- ?| (?:to|through|thru) )fri(?:day)?)`,
-  () => found({ repeat: 'unsupported' }, 'closed'),
-);
-
-export const REPEATS: Family = {
-  cue: new RegExp(
-    `eve?ry|each|ly\\b|once|ice |times|x|alternate|month|m-f|(?:day|end|ing|noon|night)s|${WEEKDAY}.+${WEEKDAY}`,
-  ),
-  rules: [
-    unsupportedEvery,
-    unsupportedPattern,
-    unsupportedAdverb,
-    everyPeriod,
-    adverb,
-    everyPartOfDay,
-    everyAtTime,
-    everyWeekday,
-    everyDayOfMonth,
-    withinPeriod,
-  ],
+/** These are only read with a repeat. */
+export const REPEAT_ENDS: Family = {
+  cue: /for |over |ice|times|x ?\d|\d ?x|ences|ions|doses|lessons|eve?ry|each|daily|days/,
+  rules: [forLength, forCount, withinPeriod],
 };

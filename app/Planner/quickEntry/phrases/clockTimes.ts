@@ -5,6 +5,7 @@ import {
   BY,
   HOUR_WORD,
   MONTH,
+  NUMBER,
   NUMBER_WORD,
   numberNamed,
   TODAY,
@@ -31,7 +32,7 @@ function timeNamed(hourWords: string, minute: number, halfDay?: string): NamedTi
   return { hour: (hour % 12) + (halfDay.startsWith('p') ? 12 : 0), minute, form: 'stated' };
 }
 
-const foundTime = (time: NamedTime | null, needs: Needs) => time && found({ time }, needs);
+const foundTime = (time: NamedTime | null, needs: Needs) => time && found({ times: [time] }, needs);
 
 // "930am", "9.30 pm", "at 9 30 pm"; without "at", "room 9 10am" is a room and a time.
 const withHalfDay = rule(
@@ -63,8 +64,8 @@ const hourAlone = rule(`${AT}(${HOUR})${END}`, ({ input, 1: at, 2: hour = '' }) 
   if (!time || time.hour === 0) return null;
   const isAt = at !== undefined && /^(?:at|@)/.test(at);
   if (time.hour > 12 && (!isAt || MEASURING.test(input))) return null;
-  if (at) return found({ time }, isAt ? 'closedOrPreceded' : 'closed');
-  return /^\d/.test(hour) ? found({ time }, 'preceded') : null;
+  if (at) return foundTime(time, isAt ? 'closedOrPreceded' : 'closed');
+  return foundTime(time, 'preceded');
 });
 
 // "at 9.30", "at 9 30", "friday 1430": without a colon these are as often prices and amounts.
@@ -77,7 +78,8 @@ const hourAndMinute = rule(
       !hour.startsWith('0') && (at ? !mark && MEASURING.test(input) : MONEY.test(input));
     if (mayBeAmount || (!mark && minute % 5 !== 0)) return null;
     if (at) return foundTime(time, PRICING.test(input) ? 'preceded' : 'closedOrPreceded');
-    return foundTime(time, mark && minute % 15 === 0 ? 'neighbour' : 'preceded');
+    if (!mark || minute % 5 !== 0) return foundTime(time, 'preceded');
+    return foundTime(time, time?.form === 'stated' ? 'closed' : 'neighbour');
   },
 );
 
@@ -86,7 +88,7 @@ const withHours = rule(
   `${AT}(?:(\\d\\d)(?:(\\d\\d) ?(?:hrs|h)|h(\\d\\d))|(?<=at )(\\d\\d?)h(\\d\\d)?)${END}`,
   ([, , hour, beforeUnit, afterUnit, ledHour = hour ?? '', minute = beforeUnit ?? afterUnit]) => {
     const time = timeNamed(ledHour, Number(minute ?? 0));
-    return time && found({ time: { ...time, form: 'stated' } }, 'closedOrPreceded');
+    return foundTime(time && { ...time, form: 'stated' }, 'closedOrPreceded');
   },
 );
 
@@ -96,20 +98,21 @@ const oClock = rule(
 );
 
 const pastOrTo = rule(
-  `${AT}(?:(half)(?: past)?|(?:(?:a )?(quarter)|(5|10|20|25|five|ten|twenty(?:[ -]five)?)(?: min(?:ute)?s)?) (past|after|to)) (${HOUR})(?: ?(${HALF_DAY}))?${END}`,
-  ([words, at, half, quarter, count = '', direction, hour = '', halfDay]) => {
+  `${AT}(?:(half)(?: past)?|(?:(?:a )?(quarter)|(5|10|20|25|five|ten|twenty(?:[ -]five)?|${NUMBER}(?= min| past))( min(?:ute)?s?)?) (past|after|to|till?)) (${HOUR})(?: ?(${HALF_DAY}))?${END}`,
+  ([words, at, half, quarter, count = '', unit, direction = 'past', hour = '', halfDay]) => {
+    const isBefore = direction.startsWith('t');
     const minutes = half ? 30 : quarter ? 15 : numberNamed(count);
-    const time = timeNamed(hour, direction === 'to' ? -minutes : minutes, halfDay);
-    if (direction === 'to' && /^\d/.test(count) && !at) return null;
+    const time = timeNamed(hour, isBefore ? -minutes : minutes, halfDay);
+    if (minutes > 59 || (isBefore && /^\d/.test(count) && !at && !unit)) return null;
     // "half one" and "five to ten" are also amounts.
-    const isPlain = quarter || words.includes('past');
+    const isPlain = quarter || unit || words.includes('past');
     return foundTime(time, isPlain ? 'nothing' : at ? 'closedOrPreceded' : 'neighbour');
   },
 );
 
 const inWords = rule(
-  `${AT}(${HOUR_WORD})[ -]((?=fifteen|twenty|thirty|forty|fifty|ten)${NUMBER_WORD})(?: (${HALF_DAY}))?${END}`,
-  ([, at, hour = '', minute = '', halfDay]) =>
+  `${AT}(${HOUR_WORD})[ -](?:(?:hundred )?(?:and )?(?:oh? |(?=ten|eleven|twe|\\w+(?:teen|ty)))(${NUMBER_WORD})|hundred)(?: (${HALF_DAY}))?${END}`,
+  ([, at, hour = '', minute = '0', halfDay]) =>
     foundTime(
       timeNamed(hour, numberNamed(minute), halfDay),
       halfDay ? 'nothing' : at ? 'closedOrPreceded' : 'neighbour',
@@ -117,7 +120,7 @@ const inWords = rule(
 );
 
 const noonOrMidnight = rule(
-  `${AT}(?:12(?::00)? ?)?(?:noon|mid-?day|(midnight))${END}`,
+  `${AT}(?:12(?::00)? ?|twelve )?(?:noon|mid[ -]?day|(mid ?night))${END}`,
   ([, at, midnight]) =>
     foundTime(
       { hour: midnight ? 0 : 12, minute: 0, form: midnight ? 'midnight' : 'stated' },
@@ -126,7 +129,7 @@ const noonOrMidnight = rule(
 );
 
 const ENDS_WITH_DAY = new RegExp(`\\b(?:${TODAY}|${TOMORROW}|${WEEKDAY})$`);
-const RANGE_END = `(\\d\\d?)(?:[:.](\\d\\d))? ?(${HALF_DAY})?`;
+const RANGE_END = `(${HOUR})(?:[:.](\\d\\d))? ?(${HALF_DAY})?`;
 /** "7pm until 1 March" */
 const NOT_A_DATE = `(?!\\d\\d? (?:of )?${MONTH}(?![a-z]))`;
 
@@ -138,6 +141,7 @@ const range = rule(
     const last = timeNamed(lastHour, Number(lastMinute ?? 0), lastHalfDay);
     let time = timeNamed(hour, Number(minute ?? 0), halfDay ?? lastHalfDay);
     if (!last || !time || (lead === 'at ' && /^at (?:5|10|20|25) to/.test(words))) return null;
+    if (/^(?:at )?(?:five|ten) to/.test(words)) return null;
     // "Room 4 - 5pm"
     const mayBeLabel = !lead && !minute && !halfDay && words.includes(' - ');
     if (mayBeLabel && !ENDS_WITH_DAY.test(match.input.slice(0, match.index))) return null;
@@ -145,12 +149,14 @@ const range = rule(
     if (!halfDay && lastHalfDay && time.hour > last.hour) {
       time = { ...time, hour: (time.hour + 12) % 24 };
     }
-    return found({ time }, halfDay || lastHalfDay || words.includes(':') ? 'nothing' : 'preceded');
+    const isPlain = halfDay || lastHalfDay || words.includes(':');
+    const needs = isPlain ? 'nothing' : lead ? 'neighbour' : 'preceded';
+    return found({ times: [time], lastTime: last }, needs);
   },
 );
 
 export const CLOCK_TIMES: Family = {
-  cue: new RegExp(`\\d|${HOUR_WORD}|noon|mid`),
+  cue: new RegExp(`\\d|\\b${HOUR_WORD}|noon|mid`),
   rules: [
     range,
     withHalfDay,

@@ -1,0 +1,192 @@
+// A second look at the words that nothing read. It shares no rule with the first: chrono-node's
+// whole parser finds days and times, and a loose list finds what chrono-node does not know.
+import type { ParsedResult } from 'chrono-node';
+import { Chrono, configuration } from 'chrono-node/en';
+
+import { clampedDay, dayOfMonth, monthIn, monthOf, MS_PER_MINUTE, yearOf } from '../time';
+import { fixed } from './days';
+import type { DateOrder } from './entry';
+import { namesDay, namesTime, repeats } from './meaning';
+import { afterLength } from './phrases/fromNow';
+import { masked, textAfter, textBefore } from './source';
+import { respelt } from './spelling';
+import type { Meaning, Reference, Span } from './types';
+import { NUMBER_WORD, NUMBERED } from './words';
+
+export interface Suspect extends Span {
+  /** What chrono-node made of it. */
+  guess?: Meaning;
+  /** Words that the rules may make something of: the right spelling, or "at 9" for "9". */
+  rewritten?: string;
+}
+
+const chronoFor = (dayFirst: boolean) =>
+  new Chrono(configuration.createCasualConfiguration(dayFirst));
+const CHRONO: Record<DateOrder, Chrono> = { dmy: chronoFor(true), mdy: chronoFor(false) };
+
+/** Most titles hold none of these, and chrono-node could find nothing worth a notice in them. */
+const MAY_SAY_WHEN =
+  /\d|day|morrow|tmr|night|noon|week|month|year|hour|min|\b(?:mon|tue|wed|thu|fri|sat|sun|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
+/** Plainly a day or a time, whatever else the text says. */
+const PLAIN =
+  /(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tomorrow|tonight|\d ?[ap]\.?m\b|\d:[0-5][05]\b|\d\d:\d\d|\b(?:in|next|within) .*(?:min|hour|day|week|month)|\d\/\d+\/\d|later$/;
+const MONTH_STEM = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
+const MONTH_NAME = `${MONTH_STEM}(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?`;
+const NAMED_DATE = new RegExp(
+  `(?:st|nd|rd|th) (?:of )?${MONTH_STEM}|${MONTH_STEM}\\w* (?:the )?\\w+(?:st|nd|rd|th)\\b`,
+);
+const NOT_WHEN =
+  /^(?:for |now$|(?:last|past) )|ago$|yesterday|before$|earlier$|second|^an? [a-z]+$|^the |^\d+[a-z]$|^(?!next)\w+ (?:min|hour|day|week|month|year)\w*$/;
+
+type Kind = 'day' | 'time' | 'repeat' | 'detailOfRepeat';
+
+const COUNT = '(?:1[0-2]|[1-9]|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)';
+const BEFORE_HOUR = new RegExp(`^(?:(?:@|around|by|for) ?)?(?=\\d|${COUNT})`);
+const ENDS = '(?= ?(?:$|[,.!*]))';
+const loose = (pattern: string) =>
+  new RegExp(`(?<![\\w'$_#/:.-])(?:${pattern})(?![\\w'%/-]|[:.]\\d)`, 'g');
+
+/** [words, what they would give, whether they are worth a notice when nothing else was read] */
+const LOOSE: [RegExp, Kind, boolean][] = [
+  [
+    loose(
+      '(?:every|each) (?:\\w+ ){0,2}?(?:\\w*day|week|month|year|hour|min|night|morning|evening)\\w*',
+    ),
+    'repeat',
+    true,
+  ],
+  [
+    loose(
+      '(?:bi-?)?(?:dai|night|week|fortnight|month|quarter|year|hour|annual)ly|annual|every ?day|all days|weekdays?|weekends|repeat(?:s|ing|ed)?|recurr(?:ing|ent)|every \\w+',
+    ),
+    'repeat',
+    false,
+  ],
+  [loose('(?:mon|tues|wednes|thurs|fri|satur|sun)days'), 'repeat', true],
+  [
+    loose(
+      `(?:in|of|during|until|till) (?:${MONTH_NAME}|week \\d+|the (?:holidays|summer|winter))|(?:except|apart from|excluding|but not) \\w+|\\w+(?:st|nd|rd|th)(?= (?:to|and) )`,
+    ),
+    'detailOfRepeat',
+    false,
+  ],
+  [loose(`${MONTH_NAME} (?:the )?${NUMBER_WORD}`), 'day', true],
+  [loose(`(?<!'s )(?:the )?\\d\\d?(?:st|nd|rd|th)${ENDS}`), 'day', true],
+  [
+    loose(
+      `(?:on|by|next|this|in) ${MONTH_NAME}|(?:on|by|next|this) (?:the )?(?:\\w+(?:st|nd|rd|th)${ENDS}|\\d\\d?|easter|pay ?day|thanksgiving|term)|\\d\\d?(?:st|nd|rd|th)|(?:the )?weekend|christmas(?: day| eve)?`,
+    ),
+    'day',
+    false,
+  ],
+  [
+    loose(
+      `(?:0\\d|1[3-9]|2[0-3])[.h][0-5]\\d${ENDS}|(?:from|between) ${COUNT} (?:to|and|till) ${COUNT}${ENDS}|(?:in|for) the (?:morning|afternoon|evening)${ENDS}|${COUNT} (?:\\w+ )?(?:o'? ?clock|[ap]m)|(?:at|@) ?\\d+(?::\\d+| ?[ap]m)`,
+    ),
+    'time',
+    true,
+  ],
+  [
+    loose(
+      `(?:at|@|around|by|for) ?(?:${COUNT}|\\d{3,4}|\\d\\d?\\.\\d\\d)(?! (?:min|hour|day|week|month|year|people))|(?<=\\* )${COUNT}|(?<!${NUMBERED} )${COUNT}(?:\\.[0-5][05])?(?= \\*)`,
+    ),
+    'time',
+    false,
+  ],
+  [
+    loose(
+      `(?:morning|afternoon|evening|night)s?${ENDS}|dawn|dusk|twilight|sun(?:rise|set)|(?<=\\* )(?:after|before) \\w+`,
+    ),
+    'time',
+    false,
+  ],
+];
+
+/** chrono-node counts in the engine's zone, so it is given noon and only wall-clock fields are used. */
+function noonOf({ today }: Reference): Date {
+  const month = monthOf(today);
+  return new Date(yearOf(month), month % 12, dayOfMonth(today), 12);
+}
+
+function guessOf({ start, refDate }: ParsedResult, reference: Reference): Meaning {
+  const field = (name: 'year' | 'month' | 'day' | 'hour' | 'minute') => start.get(name) ?? 0;
+  if (start.tags().has('result/relativeDateAndTime')) {
+    const minutes = Math.round((start.date().getTime() - refDate.getTime()) / MS_PER_MINUTE);
+    return minutes > 0 ? afterLength({ months: 0, days: 0, minutes }, reference) : {};
+  }
+  const guess: Meaning = {};
+  const day = clampedDay(monthIn(field('year'), field('month') - 1), field('day'));
+  if (start.isCertain('day') || start.isCertain('weekday')) {
+    if (day >= reference.today) guess.day = fixed(day);
+  }
+  if (start.isCertain('hour')) {
+    const isBare = !start.isCertain('meridiem') && field('hour') >= 1 && field('hour') <= 12;
+    guess.times = [
+      { hour: field('hour'), minute: field('minute'), form: isBare ? 'bare' : 'stated' },
+    ];
+  }
+  return guess;
+}
+
+/**
+ * Finds words that look like a day, a time or a repeat. Faint ones, such as "sat" or a bare number,
+ * count only when something was read and they would give what it lacks.
+ *
+ * @param unread The folded text, with everything that is accounted for masked.
+ */
+export function findSuspects(unread: string, read: Meaning, reference: Reference): Suspect[] {
+  const has = {
+    day: namesDay(read),
+    time: namesTime(read),
+    repeat: repeats(read),
+    detailOfRepeat: !repeats(read),
+  };
+  const lacks = (kind: Kind) => (has.day || has.time || has.repeat) && !has[kind];
+  const suspects: Suspect[] = [];
+
+  for (const { 0: word, index: start } of unread.matchAll(/[a-z]{4,}/g)) {
+    const right = respelt(
+      word,
+      /\d/.test(unread.slice(Math.max(0, start - 4), start + word.length + 2)),
+    );
+    if (!right) continue;
+    // A month brings the number beside it.
+    const span = { start, end: start + word.length };
+    const [before = ''] =
+      /(?:\b\d\d?(?:st|nd|rd|th)? (?:of )?)?$/.exec(textBefore(unread, span)) ?? [];
+    const [after = ''] =
+      (before ? null : /^ \d\d?(?:st|nd|rd|th)?\b/.exec(textAfter(unread, span))) ?? [];
+    suspects.push({
+      start: start - before.length,
+      end: span.end + after.length,
+      rewritten: before + right + after,
+    });
+  }
+
+  const addLoose = ([pattern, kind, isPlain]: (typeof LOOSE)[number]) => {
+    if (!isPlain && !lacks(kind)) return;
+    for (const { 0: words, index: start } of masked(unread, suspects).matchAll(pattern)) {
+      const rewritten = kind === 'time' ? words.replace(BEFORE_HOUR, 'at ') : words;
+      suspects.push({ start, end: start + words.length, rewritten });
+    }
+  };
+  LOOSE.slice(0, 1).forEach(addLoose);
+
+  const rest = masked(unread, suspects);
+  if (MAY_SAY_WHEN.test(rest)) {
+    for (const result of CHRONO[reference.dateOrder].parse(rest, noonOf(reference), {
+      forwardDate: true,
+    })) {
+      const { index: start, text } = result;
+      if (NOT_WHEN.test(text)) continue;
+      const guess = guessOf(result, reference);
+      const isPlain = PLAIN.test(text) || (!!guess.day && NAMED_DATE.test(text));
+      if (isPlain || (guess.day && lacks('day')) || (guess.times && lacks('time'))) {
+        const owning = rest.startsWith("'s", start + text.length) ? 2 : 0;
+        suspects.push({ start, end: start + text.length + owning, guess });
+      }
+    }
+  }
+  LOOSE.slice(1).forEach(addLoose);
+  return suspects;
+}
