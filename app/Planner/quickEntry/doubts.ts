@@ -197,7 +197,11 @@ export function doubtsFrom(
     if (doubts.length === DOUBT_LIMIT) break;
     const tried = readings.flatMap((means) => {
       const phrase: Phrase = { start, end, means, needs: 'nothing', staysInTitle };
-      const { values, read } = settle(withOffer(settled.read, phrase), folded, reference);
+      const { values, read } = settle(
+        withOffer([...settled.read, ...settled.refused], phrase),
+        folded,
+        reference,
+      );
       return read.includes(phrase)
         ? [{ id: offerId(phrase, folded), fields: fieldsOf(means), values }]
         : [];

@@ -52,7 +52,7 @@ export function readQuickEntry(text: string, options: ReadOptions): TypedEntry {
   const { believed, names } = inContext(candidates, source);
   const kept = keptSpans([...believed, ...colour], whole.folded, keptInTitle);
   const accepted = outside(acceptedPhrases(acceptedIds, folded), kept);
-  const open = outside(believed, [...kept, ...accepted]);
+  const open = outside(believed, kept);
   const { chosen, left } = choose(
     open.filter(({ doubt }) => !doubt),
     folded,
@@ -67,8 +67,8 @@ export function readQuickEntry(text: string, options: ReadOptions): TypedEntry {
   const mayRingOnWrongDay = settled.values.time !== null && settled.values.day === null;
   const evidence = {
     settled,
-    left: left.filter((run) => !isAnswered(run)),
-    doubted: open.filter(({ doubt }) => doubt),
+    left: outside(left, accepted).filter((run) => !isAnswered(run)),
+    doubted: outside(open, accepted).filter(({ doubt }) => doubt),
     candidates,
     ignored: [
       ...lookAlikes,
