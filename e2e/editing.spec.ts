@@ -69,6 +69,17 @@ test('new words in a saved title are offered, and applied only by a tap', async 
   await app.expectArmed(['2027-01-07T10:00']);
 });
 
+test("a repeat's title, when and Save show above a keyboard", async ({ app, page }) => {
+  await app.open();
+  await app.add('Gym every day at 6pm');
+  await app.edit('Gym');
+  await app.title.focus();
+  await page.setViewportSize({ width: 360, height: 340 });
+  for (const part of [app.title, app.field('Date'), app.field('Time'), app.button('Save')]) {
+    await expect(part).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
 test('Save with no change does not say "Saved"', async ({ app }) => {
   await app.open();
   await app.add('Call Jo');

@@ -1,4 +1,4 @@
-import { toast, toastFailure } from '@Components/Toasts/toast';
+import { hideToast, toast, toastFailure } from '@Components/Toasts/toast';
 import type { SavePreview } from '@Planner/editing/preview';
 import type { EditTarget } from '@Planner/editing/taskCommands';
 import { nearDayWords, ringWords } from '@Planner/text/wording';
@@ -7,6 +7,14 @@ import { useAppearance } from '@Stores/appearance';
 import { planner } from '@Stores/planner';
 import { revealColour } from '@Stores/view';
 import type { TaskDraft } from '@Types/records';
+
+let editorsOpened = 0;
+
+/** The last task's toast must not cover the next editor, whether it is showing or still to come. */
+export function noteEditorOpened(): void {
+  editorsOpened += 1;
+  hideToast();
+}
 
 /** Promises an alarm only once the platform has taken it. */
 function outcomeOf({ nextRing, nextOccurrence }: SavePreview): Parameters<typeof toast> {
@@ -29,9 +37,11 @@ function outcomeOf({ nextRing, nextOccurrence }: SavePreview): Parameters<typeof
 
 async function confirm(saved: SavePreview, armed: Promise<unknown>): Promise<void> {
   const { store, requestPermission, updateSettings } = planner();
+  const openedBefore = editorsOpened;
   await armed;
   const outcome = outcomeOf(saved);
-  toast(...outcome);
+  const isWarning = outcome[1] !== undefined;
+  if (isWarning || editorsOpened === openedBefore) toast(...outcome);
 
   const { settings, permission } = store.getState();
   // A backup can bring `onboardingDone` to a phone that has never been asked.

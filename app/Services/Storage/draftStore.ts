@@ -76,8 +76,9 @@ export function readDraft(): FormState | null {
   }
 }
 
+/** Unlike removing the key, this leaves no old text in the file. */
 export const eraseDraft = (): void => ignoreErrors(() => store.clearAll());
 
 /** A full store must not get in the way of typing: Save reports it. */
 export const writeDraft = (form: FormState | null): void =>
-  form ? ignoreErrors(() => store.set(KEY, JSON.stringify(form))) : eraseDraft();
+  ignoreErrors(() => (form ? store.set(KEY, JSON.stringify(form)) : store.remove(KEY)));

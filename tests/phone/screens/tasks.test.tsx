@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { TurboModuleRegistry } from 'react-native';
+import { Keyboard, TurboModuleRegistry } from 'react-native';
+
+import { eraseDraft } from '@Services/Storage/draftStore';
 
 import {
   button,
@@ -24,6 +26,8 @@ async function openEditor(permission, title = 'Pay rent') {
   await typeTitle(title);
   return world;
 }
+
+beforeEach(eraseDraft);
 
 describe("the system's picker", () => {
   /** Picks `time`, or cancels without one. Resolves to what the native picker was given. */
@@ -147,6 +151,52 @@ describe('saving', () => {
       await press('Save');
       expect(screen.getByText(/^Saved. Due today at 11:00.*may ring late/)).toBeOnTheScreen();
     });
+  });
+});
+
+describe('unsaved work', () => {
+  test('is offered after the app is killed, until it is discarded', async () => {
+    const world = await openEditor({}, 'Gym at 6pm');
+    await press('Weekly');
+    await settle(() => fireEvent.press(screen.getByRole('checkbox', { name: 'Friday' })));
+    const restart = async () => {
+      screen.unmount();
+      await start(world);
+      await press('Add task');
+    };
+
+    await restart();
+    await press('Restore draft');
+    expect(screen.getByText(/^“Gym” rings today at 18:00.*Every Wed and Fri$/)).toBeOnTheScreen();
+
+    await restart();
+    await press('Discard draft');
+    await restart();
+    expect(screen.queryByText('Unsaved draft')).toBeNull();
+  });
+
+  test('goes into a duplicate, with the keyboard put away first', async () => {
+    await openEditor();
+    await press('Save');
+    await press(/^Pay rent, 11:00/);
+    await typeTitle('Pay the rent');
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await press('Duplicate');
+    expect(dismiss).toHaveBeenCalled();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pay the rent');
+    await press('Back');
+    expect(heading('Discard your changes?')).toBeOnTheScreen();
+    await press('Discard');
+  });
+});
+
+describeAndroid('on Android, a withdrawn full-screen permission', () => {
+  test('shows beside the switch once that is on', async () => {
+    await openEditor({ fullScreen: false });
+    const warnings = () => screen.queryAllByText(/notification/i).length;
+    const before = warnings();
+    await settle(() => fireEvent.press(screen.getByRole('switch', { name: 'Full-screen alert' })));
+    expect(warnings()).toBe(before + 1);
   });
 });
 

@@ -11,7 +11,7 @@ import { useContentPadding } from '@Components/ui/Screen';
 import { ScreenBar } from '@Components/ui/ScreenBar';
 import { GAP } from '@Constants/theme';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
-import { useTints } from '@Hooks/useTheme';
+import { useTheme, useTints } from '@Hooks/useTheme';
 import { isRepeating } from '@Planner/recurrence';
 import type { EditorSubject } from '@Types/routes';
 
@@ -28,6 +28,8 @@ import { Summary } from './Summary';
 import { TitleField } from './TitleField';
 import { WhenFields } from './WhenFields';
 
+const CRAMPED_HEIGHT = 300;
+
 export function Editor({ subject, edited }: { subject: EditorSubject; edited: Edited | null }) {
   const navigation = useStackNavigation();
   const form = useTaskForm(subject, edited);
@@ -35,11 +37,13 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
   const { problems } = form.preview;
   const storedDraft = useStoredDraft(form);
   const leaveAfter = useLeaving(hasChanges, storedDraft.release);
+  const theme = useTheme();
   const tints = useTints(draft.colour);
   const padding = useContentPadding('nothing');
   const homeBar = useSafeAreaInsets().bottom;
   const titleInput = useRef<TextInput>(null);
   const scroller = useRef<ScrollView>(null);
+  const titleTop = useRef(0);
   const [hasTriedToSave, setTriedToSave] = useState(false);
   // The first frame draws only what shows above a keyboard.
   const isPastFirstFrame = useDeferredValue(true, false);
@@ -54,6 +58,13 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
       scroller.current?.scrollTo({ y: 0 });
       titleInput.current?.focus();
     } else if (problems.notes) scroller.current?.scrollToEnd();
+  }
+
+  /** Above a keyboard, what stands over the title would push the date and time out of view. */
+  function makeRoomForWhen(height: number) {
+    if (height < CRAMPED_HEIGHT && titleInput.current?.isFocused()) {
+      scroller.current?.scrollTo({ y: titleTop.current, animated: false });
+    }
   }
 
   const leaveIfUnchanged = () => !hasChanges && leaveAfter();
@@ -80,6 +91,7 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
       </ScreenBar>
       <ScrollView
         ref={scroller}
+        onLayout={({ nativeEvent }) => makeRoomForWhen(nativeEvent.layout.height)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.gutters, styles.form]}
       >
@@ -99,6 +111,7 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
           autoFocus={!occurrence}
           showsBlankError={hasTriedToSave}
           onSubmit={save}
+          onLayout={({ nativeEvent }) => (titleTop.current = nativeEvent.layout.y)}
         />
         {storedDraft.offered && (
           <DraftOffer
@@ -121,7 +134,7 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
           <LowerFields form={form} edited={edited} onSkipped={leaveIfUnchanged} />
         )}
       </ScrollView>
-      <View style={[styles.footer, padding]}>
+      <View style={[styles.footer, padding, { borderColor: theme.card }]}>
         <Summary form={form} occurrence={occurrence} />
         <Button label="Save" colours={tints} onPress={save} />
       </View>
@@ -131,5 +144,5 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
 
 const styles = StyleSheet.create({
   form: { gap: GAP, paddingTop: 2, paddingBottom: GAP },
-  footer: { gap: 6, paddingTop: 6 },
+  footer: { gap: 6, paddingTop: 6, borderTopWidth: 1 },
 });

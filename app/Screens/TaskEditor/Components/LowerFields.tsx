@@ -1,4 +1,5 @@
 import { LinkRow } from '@Components/ui/LinkRow';
+import { usePlanner } from '@Hooks/usePlanner';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { isRepeating } from '@Planner/recurrence';
 
@@ -20,6 +21,8 @@ export function LowerFields({ form, edited, onSkipped }: Props) {
   const navigation = useStackNavigation();
   const { draft, preview, pick } = form;
   const task = edited?.occurrence.task;
+  const now = usePlanner((state) => state.now.wall);
+  const minutesLeft = (preview.nextOccurrence?.dueAt ?? Infinity) - now;
   return (
     <>
       {edited && form.onlyThis ? (
@@ -40,6 +43,7 @@ export function LowerFields({ form, edited, onSkipped }: Props) {
             anyTime={draft.anyTime}
             fullScreen={draft.fullScreen}
             earlyAlerts={draft.earlyAlerts}
+            passedAlerts={draft.earlyAlerts.filter((lead) => lead >= minutesLeft)}
             ringAgain={draft.ringAgain}
             notes={draft.notes}
             notesProblem={preview.problems.notes}

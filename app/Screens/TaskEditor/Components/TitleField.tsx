@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, View, type ViewProps } from 'react-native';
 
 import { Field } from '@Components/ui/Field';
 import { Notice } from '@Components/ui/Notice';
@@ -17,13 +17,14 @@ interface Props {
   /** A title that is still to be typed is no error until Save is pressed. */
   showsBlankError: boolean;
   onSubmit: () => void;
+  onLayout: ViewProps['onLayout'];
 }
 
-export function TitleField({ ref, form, autoFocus, showsBlankError, onSubmit }: Props) {
+export function TitleField({ ref, form, autoFocus, showsBlankError, onSubmit, onLayout }: Props) {
   const { state, typed, offered, draft, preview } = form;
   const problem = draft.title.trim() !== '' || showsBlankError ? preview.problems.title : undefined;
   return (
-    <View style={styles.field}>
+    <View style={styles.field} onLayout={onLayout}>
       <Field
         ref={ref}
         label="Title"

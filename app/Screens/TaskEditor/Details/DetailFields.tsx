@@ -27,6 +27,8 @@ import { earlyAlertWords, lengthWords, ringAgainWords } from './alertWords';
 import { EarlyAlertsSheet } from './EarlyAlertsSheet';
 
 interface Props extends Omit<TaskDetails, 'title'> {
+  /** The early alerts whose time has gone by for the next occurrence. */
+  passedAlerts: number[];
   notesProblem: string | undefined;
   onPick: OnPick;
 }
@@ -40,7 +42,7 @@ const value = (text: string) => (
 /** Rows that show their value, and open a sheet to change it. */
 export const DetailFields = memo(function DetailFields(props: Props) {
   const { colour, anyTime, fullScreen, earlyAlerts, ringAgain, notes } = props;
-  const { notesProblem, onPick } = props;
+  const { passedAlerts, notesProblem, onPick } = props;
   const nameOf = useColourName();
   const sheet = useSheet<'colour' | 'earlyAlerts' | 'ringAgain'>();
   function choose(picked: ManualOverrides) {
@@ -75,6 +77,11 @@ export const DetailFields = memo(function DetailFields(props: Props) {
             icon="notifications-outline"
             label="Early alerts"
             value={value(earlyAlerts.length > 0 ? earlyAlertWords(earlyAlerts) : 'Off')}
+            detail={
+              passedAlerts.length > 0
+                ? `This time, ${earlyAlertWords(passedAlerts)} has already passed`
+                : undefined
+            }
             onPress={() => sheet.open('earlyAlerts')}
           />
           <LinkRow

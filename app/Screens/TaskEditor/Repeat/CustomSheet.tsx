@@ -46,9 +46,6 @@ export function CustomSheet(props: RepeatProps & { onClose: () => void }) {
 
   return (
     <Sheet tall title="Custom repeat" onClose={onClose}>
-      <Card>
-        <RuleSentence schedule={schedule} nextTimes={nextTimes} />
-      </Card>
       <View>
         <ChoiceRow name="Unit" colour={colour} choices={units} />
         <View style={layout.wrap}>
@@ -82,6 +79,10 @@ export function CustomSheet(props: RepeatProps & { onClose: () => void }) {
         colour={colour}
         onChange={(until) => onPick(recurrence ? { until } : { until, repeat: 'daily' })}
       />
+      {/* Last, as its height changes with each tap and would move the controls under it. */}
+      <Card>
+        <RuleSentence schedule={schedule} nextTimes={nextTimes} />
+      </Card>
       {problem !== undefined && <Notice text={problem} />}
       <Button
         label="OK"

@@ -9,6 +9,8 @@ import { dayOf } from '@Planner/time';
 import type { Schedule } from '@Types/recurrence';
 import type { WallTime } from '@Types/time';
 
+const unbroken = (text: string) => text.replaceAll(' ', '\u00A0');
+
 /** A repeat in words, with its next dates. */
 export function RuleSentence(props: { schedule: Schedule; nextTimes: WallTime[] }) {
   const { schedule, nextTimes } = props;
@@ -22,7 +24,7 @@ export function RuleSentence(props: { schedule: Schedule; nextTimes: WallTime[] 
     <View testID="repeat-sentence">
       <AppText size="small">{repeatWords(schedule, formats, today)}</AppText>
       <AppText size="small" tone="muted">
-        {dates.length > 0 ? `Next: ${dates.join(', ')}` : 'No more dates'}
+        {dates.length > 0 ? `Next: ${dates.map(unbroken).join(', ')}` : 'No more dates'}
       </AppText>
     </View>
   );
