@@ -33,10 +33,7 @@ export function withToday(recent: RecentDays | undefined, today: Day): RecentDay
     const earlier = today - leapDay < TRUSTED_AFTER_DAYS ? days.slice(0, -1) : [];
     return { days: [...earlier, today], leapDay };
   }
-  // Coming back to just after an earlier day puts the clock right, so the later days were wrong.
-  const isPutRight = today < last && days.some((day) => day <= today && today - day < PLAN_DAYS);
-  const kept = isPutRight ? days.filter((day) => day <= today) : days;
-  return { days: [...kept.slice(-EARLIER_DAYS_KEPT), today], leapDay: today };
+  return { days: [...days.slice(-EARLIER_DAYS_KEPT), today], leapDay: today };
 }
 
 /** The times that plans cover. */
