@@ -5,22 +5,22 @@ import { GAP, RADIUS } from '@Constants/theme';
 import { isRinging, usePlanner } from '@Hooks/usePlanner';
 import { useFormats, useTints } from '@Hooks/useTheme';
 import { laterChoices } from '@Planner/editing/later';
-import { isAnyTime, type Occurrence, refOf, titleOf } from '@Planner/occurrences';
+import { type Occurrence, refOf, titleOf } from '@Planner/occurrences';
 import { dueWords, shortDayWords, timeWords } from '@Planner/text/wording';
-import { dayOf, minuteOfDay, nextFullHour, timeOn } from '@Planner/time';
+import { dayOf } from '@Planner/time';
 import { toWall } from '@Planner/time/zone';
 import { planner } from '@Stores/planner';
 import type { WallTime } from '@Types/time';
-import { capitalised } from '@Utils/text';
+import { capitalised, messageOf } from '@Utils/text';
 
-import { PickerTile } from '../Pickers/PickerTile';
-import { attempt } from '../Toasts/toast';
+import { toastFailure } from '../Toasts/toast';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { showSheet } from '../ui/Questions';
 import { Sheet } from '../ui/Sheet';
+import { LaterTimePicker } from './LaterTimePicker';
 
 const MOVE_NAMES = { evening: 'This evening', tomorrow: 'Tomorrow', nextWeek: 'Next week' };
 
@@ -29,43 +29,48 @@ export function openLater(occurrence: Occurrence, onAnswered?: () => void): void
   const overAlarm = isRinging(planner().store.getState());
   showSheet((close) => (
     <Sheet title="Later" onClose={close} overAlarm={overAlarm}>
-      <Choices
-        occurrence={occurrence}
-        onClose={close}
-        onChoose={(command) => {
-          close();
-          if (attempt(command)) onAnswered?.();
-        }}
-      />
+      <Choices occurrence={occurrence} onAnswered={onAnswered} onClose={close} />
     </Sheet>
   ));
 }
 
 interface ChoicesProps {
   occurrence: Occurrence;
-  onChoose: (command: () => unknown) => void;
+  onAnswered?: () => void;
   onClose: () => void;
 }
 
-function Choices({ occurrence, onChoose, onClose }: ChoicesProps) {
+function Choices({ occurrence, onAnswered, onClose }: ChoicesProps) {
   const formats = useFormats();
   const now = usePlanner((state) => state.now);
   const [isPicking, setPicking] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
   const { colour } = occurrence.task;
   const ref = refOf(occurrence);
   const { snoozes, moves, dismissal } = laterChoices(occurrence, now);
   const wordsFor = (dueAt: WallTime) =>
     dueWords({ ...occurrence, dueAt }, now.day, now.day, formats);
+  const choose = (command: () => Promise<unknown>) => {
+    try {
+      command().catch(toastFailure);
+    } catch (error) {
+      // Shown here, since the Alarm screen hides toasts.
+      return setFailure(messageOf(error));
+    }
+    onClose();
+    onAnswered?.();
+  };
   const move = (dueAt: WallTime) =>
-    onChoose(() => planner().move(ref, dueAt, { detail: `to ${wordsFor(dueAt)}` }));
+    choose(() => planner().move(ref, dueAt, { detail: `to ${wordsFor(dueAt)}` }));
 
   return (
     <>
       <AppText tone="muted" numberOfLines={2}>
         {titleOf(occurrence)}, {wordsFor(occurrence.dueAt)}
       </AppText>
+      {failure !== null && <Notice text={failure} />}
       {isPicking ? (
-        <TimePicker occurrence={occurrence} wordsFor={wordsFor} onMove={move} />
+        <LaterTimePicker occurrence={occurrence} wordsFor={wordsFor} onMove={move} />
       ) : (
         <View style={styles.tiles}>
           {snoozes.map(({ minutes, until }) => {
@@ -79,7 +84,7 @@ function Choices({ occurrence, onChoose, onClose }: ChoicesProps) {
                 colour={colour}
                 isNarrow
                 onPress={() =>
-                  onChoose(() => planner().snooze(ref, minutes, { undoable: true, detail }))
+                  choose(() => planner().snooze(ref, minutes, { undoable: true, detail }))
                 }
               />
             );
@@ -105,7 +110,7 @@ function Choices({ occurrence, onChoose, onClose }: ChoicesProps) {
           <Button
             label={dismissal === 'skip' ? 'Skip' : 'Clear'}
             kind="plain"
-            onPress={() => onChoose(() => planner().dismiss(ref))}
+            onPress={() => choose(() => planner().dismiss(ref))}
             style={styles.half}
           />
         )}
@@ -148,55 +153,9 @@ function Tile({ label, detail, colour, isNarrow, onPress }: TileProps) {
   );
 }
 
-interface TimePickerProps {
-  occurrence: Occurrence;
-  wordsFor: (dueAt: WallTime) => string;
-  onMove: (dueAt: WallTime) => void;
-}
-
-function TimePicker({ occurrence, wordsFor, onMove }: TimePickerProps) {
-  const formats = useFormats();
-  const now = usePlanner((state) => state.now);
-  const { colour } = occurrence.task;
-  const tints = useTints(colour);
-  const [value, setValue] = useState(() =>
-    nextFullHour(isAnyTime(occurrence) ? now.wall : Math.max(now.wall, occurrence.dueAt)),
-  );
-  const hasPassed = value <= now.wall;
-  return (
-    <>
-      <View style={styles.tiles}>
-        <PickerTile
-          mode="date"
-          label="New date"
-          text={shortDayWords(dayOf(value), now.day, formats)}
-          value={value}
-          colour={colour}
-          onChange={(picked) => setValue(timeOn(dayOf(picked), minuteOfDay(value)))}
-        />
-        <PickerTile
-          mode="time"
-          label="New time"
-          text={formats.time(value)}
-          value={value}
-          colour={colour}
-          onChange={(picked) => setValue(timeOn(dayOf(value), minuteOfDay(picked)))}
-        />
-      </View>
-      {hasPassed && <Notice text="That time has passed. Choose a later one." />}
-      <Button
-        label={`Move to ${wordsFor(value)}`}
-        colours={tints}
-        disabled={hasPassed}
-        onPress={() => onMove(value)}
-      />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   tile: { minHeight: 60, padding: 4, borderRadius: RADIUS },
   quarter: { flexGrow: 1, minWidth: '22%' },
-  half: { flexGrow: 1, minWidth: '45%' },
+  half: { flexGrow: 1, flexBasis: '45%' },
 });

@@ -82,9 +82,10 @@ function Card(props: Props) {
           {title}
         </Text>
         <Text style={styles.detail}>
-          {time} {isRepeating(task) && <Icon name="repeat" size={14} colour={iconColour} />}
+          {`${time}  `}
+          {isRepeating(task) && <Icon name="repeat" size={14} colour={iconColour} />}
           {hasEarlyAlert && <Icon name="notifications-outline" size={14} colour={iconColour} />}
-          {` | ${status}`}
+          {`${isRepeating(task) || hasEarlyAlert ? '  ' : ''}|  ${status}`}
         </Text>
         {remark ? (
           <Text numberOfLines={1} style={styles.remark}>
