@@ -162,11 +162,12 @@ describe('Alarm health', () => {
     const world = await openHealth();
     await press('Send a test alarm');
     expect(screen.getByText(/rings in 10 seconds. Lock the phone/)).toBeOnTheScreen();
+    expect(screen.getByText('Test alarm, in a few seconds')).toBeOnTheScreen();
     world.clock.instant += 10_000;
     await settle(() => world.device.catchUp());
     expect(heading('Test alarm')).toBeOnTheScreen();
     await press('Done');
-    expect(heading('Alarm health')).toBeOnTheScreen();
+    expect(screen.getByText(/^Pay rent, tomorrow/)).toBeOnTheScreen();
   });
 
   test('promises nothing while alarms are off', async () => {

@@ -18,10 +18,10 @@ import { counted } from '@Utils/text';
 const ALARMS_OFF = 'Nothing can ring until you allow notifications.';
 
 async function sendTest(): Promise<void> {
-  const { store, device, requestPermission } = planner();
+  const { store, requestPermission } = planner();
   if (!store.getState().permission?.canRing) await requestPermission();
   if (!store.getState().permission?.canRing) return toast(ALARMS_OFF, 'warning');
-  await device.sendTest();
+  await planner().sendTest();
   const hint = Platform.OS === 'web' ? '' : ' Lock the phone to try it there.';
   toast(`A test alarm rings in ${TEST_DELAY_MS / 1000} seconds.${hint}`);
 }
@@ -36,7 +36,11 @@ async function rescheduleAll(): Promise<void> {
 
 function Status() {
   const formats = useFormats();
-  const { now, nextAlarm, lastFailure, permission } = usePlanner((state) => state);
+  const { now, nextAlarm, testAlarmAt, lastFailure, permission } = usePlanner((state) => state);
+  const isTestNext = testAlarmAt !== null && testAlarmAt <= (nextAlarm?.fireAt ?? Infinity);
+  const nextWords = nextAlarm
+    ? `${nextAlarm.ring.title}, ${ringWords(nextAlarm.fireAt, now, formats)}`
+    : 'None armed';
   const [failure] = [lastFailure, permission?.lastFailure ?? null]
     .filter((each) => each !== null)
     .sort((a, b) => b.at - a.at);
@@ -44,9 +48,7 @@ function Status() {
     <Card style={{ gap: 2 }}>
       <AppText>Next alarm</AppText>
       <AppText size="small" tone="muted">
-        {nextAlarm
-          ? `${nextAlarm.ring.title}, ${ringWords(nextAlarm.fireAt, now, formats)}`
-          : 'None armed'}
+        {isTestNext ? 'Test alarm, in a few seconds' : nextWords}
       </AppText>
       <AppText style={{ marginTop: 8 }}>Last failure</AppText>
       <AppText size="small" tone={failure ? 'warning' : 'muted'}>
