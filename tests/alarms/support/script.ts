@@ -5,7 +5,7 @@ import { findOccurrence, statusOf } from '@Planner/occurrences';
 import { wallText } from '@Planner/time/text';
 import { toWall } from '@Planner/time/zone';
 
-import { wall } from '../../support/time';
+import { day, wall } from '../../support/time';
 import { openPhone } from './phoneWorld';
 
 const TIME = /^(?:(?:(\d{4})-)?(\d\d-\d\d) )?(\d\d:\d\d)/;
@@ -86,6 +86,10 @@ function verbsFor(world) {
     untick: (title, at) => world.planner.markOpen(ref(title, at)),
     skip: (title, at) => world.planner.remove(ref(title, at), 'occurrence'),
     delete: (title, at) => world.planner.remove(ref(title, at), 'task'),
+    later: (title, at, minutes) =>
+      world.planner.snooze(ref(title, at), Number(minutes), { undoable: true }),
+    clear: (title, at) => world.planner.dismiss(ref(title, at)),
+    skipUntil: (title, at, date) => world.planner.skipUntil(ref(title, at), day(`2027-${date}`)),
     undo: () => world.planner.undo(),
     move: edit('occurrence', 'startAt', (at) => wall(time(at))),
     retime: edit('future', 'startAt', (at) => wall(time(at))),
