@@ -20,11 +20,7 @@ const INSTALL = {
       writeFileSync(join(folder, name), bytes, 'base64');
     }
   },
-  ios(phone) {
-    Object.assign(phone, { store: memoryStore(Object.entries(ios.ledger)), presses: ios.presses });
-    for (const each of ios.pending) phone.centre.pending.set(each.request.identifier, each);
-    for (const each of ios.delivered) phone.centre.delivered.set(each.identifier, each);
-  },
+  ios: (phone) => phone.installRelease1(ios),
 };
 
 for (const [platform, { store }] of Object.entries({ android, ios })) {

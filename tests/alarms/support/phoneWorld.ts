@@ -8,14 +8,16 @@ import { AndroidPhone } from './AndroidPhone';
 import { IosPhone } from './IosPhone';
 import { KOTLIN_JAR } from './jvm';
 import { MemoryPhone } from './MemoryPhone';
+import { SWIFT_BRIDGE } from './swift';
 
 const PHONES = { memory: MemoryPhone, android: AndroidPhone, ios: IosPhone };
 
-/** `describe` for one platform. Android needs the Kotlin compiled, which `.ci/kotlin` does. */
-export const describeOn = (platform) =>
-  platform === 'android' && !KOTLIN_JAR ? describe.skip : describe;
+const COMPILED = { memory: true, android: KOTLIN_JAR, ios: SWIFT_BRIDGE };
 
-// Undo and the iOS Alarm screen set timers, which would outlive a test.
+/** `describe` for one platform. A native core must be compiled, by `.ci/kotlin` or `.ci/swift`. */
+export const describeOn = (platform) => (COMPILED[platform] ? describe : describe.skip);
+
+// Undo sets a timer, which would outlive a test.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
 
 const forever = () => new Promise(() => {});
@@ -116,8 +118,9 @@ export async function openPhone(platform, start, options) {
       return settled(phone.systemEvent());
     },
     setClock(time) {
-      clock.instant = instantOf(time);
-      return settled(phone.systemEvent());
+      const jump = instantOf(time) - clock.instant;
+      clock.instant += jump;
+      return settled(phone.systemEvent(jump));
     },
 
     /** Replaces the one task with `count` of it, a minute apart. */

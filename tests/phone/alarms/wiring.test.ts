@@ -1,31 +1,20 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
-import Scheduler from 'expo-notifications/build/NotificationScheduler';
+import Categories from 'expo-notifications/build/NotificationCategoriesModule';
 import { defineTask } from 'expo-task-manager';
 import { Linking } from 'react-native';
 
-import { groupOf, ringKey } from '@Planner/reminders/rings';
+import { iosAlarms } from '@Modules/planner-alarms';
 import { alarmDevice } from '@Services/Alarms/alarmDevice';
 import { topUpInBackground } from '@Services/Alarms/backgroundTopUp';
-
-import { wall } from '../../support/time';
 
 // jest-expo runs as iOS. Only native modules are replaced, so expo-notifications' own code runs.
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('@Modules/planner-alarms', () => ({
   commonAlarms: { zoneId: () => 'UTC', zoneOffset: () => 0 },
-  iosAlarms: { presses: async () => [] },
+  iosAlarms: { run: jest.fn(async () => 'null') },
 }));
-jest.mock('expo-notifications/build/NotificationScheduler', () => ({
-  scheduleNotificationAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  getAllScheduledNotificationsAsync: async () => [],
-}));
-jest.mock('expo-notifications/build/NotificationPresenterModule', () => ({
-  getPresentedNotificationsAsync: async () => [],
-  dismissNotificationAsync: jest.fn(),
-}));
-jest.mock('expo-notifications/build/NotificationPermissionsModule', () => ({
-  getPermissionsAsync: async () => ({ status: 'granted' }),
+jest.mock('expo-notifications/build/NotificationCategoriesModule', () => ({
+  setNotificationCategoryAsync: jest.fn(),
 }));
 jest.mock('expo-notifications/build/warnOfExpoGoPushUsage');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -34,28 +23,25 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(async () => {}),
 }));
 
-test('on iOS an alarm reaches the native scheduler as a calendar trigger', async () => {
-  const dueAt = wall('2199-12-31T23:59');
-  const ring = { taskId: 't1', occurrenceAt: dueAt, dueAt, snoozedUntil: null, title: 'Tea' };
-  const id = ringKey(ring);
-  const groups = [groupOf({ ...ring, kind: 'due', colour: '#FD4E43', fullScreen: false })];
-  await alarmDevice.replacePlans([{ taskId: 't1', seriesId: 't1', groups, quietUntil: 0 }], []);
-  expect(Scheduler.scheduleNotificationAsync.mock.calls).toEqual([
+test('on iOS the buttons work in the background, and clearing wakes the Swift', async () => {
+  const preferences = { snoozeMinutes: 5, sound: true, vibrate: false };
+  await alarmDevice.configure(preferences);
+  const button = (identifier, buttonTitle) => ({
+    identifier,
+    buttonTitle,
+    options: { opensAppToForeground: false },
+  });
+  const options = { customDismissAction: true };
+  expect(Categories.setNotificationCategoryAsync.mock.calls).toEqual([
     [
-      id,
-      expect.objectContaining({ title: 'Tea', interruptionLevel: 'timeSensitive' }),
-      {
-        type: 'calendar',
-        repeats: false,
-        year: 2199,
-        month: 12,
-        day: 31,
-        hour: 23,
-        minute: 59,
-        second: 0,
-      },
+      'reminder',
+      [button('done', 'Done'), button('snooze', 'Snooze'), button('hour', '1 hour')],
+      options,
     ],
+    ['early', [button('done', 'Done')], options],
+    ['notice', [button('refill', 'Set next alarms')], options],
   ]);
+  expect(iosAlarms.run.mock.calls).toEqual([[JSON.stringify({ configure: { preferences } })]]);
 });
 
 test("on iOS every system page is the app's settings", async () => {
