@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { wallText } from '@Planner/time/text';
+
 import { wall } from '../support/time';
 import { ringIn } from './support/IosPhone';
 import { describeOn, openPhone } from './support/phoneWorld';
@@ -11,7 +13,10 @@ const addedIds = (world) => {
   world.phone.beforeAsk = (name, request) => name === 'add' && ids.push(request.id);
   return ids;
 };
-const filesOf = ({ phone }) => readdirSync(phone.folder).map((name) => join(phone.folder, name));
+const filesOf = ({ phone }) =>
+  readdirSync(phone.folder)
+    .filter((name) => name.includes('.'))
+    .map((name) => join(phone.folder, name));
 
 async function withOne(at, fields, title = 'Tea') {
   const world = await openPhone('ios', '2027-03-01T07:00');
@@ -210,6 +215,20 @@ describeOn('ios')('the module on ios', () => {
       { sound: false, vibrate: false },
       [],
     ]);
+  });
+
+  test('keeps months of unsaved answers, and reads only the latest for a press', async () => {
+    const world = await withOne('2027-03-01T08:00', { repeat: 'daily' });
+    await world.kill();
+    for (let days = 0; days < 70; days++) {
+      await world.runTo(wallText(wall('2027-03-01T08:01') + days * 1440));
+      await world.press(world.phone.shown()[0], 'done');
+    }
+    expect(filesOf(world).filter((path) => path.endsWith('.press')).length).toBeLessThan(51);
+    await world.launch();
+    const lines = world.linesOn('2027-03-01', 70);
+    expect(lines.filter((line) => line.includes('done'))).toHaveLength(70);
+    expect([world.rings.length, await world.device.unsavedActions()]).toEqual([70, []]);
   });
 
   test('keeps no word of a deleted task, and no old ring', async () => {

@@ -229,7 +229,10 @@ export class IosPhone {
     return {
       skippedRequests: (fate) => (centre.skipped = fate),
       backgroundRefresh: this.backgroundRefresh,
-      clearPlea: () => this.pressButton({ id: 'open-app' }, 'clear'),
+      clearPlea: () => {
+        centre.takeDown(['open-app-again']);
+        return this.pressButton({ id: 'open-app' }, 'clear');
+      },
       clearAll: () => centre.delivered.clear(),
       alarmKit: (permission, limit = Infinity) => Object.assign(alarmKit, { permission, limit }),
       alarmStop: (title) => this.endAlarm(sounding(title), false),

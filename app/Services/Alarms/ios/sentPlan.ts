@@ -1,31 +1,20 @@
 import type { IosPlan, RingText } from '@Modules/planner-alarms';
-import { ringIn } from '@Planner/reminders/rings';
+import { alertTitle } from '@Planner/reminders/alertTitle';
+import { fireAtOf, ringIn } from '@Planner/reminders/rings';
 import type { Formats } from '@Planner/text/formats';
 import { minuteOfDay } from '@Planner/time';
+import { momentAt } from '@Planner/time/zone';
 import type { AlarmPlan, Ring } from '@Types/alarms';
-import type { WallTime } from '@Types/time';
-import { counted } from '@Utils/text';
+import type { WallTime, Zone } from '@Types/time';
 
-const HOUR = 60;
-const DAY = 24 * HOUR;
-const WEEK = 7 * DAY;
+const UTC: Zone = { id: 'UTC', offsetAt: () => 0 };
 
-function leadWords(minutes: number): string {
-  if (minutes % WEEK === 0) return counted(minutes / WEEK, 'week');
-  if (minutes % DAY === 0) return counted(minutes / DAY, 'day');
-  if (minutes < HOUR) return `${minutes} min`;
-  const rest = minutes % HOUR;
-  return `${Math.floor(minutes / HOUR)} h${rest > 0 ? ` ${rest} min` : ''}`;
-}
-
-function textOf({ kind, title, leadMinutes }: Ring, time: string): RingText {
-  if (kind !== 'early') return { title, subtitle: time };
-  const what = `${title}, ${time}`;
-  return {
-    title: `In ${leadWords(leadMinutes)}: ${what}`,
-    subtitle: '',
-    lateTitle: `Coming up: ${what}`,
-  };
+function textOf(ring: Ring, formats: Formats): RingText {
+  const time = formats.time(ring.dueAt);
+  if (ring.kind !== 'early') return { title: ring.title, subtitle: time };
+  // Only the lead matters to the wording, so any zone will do.
+  const title = alertTitle(ring, formats, momentAt(fireAtOf(ring, UTC), UTC));
+  return { title, subtitle: '', lateTitle: `Coming up: ${ring.title}, ${time}` };
 }
 
 /** A plan with its notifications' text ready made, since Swift arms them with no app running. */
@@ -37,7 +26,7 @@ export function sentPlan({ groups, ...plan }: AlarmPlan, formats: Formats): IosP
     groups: groups.map((group) => {
       const { occurrences, movedBy } = group;
       const ring = ringIn(group, plan.taskId, occurrences[0] as WallTime);
-      const textAt = (time: WallTime) => textOf(ring, formats.time(time));
+      const textAt = (dueAt: WallTime) => textOf({ ...ring, dueAt }, formats);
       const minutes = new Set(occurrences.map((at) => minuteOfDay(at + movedBy)));
       return {
         ring: { ...ring, seriesId: plan.seriesId, againCount: 0, text: textAt(ring.dueAt) },
