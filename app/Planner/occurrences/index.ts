@@ -3,7 +3,7 @@ import type { OccurrenceRef, OccurrenceState, Task } from '@Types/records';
 import type { Day, Instant, Moment, WallTime, Zone } from '@Types/time';
 import { compareText, insertSorted, type Order } from '@Utils/sorted';
 
-import { isRepeating, occursAt, timesBetween, timesPerDay } from '../recurrence';
+import { expand, type Expansion, isRepeating, occursAt } from '../recurrence';
 import { chunkOf, DAYS_PER_CHUNK, type HistoryChunk, type TaskHistory } from '../tasks/TaskHistory';
 import type { TaskIndex } from '../tasks/TaskIndex';
 import { dayOf, minuteOfDay, MINUTES_PER_DAY, MS_PER_DAY, timeOn } from '../time';
@@ -96,6 +96,33 @@ const byCreation: Order<Task> = (a, b) => a.createdAt - b.createdAt || compareTe
 export const byDueTime: Order<Occurrence> = (a, b) =>
   a.dueAt - b.dueAt || byCreation(a.task, b.task) || a.occurrenceAt - b.occurrenceAt;
 
+interface Track {
+  history: TaskHistory;
+  minute: number;
+  window: Expansion;
+}
+
+/** Runs for every dot of the calendar, so it is a plain loop that looks each chunk up once. */
+function addTrack({ history, minute, window }: Track, lists: Occurrence[][], firstDay: Day): void {
+  const { task } = history;
+  const { days, from, to } = window;
+  let chunk: HistoryChunk | undefined;
+  let chunkEnd = history.hasStates ? -Infinity : Infinity;
+  for (let index = 0, count = days.length; index < count; index++) {
+    const day = days[index] as Day;
+    const occurrenceAt = day * MINUTES_PER_DAY + minute;
+    if (occurrenceAt < from || occurrenceAt >= to) continue;
+    if (day >= chunkEnd) {
+      chunk = history.chunk(chunkOf(day));
+      chunkEnd = (chunkOf(day) + 1) * DAYS_PER_CHUNK;
+    }
+    const state = chunk?.get(occurrenceAt);
+    if (state && (state.status === 'skipped' || state.overrideAt !== null)) continue;
+    const list = lists[day - firstDay] as Occurrence[];
+    list[list.length] = { task, occurrenceAt, dueAt: occurrenceAt, state };
+  }
+}
+
 /** One list per day, each in time order. Moved ones are on their new day; skipped are left out. */
 export function occurrencesByDay(
   histories: readonly TaskHistory[],
@@ -108,36 +135,15 @@ export function occurrencesByDay(
   const offRule: Occurrence[] = [];
 
   // A track is one task at one time of day. Sorting the tracks leaves every day's list sorted.
-  const tracks: { history: TaskHistory; minute: number; times: WallTime[] }[] = [];
+  const tracks: Track[] = [];
   for (const history of histories) {
-    collectOffRule(history, from, to, offRule);
-    const all = timesBetween(history.task, from, to);
-    const perDay = timesPerDay(history.task);
-    for (let nth = 0; nth < perDay && nth < all.length; nth++) {
-      const times = perDay === 1 ? all : all.filter((_, index) => index % perDay === nth);
-      tracks.push({ history, minute: minuteOfDay(all[nth] as WallTime), times });
-    }
+    if (history.hasStates) collectOffRule(history, from, to, offRule);
+    const window = expand(history.task, from, to);
+    if (window.days.length === 0) continue;
+    for (const minute of window.minutes) tracks.push({ history, minute, window });
   }
   tracks.sort((a, b) => a.minute - b.minute || byCreation(a.history.task, b.history.task));
-
-  for (const { history, minute, times } of tracks) {
-    const { task } = history;
-    const first = from + minute;
-    let chunk: HistoryChunk | undefined;
-    let chunkEnd = -Infinity;
-    for (let index = 0; index < times.length; index++) {
-      const occurrenceAt = times[index] as WallTime;
-      if (occurrenceAt >= chunkEnd) {
-        const number = chunkOf(dayOf(occurrenceAt));
-        chunk = history.chunk(number);
-        chunkEnd = timeOn((number + 1) * DAYS_PER_CHUNK);
-      }
-      const state = chunk?.get(occurrenceAt);
-      if (state && (state.status === 'skipped' || state.overrideAt !== null)) continue;
-      const day = days[(occurrenceAt - first) / MINUTES_PER_DAY] as Occurrence[];
-      day.push({ task, occurrenceAt, dueAt: occurrenceAt, state });
-    }
-  }
+  for (const track of tracks) addTrack(track, days, firstDay);
   for (const occurrence of offRule) {
     insertSorted(days[dayOf(occurrence.dueAt) - firstDay] as Occurrence[], occurrence, byDueTime);
   }
@@ -151,7 +157,6 @@ function collectOffRule(
   to: WallTime,
   found: Occurrence[],
 ): void {
-  if (!history.hasStates) return;
   const { task } = history;
   for (let number = chunkOf(dayOf(from)); number <= chunkOf(dayOf(to - 1)); number++) {
     history.chunk(number)?.forEach((state) => {

@@ -78,3 +78,18 @@ export function daysBefore(rule: Recurrence, start: Day, day: Day): number {
     weekdaysBefore(weekdays, intoWeek)
   );
 }
+
+/** The rule's days from `from` up to but not including `to`. */
+export function daysBetween(rule: Recurrence, start: Day, from: Day, to: Day): Day[] {
+  const days: Day[] = [];
+  let index = daysBefore(rule, start, from);
+  // Evenly spaced days are most of any calendar, and need only an addition each.
+  const isEven =
+    rule.frequency === 'daily' || (rule.frequency === 'weekly' && rule.weekdays.length === 1);
+  const step = isEven ? rule.interval * (rule.frequency === 'daily' ? 1 : 7) : 0;
+  for (let day = nthDay(rule, start, index); day < to;) {
+    days[days.length] = day;
+    day = isEven ? day + step : nthDay(rule, start, ++index);
+  }
+  return days;
+}

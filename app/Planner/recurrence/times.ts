@@ -2,7 +2,7 @@ import type { Recurrence, Schedule } from '@Types/recurrence';
 import type { Day, WallTime } from '@Types/time';
 
 import { dayOf, MINUTES_PER_DAY, timeOn } from '../time';
-import { daysBefore, nthDay } from './days';
+import { daysBefore, daysBetween, nthDay } from './days';
 
 /** How many times the rule names before `time`, counted from the midnight that begins `start`. */
 function slotsBefore(rule: Recurrence, start: Day, time: WallTime): number {
@@ -15,25 +15,14 @@ function slotsBefore(rule: Recurrence, start: Day, time: WallTime): number {
   return days * times.length + (onTheDay > 0 && nthDay(rule, start, days) === day ? onTheDay : 0);
 }
 
-/** The occurrences numbered from `first` up to but not including `last`, whatever the end. */
-function numbered({ startAt, recurrence: rule }: Schedule, first: number, last: number) {
-  const found: WallTime[] = [];
-  if (first >= last) return found;
-  if (!rule) return [startAt];
+/** Occurrence number `index`, counted from 0 and worked out from the start alone, whatever the end. */
+export function nthTime({ startAt, recurrence: rule }: Schedule, index: number): WallTime {
+  if (!rule) return startAt;
   const { times } = rule;
   const start = dayOf(startAt);
-  const skipped = slotsBefore(rule, start, startAt);
-  for (let slot = first + skipped; slot < last + skipped; slot++) {
-    const nth = slot % times.length;
-    const day = nthDay(rule, start, (slot - nth) / times.length);
-    found.push(day * MINUTES_PER_DAY + (times[nth] as number));
-  }
-  return found;
+  const slot = index + slotsBefore(rule, start, startAt);
+  return timeOn(nthDay(rule, start, Math.floor(slot / times.length)), times[slot % times.length]);
 }
-
-/** Occurrence number `index`, counted from 0 and worked out from the start alone. */
-export const nthTime = (schedule: Schedule, index: number): WallTime =>
-  numbered(schedule, index, index + 1)[0] as WallTime;
 
 /** How many occurrences come before `time`, which is also the number of the next one. */
 export function countBefore({ startAt, recurrence: rule }: Schedule, time: WallTime): number {
@@ -52,9 +41,41 @@ export function countBefore({ startAt, recurrence: rule }: Schedule, time: WallT
 /** Infinity for a repeat with no end. */
 export const countAll = (schedule: Schedule): number => countBefore(schedule, Infinity);
 
+/** Each of `minutes` on each of `days` is an occurrence, if it is from `from` and before `to`. */
+export interface Expansion {
+  days: Day[];
+  minutes: readonly number[];
+  from: WallTime;
+  to: WallTime;
+}
+
+/** The occurrences from `from` up to but not including `to`, in the form that a calendar fills from. */
+export function expand(schedule: Schedule, from: WallTime, to: WallTime): Expansion {
+  const { startAt, recurrence: rule } = schedule;
+  const start = dayOf(startAt);
+  if (startAt > from) from = startAt;
+  if (!rule) {
+    const days = startAt === from && startAt < to ? [start] : [];
+    return { days, minutes: [startAt - start * MINUTES_PER_DAY], from, to };
+  }
+  const { end } = rule;
+  if (end) to = Math.min(to, 'until' in end ? timeOn(end.until + 1) : nthTime(schedule, end.count));
+  const days = from < to ? daysBetween(rule, start, dayOf(from), dayOf(to - 1) + 1) : [];
+  return { days, minutes: rule.times, from, to };
+}
+
 /** The occurrences from `from` up to but not including `to`. */
-export const timesBetween = (schedule: Schedule, from: WallTime, to: WallTime): WallTime[] =>
-  numbered(schedule, countBefore(schedule, from), countBefore(schedule, to));
+export function timesBetween(schedule: Schedule, from: WallTime, to: WallTime): WallTime[] {
+  const window = expand(schedule, from, to);
+  const times: WallTime[] = [];
+  for (const day of window.days) {
+    for (const minute of window.minutes) {
+      const time = day * MINUTES_PER_DAY + minute;
+      if (time >= window.from && time < window.to) times.push(time);
+    }
+  }
+  return times;
+}
 
 /** The first occurrence at `from` or later. */
 export function nextTime(schedule: Schedule, from: WallTime): WallTime | null {
@@ -68,7 +89,16 @@ export function previousTime(schedule: Schedule, time: WallTime): WallTime | nul
   return count > 0 ? nthTime(schedule, count - 1) : null;
 }
 
-export const occursAt = (schedule: Schedule, time: WallTime): boolean =>
-  nextTime(schedule, time) === time;
+export function occursAt(schedule: Schedule, time: WallTime): boolean {
+  const { startAt, recurrence: rule } = schedule;
+  if (!rule || time < startAt) return time === startAt;
+  if (rule.end) return nextTime(schedule, time) === time;
+  const start = dayOf(startAt);
+  const day = dayOf(time);
+  return (
+    rule.times.includes(time - day * MINUTES_PER_DAY) &&
+    nthDay(rule, start, daysBefore(rule, start, day)) === day
+  );
+}
 
 export const timesPerDay = ({ recurrence }: Schedule): number => recurrence?.times.length ?? 1;
