@@ -23,7 +23,7 @@ async function seriousViolations(page) {
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 160)}`);
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id} ${html.slice(0, 160)}`));
 }
 
 const smallTargets = (page) =>
@@ -44,7 +44,10 @@ const overflowingText = (page) =>
         const box = text.getBoundingClientRect();
         const holder = text.closest('button, [role=switch], body').getBoundingClientRect();
         if (box.width <= 1 || text.matches('input, textarea')) return false;
-        const spills = text.scrollWidth > text.clientWidth + 1;
+        // A row shortens its notes on purpose.
+        const isShortened =
+          text.closest('button') && getComputedStyle(text).textOverflow === 'ellipsis';
+        const spills = !isShortened && text.scrollWidth > text.clientWidth + 1;
         return spills || box.left < holder.left - 1 || box.right > holder.right + 1;
       })
       .map((text) => `overflows ${text.textContent}`),

@@ -1,3 +1,5 @@
+import { browseTour } from './browseTour';
+import { editorTour } from './editorTour';
 import { threeMonths } from './threeMonths';
 
 /** Walks through every screen and sheet, calling `look` with a name at each. */
@@ -32,6 +34,16 @@ export async function tour(app, look) {
   await look('today-filtered');
   await app.tap('Clear filter');
   await look('today');
+  await app.tap('Clear overdue');
+  await sheet('clear-overdue-sheet');
+  await app.press(app.button(/^\+\d+ earlier/).first());
+  await look('today-earlier');
+  await app.press(app.button(/^\+\d+ earlier/).first());
+  await app.rows().first().getByRole('button').first().click({ delay: 900 });
+  await app.button('Cancel').click({ trial: true });
+  await look('later-sheet');
+  await app.tap('Pick a time');
+  await sheet('later-pick-sheet');
   await app.edit('Evening walk');
   await look('editor-repeat');
   await app.tap('Delete');
@@ -41,24 +53,10 @@ export async function tour(app, look) {
   await look('undo-toast');
   await app.tap('Undo');
 
-  await app.tab('calendar');
-  await look('calendar');
-  await app.tap(/jump to a month/);
-  await sheet('month-sheet');
-  await app.tap('Week');
-  await look('calendar-week');
-
-  await app.tab('analytics');
-  await app.tap('30 days');
-  await page.getByTestId('chart-bar').nth(23).click();
-  await look('analytics-month');
-  await app.tap('Show as a list');
-  await look('analytics-list');
+  await editorTour(app, look);
+  await browseTour(app, look);
 
   await app.tab('settings');
-  await look('settings');
-  await app.tap(/Default colour/);
-  await sheet('colour-sheet');
   await app.tap('Advanced settings');
   await look('advanced');
   await app.tap('Delete all data');
@@ -77,7 +75,7 @@ export async function tour(app, look) {
   await app.tap('Done', app.alarm);
   await look('notification-card');
 
-  await app.tap('Dismiss');
+  await app.press(app.button('Dismiss').first());
   await page.addInitScript(() =>
     Object.defineProperty(Notification, 'permission', { value: 'denied' }),
   );

@@ -3,6 +3,7 @@ import { repeatWords } from '@Planner/recurrence';
 import { createFormats } from '@Planner/text/formats';
 import {
   dateWords,
+  dueWords,
   longDayWords,
   nearDayWords,
   ringWords,
@@ -10,7 +11,7 @@ import {
   timeWords,
 } from '@Planner/text/wording';
 
-import { day, moment, wall } from '../support/time';
+import { day, moment, wall, zoneNamed } from '../support/time';
 import { draft, openWorld } from '../support/world';
 
 const formats = createFormats({ tag: 'en-GB', uses24Hours: true });
@@ -89,6 +90,27 @@ describe("an occurrence's status", () => {
     world.jumpTo(now);
     if (command) await world.planner[command](ref);
     expect(wordsOf(ref)).toBe(words);
+  });
+
+  test.each([
+    ['2027-01-06T10:20', 'sat 9 jan, any time', 'due in 3 days'],
+    ['2027-01-08T10:20', 'tomorrow, any time', 'due tomorrow'],
+    ['2027-01-09T23:30', 'any time', 'due today'],
+    ['2027-01-10T09:00', 'yesterday, any time', 'Overdue'],
+  ])('of an any-time task counts no minutes: at %s, "%s" and "%s"', async (time, due, status) => {
+    const world = await openWorld(NOW);
+    await world.add('Stamps', '2027-01-09T23:59', { anyTime: true });
+    const [errand] = world.occurrencesOn('2027-01-09');
+    const now = moment(time);
+    expect(dueWords(errand, now.day, now.day, formats).toLowerCase()).toBe(due);
+    expect(statusWords(errand, now, formats)).toBe(status);
+  });
+
+  test('gives the time that the clock showed at the tick, in any zone', async () => {
+    const { world, ref, wordsOf } = await daily();
+    await world.planner.markDone(ref);
+    world.clock.zone = zoneNamed('Asia/Tokyo');
+    expect(wordsOf(ref)).toBe('Done 10:20');
   });
 
   test('says when it was skipped, or is older than the task', async () => {

@@ -52,10 +52,10 @@ function Card(props: Props) {
     title,
     time,
     status,
+    remark,
     isRepeating(task) && `repeats ${repeatOf(task)}`,
     hasEarlyAlert && 'has an early alert',
     colourName,
-    remark,
   ];
 
   return (

@@ -11,10 +11,10 @@ import {
   statusOf,
 } from '../occurrences';
 import { backlogOf, comingUp, overdueOf, rescheduledOf, tickedBetween } from '../occurrences/open';
-import { timesPerDay } from '../recurrence';
+import { timesBetween, timesPerDay } from '../recurrence';
 import type { TaskHistory } from '../tasks/TaskHistory';
 import type { TaskIndex } from '../tasks/TaskIndex';
-import { dayOf } from '../time';
+import { dayOf, MINUTES_PER_DAY } from '../time';
 
 /** A task that is due on this many of the next 7 days is listed once. */
 const MOST_DAYS = 4;
@@ -119,6 +119,11 @@ export function weekAhead({ upcoming, skipping }: Agenda) {
     for (const id of new Set(due.map(({ task }) => task.seriesId))) {
       dayCounts.set(id, (dayCounts.get(id) ?? 0) + 1);
     }
+  }
+  // Skipped days are not listed, so these go by their first week back.
+  for (const { next } of skipping) {
+    const week = timesBetween(next.task, next.dueAt, next.dueAt + UPCOMING_DAYS * MINUTES_PER_DAY);
+    dayCounts.set(next.task.seriesId, new Set(week.map(dayOf)).size);
   }
   const done: Occurrence[] = [];
   const routines = new Map<string, Occurrence>();

@@ -1,6 +1,6 @@
 import type { Day, Month, WallTime } from '@Types/time';
 
-import type { DateOrder } from '../quickEntry/types';
+import type { DateOrder } from '../quickEntry/entry';
 import { firstDayOf, minuteOfDay, MS_PER_DAY, MS_PER_MINUTE } from '../time';
 
 export interface Locale {

@@ -17,8 +17,11 @@ import { messageOf } from '@Utils/text';
 
 import { AlarmFace } from './Components/AlarmFace';
 
-const silence = (alerts: Alert[]) =>
-  Promise.all(alerts.map((alert) => planner().device.silence(alert)));
+/** Those that are waiting go first, or each would take the turn and sound for an instant. */
+async function silence(alerts: Alert[]): Promise<void> {
+  const inOrder = [...alerts].sort((a, b) => (a.turnStartedAt ?? 0) - (b.turnStartedAt ?? 0));
+  for (const alert of inOrder) await planner().device.silence(alert);
+}
 
 /** The alarms that are ringing, one at a time. */
 export function AlarmScreen() {
@@ -46,8 +49,8 @@ export function AlarmScreen() {
   if (!alert) return null;
   const answer = async (action: AlarmAction['action']) => {
     try {
-      await planner().device.answer(alert, action);
       if (action === 'open') await silence(others);
+      await planner().device.answer(alert, action);
     } catch (error) {
       // The screen may stay or go, and a toast shows only once it has gone.
       setFailure(messageOf(error));
