@@ -174,6 +174,24 @@ describe('a repeat', () => {
     expect(times()).toHaveLength(count);
   });
 
+  test.each([
+    ['20270708T230000Z', 3],
+    ['20270709T035959Z', 2],
+    ['20270708T235959Z', 2],
+    ['20270706', 0],
+  ])('of whole days ends at %s', async (until, count) => {
+    const { times } = await repeating(';VALUE=DATE:20270707', `FREQ=DAILY;UNTIL=${until}`);
+    expect(times()).toHaveLength(count);
+  });
+
+  test('lends its title to a changed instance that has none', async () => {
+    const { lines } = await importing(
+      event('Class', 'DTSTART:20270107T180000', 'RRULE:FREQ=DAILY;COUNT=1'),
+      'BEGIN:VEVENT\nUID:Class\nRECURRENCE-ID:20270107T180000\nDTSTART:20270109T180000\nEND:VEVENT',
+    );
+    expect(lines()).toEqual(['2027-01-09T18:00 Class upcoming']);
+  });
+
   test('counts a start that its rule does not name, and adds each RDATE', async () => {
     const { times } = await repeating(
       ':20270107T180000',

@@ -5,7 +5,10 @@ import type { TaskIndex } from '@Planner/tasks/TaskIndex';
 import { MINUTES_PER_DAY } from '@Planner/time';
 import type { Task } from '@Types/records';
 
-export const TASK_LIMIT = 50_000;
+export const TASK_LIMIT = 30_000;
+
+/** A hundred answers a day for 27 years. Only an import checks this, so no tick is refused. */
+export const STATE_LIMIT = 1_000_000;
 
 /** A year of each task's rings is held in memory, so these decide how much the plans take. */
 const ringsInFirstYear = (task: Task) =>
@@ -13,7 +16,7 @@ const ringsInFirstYear = (task: Task) =>
 
 const LIMITS = [
   { most: TASK_LIMIT, unit: 'tasks', sizeOf: () => 1 },
-  { most: 5_000_000, unit: 'alarms a year', sizeOf: ringsInFirstYear },
+  { most: 4_000_000, unit: 'alarms a year', sizeOf: ringsInFirstYear },
   {
     most: 5_000_000,
     unit: 'characters of titles and notes',
@@ -24,7 +27,7 @@ const LIMITS = [
 const sum = (tasks: readonly Task[], sizeOf: (task: Task) => number) =>
   tasks.reduce((total, task) => total + (task.deletedAt === null ? sizeOf(task) : 0), 0);
 
-/** "50,000 tasks" */
+/** "30,000 tasks" */
 export const limitWords = (most: number, unit: string): string =>
   `${most.toLocaleString('en-GB')} ${unit}`;
 

@@ -6,6 +6,7 @@ import { Button } from '@Components/ui/Button';
 import { Field } from '@Components/ui/Field';
 import { LinkRow } from '@Components/ui/LinkRow';
 import { Sheet } from '@Components/ui/Sheet';
+import { eraseDraft } from '@Services/Storage/draftStore';
 import { clearCachedExports } from '@Services/Transfer/files';
 import { planner } from '@Stores/planner';
 import { clearColourFilter } from '@Stores/view';
@@ -15,6 +16,7 @@ const WORD = 'DELETE';
 async function eraseAll(): Promise<void> {
   await planner().eraseAll();
   clearCachedExports();
+  eraseDraft();
   clearColourFilter();
   toast('All data deleted');
 }

@@ -8,7 +8,7 @@ import { BACKUP_FORMAT } from './format';
 // `JSON.parse` can need thirty times a file's size in memory, so the file is measured first.
 const DEPTH_LIMIT = 32;
 const CONTAINER_LIMIT = 1_000_000;
-const FIELD_LIMIT = 3_000_000;
+const FIELD_NAME_LIMIT = 10_000;
 const VALUE_LIMIT = 9_000_000;
 const TEXT_LIMIT = 5_000_000;
 
@@ -20,19 +20,26 @@ const BRACE_BIT = 0x20;
 
 /** Whether every bracket and string closes. Throws if the text is past a limit. */
 function measure(json: string): boolean {
-  let [depth, containers, fields, values, texts] = [0, 0, 0, 0, 0];
+  let [depth, containers, values, texts] = [0, 0, 0, 0];
+  // A hash of the last text tells field names apart without copying them.
+  let hash = 0;
+  const fieldNames = new Set<number>();
   for (let at = 0; at < json.length; at++) {
     const code = json.charCodeAt(at);
     if (code === QUOTE) {
       if (++texts > TEXT_LIMIT) throw overLimit(limitWords(TEXT_LIMIT, 'pieces of text'));
+      hash = 0;
       for (let next; (next = json.charCodeAt(++at)) !== QUOTE;) {
         if (at >= json.length) return false;
         if (next === BACKSLASH) at++;
+        hash = (hash * 31 + next) & 0xffffff;
       }
     } else if (code === COMMA) {
       if (++values > VALUE_LIMIT) throw overLimit(limitWords(VALUE_LIMIT, 'values'));
     } else if (code === COLON) {
-      if (++fields > FIELD_LIMIT) throw overLimit(limitWords(FIELD_LIMIT, 'fields'));
+      if (fieldNames.add(hash).size > FIELD_NAME_LIMIT) {
+        throw overLimit(limitWords(FIELD_NAME_LIMIT, 'different field names'));
+      }
     } else if ((code | BRACE_BIT) === OPEN) {
       if (++depth > DEPTH_LIMIT) throw overLimit(limitWords(DEPTH_LIMIT, 'levels of nesting'));
       if (++containers > CONTAINER_LIMIT) {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { limitPassedBy, limitWords, TASK_LIMIT } from '@Services/Storage/capacity';
+import { limitPassedBy, limitWords, STATE_LIMIT, TASK_LIMIT } from '@Services/Storage/capacity';
 import { ID, optional, plain, WALL_TIME, withDefault } from '@Services/Storage/records/fieldTypes';
 import { FORMAT_VERSION, readerFor } from '@Services/Storage/records/migrations';
 import { FieldError, parserFor } from '@Services/Storage/records/parse';
@@ -11,7 +11,7 @@ import type { Moment, WallTime } from '@Types/time';
 import { type ProgressListener, refuseIfTooLarge } from '../fileTypes';
 import { overLimit, Refusal } from '../Refusal';
 import { fault, recordName, shown } from './faults';
-import { BACKUP_FORMAT, STATE_LIMIT } from './format';
+import { BACKUP_FORMAT } from './format';
 import { taskFrom, tidyState, usableIds } from './fromRecords';
 import { parseJson } from './parseJson';
 

@@ -15,6 +15,9 @@ import type { Day, WallTime } from '@Types/time';
 import { LeftOut, type WorkBudget } from './remarks';
 import type { Rule } from './rule';
 
+/** What it costs to begin a day, week, month or year, against looking at one day. */
+const PERIOD_STEPS = 5;
+
 const januaryOf = (day: Day) => Math.floor(monthOf(day) / 12) * 12;
 const startOfWeek = (day: Day, weekStart: number) => day - ((weekdayOf(day) - weekStart + 7) % 7);
 
@@ -44,7 +47,7 @@ function isInNamedWeek({ weekNumbers, weekStart }: Rule, day: Day): boolean {
 }
 
 /** The days from `first` up to `end` that pass every BY part of the rule. */
-function daysAmong(rule: Rule, first: Day, end: Day): Day[] {
+function daysAmong(rule: Rule, first: Day, end: Day, budget: WorkBudget): Day[] {
   const { frequency, months, weekdays } = rule;
   const countsInYear = frequency === 'YEARLY' && months.length === 0;
   const countsWeekdays = frequency === 'YEARLY' || frequency === 'MONTHLY';
@@ -54,6 +57,7 @@ function daysAmong(rule: Rule, first: Day, end: Day): Day[] {
     if (months.length > 0 && !months.includes(month - january + 1)) continue;
     const [monthStart, monthEnd] = [firstDayOf(month), firstDayOf(month + 1)];
     const [yearStart, yearEnd] = [firstDayOf(january), firstDayOf(january + 12)];
+    budget.spend(Math.min(end, monthEnd) - Math.max(first, monthStart));
     const isNth = (day: Day, nth: number) =>
       nth === 0 ||
       !countsWeekdays ||
@@ -138,8 +142,8 @@ export function* expand(
         : clockTimes.length;
   const least = Math.max(from, start);
   for (const [first, end] of periodsOf(rule, dayOf(start), dayOf(least), dayOf(to))) {
-    const days = daysAmong(rule, first, end);
-    budget.spend(end - first + days.length * perDay);
+    const days = daysAmong(rule, first, end, budget);
+    budget.spend(PERIOD_STEPS + days.length * perDay);
     const times = isWithinDay
       ? days.flatMap((day) => timesWithinDay(rule, start, day))
       : atPositions(

@@ -2,7 +2,7 @@
 import { TIMES_PER_DAY_LIMIT } from '@Constants/limits';
 import { LAST_DAY } from '@Planner/tasks/validation';
 import { dayOf, minuteOfDay, MINUTES_PER_DAY, timeOn } from '@Planner/time';
-import type { WallTime } from '@Types/time';
+import type { Day, WallTime } from '@Types/time';
 
 import { expand, lastCounted } from './expand';
 import type { Item } from './items';
@@ -28,10 +28,17 @@ export interface Instances {
   last: WallTime;
 }
 
+/** Apps name a whole day in UTC by its first or last second, in a zone that the file does not give. */
+function dayMeantBy(utc: WallTime): Day {
+  const nearestMidnight = dayOf(utc + MINUTES_PER_DAY / 2 - 1);
+  return (utc + 1) % 15 === 0 ? nearestMidnight - 1 : nearestMidnight;
+}
+
 /** Which instance an EXDATE, RDATE or RECURRENCE-ID means. Apps mix dates with times here. */
 export function instanceAt(time: FileTime, start: FileTime, zones: FileZones): WallTime {
-  const keepsClock = time.zoneId === null || (start.isDate && start.zoneId === null);
-  const wall = keepsClock ? time.wall : zones.convert(time, start.zoneId);
+  const isWholeDay = start.isDate && start.zoneId === null;
+  if (isWholeDay && time.zoneId === 'UTC') return timeOn(dayMeantBy(time.wall));
+  const wall = time.zoneId === null || isWholeDay ? time.wall : zones.convert(time, start.zoneId);
   return time.isDate || start.isDate ? timeOn(dayOf(wall), minuteOfDay(start.wall)) : wall;
 }
 
@@ -91,10 +98,12 @@ export function comingInstances(
   const coming = (times: WallTime[]) =>
     [...new Set(times)].filter((time) => isComing(time) && !barred.has(time)).sort((a, b) => a - b);
   const added = timesOf(item.component, 'RDATE').map((time) => instanceAt(time, start, zones));
+  // Ending a repeat before its start is how some apps delete all of it.
+  const hasStart = named.length === 0 || named.some(({ last }) => last >= start.wall);
   return {
     rule: rules[0],
     ruled: coming(named.flatMap(({ times }) => times)),
-    listed: coming([start.wall, ...added]),
+    listed: coming(hasStart ? [start.wall, ...added] : added),
     windowEnd,
     last: named.reduce((latest, { last }) => Math.max(latest, last), -Infinity),
   };

@@ -106,7 +106,8 @@ function endOf(component: Component, start: FileTime | undefined): FileTime | un
     component.kind === 'VTODO'
       ? timeOf(component, 'DUE')
       : orUndefined(() => timeOf(component, 'DTEND'));
-  const length = orUndefined(() => minutesIn(textOf(component, 'DURATION')));
+  const duration = textOf(component, 'DURATION');
+  const length = duration ? orUndefined(() => minutesIn(duration)) : undefined;
   return (
     end ?? (start && length !== undefined ? { ...start, wall: start.wall + length } : undefined)
   );

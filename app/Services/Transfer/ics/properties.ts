@@ -22,7 +22,8 @@ export interface FileTime {
   zoneId: string | null;
 }
 
-const LONGEST_LINE = 500_000;
+/** For all of an item's lines of one name: 40,000 excluded dates, say. */
+const LONGEST_PROPERTY = 1_000_000;
 const TEXT_PROPERTIES = ['UID', 'SUMMARY', 'DESCRIPTION', 'LOCATION', 'TZID'];
 
 /** The library wants keywords and the letters of a time in upper case, and no stray spaces. */
@@ -38,13 +39,16 @@ function tidied(line: string): string {
 }
 
 /** Throws if a line cannot be parsed. */
-export const propertiesOf = (component: Component, name: string): Property[] =>
-  (component.lines[name] ?? []).map((line) => {
-    const isText = TEXT_PROPERTIES.includes(name);
-    if (!isText && line.length > LONGEST_LINE) throw new LeftOut('tooComplex');
-    const tidy = isText ? line.slice(0, LONGEST_LINE) : tidied(line);
+export function propertiesOf(component: Component, name: string): Property[] {
+  const isText = TEXT_PROPERTIES.includes(name);
+  let length = 0;
+  return (component.lines[name] ?? []).map((line) => {
+    length += line.length;
+    if (!isText && length > LONGEST_PROPERTY) throw new LeftOut('tooComplex');
+    const tidy = isText ? line.slice(0, LONGEST_PROPERTY) : tidied(line);
     return ICAL.parse.property(tidy, ICAL.design.icalendar) as Property;
   });
+}
 
 /** Empty if it is missing. A line with broken parameters is read from its first colon. */
 export function textOf(component: Component, name: string): string {

@@ -1,6 +1,6 @@
 import { newDetails } from '@Constants/defaults';
 import type { TaskIndex } from '@Planner/tasks/TaskIndex';
-import { limitPassedBy, limitWords, TASK_LIMIT } from '@Services/Storage/capacity';
+import { limitPassedBy, limitWords, STATE_LIMIT, TASK_LIMIT } from '@Services/Storage/capacity';
 import type { OccurrenceState, Settings, Task } from '@Types/records';
 import type { Moment } from '@Types/time';
 
@@ -52,6 +52,12 @@ function latestOf(components: Component[], identifiedBy: string[]): Component[] 
 
 const isRepeating = ({ component: { lines } }: Item) =>
   Boolean(lines.RRULE ?? lines.RDATE ?? lines.EXDATE);
+
+/** Some apps leave out of a changed instance the words that did not change. */
+function withWordsOf({ lines }: Component, replacement: Component): Component {
+  const { SUMMARY, DESCRIPTION, LOCATION } = lines;
+  return { ...replacement, lines: { SUMMARY, DESCRIPTION, LOCATION, ...replacement.lines } };
+}
 
 function byUid(components: Component[]): Map<string, Component[]> {
   const groups = new Map<string, Component[]>();
@@ -110,7 +116,8 @@ export async function readCalendar(
         item.completedAt === null &&
         (isRepeating(item) || replacements.length > 0)
       ) {
-        addRepeat(item, item.start, replacements.map(read), { added, zones, budget });
+        const others = replacements.map((each) => read(withWordsOf(component, each)));
+        addRepeat(item, item.start, others, { added, zones, budget });
       } else added.addOnce(item);
     } catch (error) {
       const kind = error instanceof LeftOut ? error.kind : 'unreadable';
@@ -121,6 +128,9 @@ export async function readCalendar(
     added.states.forEach((state) => result.states.push(state));
     added.remarks.forEach((remark) => result.remarks.push(remark));
     if (result.tasks.length > TASK_LIMIT) throw overLimit(limitWords(TASK_LIMIT, 'tasks'));
+    if (result.states.length > STATE_LIMIT) {
+      throw overLimit(limitWords(STATE_LIMIT, 'changed instances'));
+    }
   }
 
   const groups = byUid(components);

@@ -72,7 +72,7 @@ function applyException(repeat: Repeat, task: Task, at: WallTime, other: Item | 
   const { title, notes, ...ringing } = other.details;
   const isDone = other.completedAt !== null;
   const isAlike =
-    (notes ?? task.notes) === task.notes &&
+    notes === task.notes &&
     isEqual(ringing, { anyTime: item.details.anyTime, earlyAlerts: item.details.earlyAlerts });
   const isOver = !other.isTodo && dueAt <= added.now.wall;
   if (!isInRange(dueAt) || !isInRange(at) || (!isDone && (!isOnRule || !isAlike || isOver))) {
@@ -80,10 +80,10 @@ function applyException(repeat: Repeat, task: Task, at: WallTime, other: Item | 
     return added.addOnce(other);
   }
   for (const kind of other.remarks) added.remark(other, kind);
-  const isRenamed = title !== task.title && other.component.lines.SUMMARY !== undefined;
+
   added.setState(task, at, {
     overrideAt: dueAt === at ? null : dueAt,
-    overrideTitle: isRenamed ? title : null,
+    overrideTitle: title === task.title ? null : title,
     ...(isDone && added.doneFields(other, dueAt)),
   });
 }
@@ -109,7 +109,7 @@ function addAsRule(repeat: Repeat): boolean {
 
   const task = added.add(item, schedule);
   const shifted = near.filter((at) => item.dueFor(at) !== at + shift && occursAt(task, at + shift));
-  repeat.budget.spend((near.length + 10 * shifted.length) * CONVERSION_STEPS);
+  repeat.budget.spend(near.length * CONVERSION_STEPS);
   for (const at of shifted) added.setState(task, at + shift, { overrideAt: item.dueFor(at) });
   const lastNear = near.at(-1) as WallTime;
   const goesOn = countBefore(task, Infinity) > countBefore(task, lastNear + shift + 1);
