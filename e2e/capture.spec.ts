@@ -137,6 +137,18 @@ test('a picked time takes a day that is typed after it', async ({ app }) => {
   await app.expectArmed(['2027-01-07T15:30']);
 });
 
+test('a date and a time can be typed key by key', async ({ app, page }) => {
+  await app.open();
+  await app.add('Gym mon wed fri', async () => {
+    await app.field('Time').focus();
+    await page.keyboard.press('Backspace');
+    await page.keyboard.type('0745');
+    await app.field('Date').focus();
+    await page.keyboard.type('02022027');
+  });
+  await app.expectArmed(['2027-02-03T07:45', '2027-02-05T07:45']);
+});
+
 test('words typed before midnight keep their day', async ({ app }) => {
   await app.open('2027-01-06T23:58');
   await app.tap('Add task');
@@ -243,6 +255,8 @@ test('limits and the end date are checked beside their fields', async ({ app, pa
   await app.save();
   await app.expectArmed(['2027-01-06T11:00']);
   await app.edit('👨‍👩‍👧');
+  await expect(app.text('<b>as typed</b>')).toBeVisible();
+  await app.tap('All future occurrences');
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('<b>as typed</b>');
 });
 

@@ -161,6 +161,7 @@ test('a start that the rule does not match is shown moved', async ({ app }) => {
   await app.open();
   await app.add('Book club first Monday of the month at 7pm', async () => {
     await app.field('Date').fill('2027-02-10');
+    await expect(app.field('Date')).toHaveValue('2027-03-01');
     await expect(app.text('Starts on Mon 1 Mar, the first day that fits the repeat')).toBeVisible();
   });
   await app.expectArmed(['2027-03-01T19:00', '2027-04-05T18:00']);

@@ -13,7 +13,8 @@ export function PickerTile(props: PickerTileProps) {
   const { mode, label, value, colour, onChange } = props;
   const theme = useTheme();
   const tints = useTints(colour);
-  /** Null unless focused. Half-typed text is held here, since it is not yet a time. */
+  const [isFocused, setFocused] = useState(false);
+  /** Null unless keys are being used. Half-typed text is held here, since it is not yet a time. */
   const [typed, setTyped] = useState<string | null>(null);
   const [date = '', time = ''] = wallText(value).split('T');
   const current = mode === 'date' ? date : time;
@@ -31,7 +32,7 @@ export function PickerTile(props: PickerTileProps) {
     outline: 'none',
     color: theme.text,
     background: theme.card,
-    opacity: typed === null ? 0 : 1,
+    opacity: isFocused ? 1 : 0,
     cursor: 'pointer',
   };
 
@@ -43,9 +44,16 @@ export function PickerTile(props: PickerTileProps) {
         aria-label={label}
         value={typed ?? current}
         style={style}
-        onClick={({ currentTarget }) => currentTarget.showPicker?.()}
-        onFocus={() => setTyped(current)}
-        onBlur={() => setTyped(null)}
+        onClick={({ currentTarget }) => {
+          setTyped(null);
+          currentTarget.showPicker?.();
+        }}
+        onKeyDown={({ currentTarget }) => setTyped(currentTarget.value)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          setTyped(null);
+        }}
         onChange={({ target }) => {
           if (typed !== null) setTyped(target.value);
           const picked = readWall(

@@ -1,10 +1,9 @@
 // What each of the editor's chips and pickers adds to the form's overrides.
 import type { Recurrence } from '@Types/recurrence';
-import type { Day, Instant, Moment, WallTime } from '@Types/time';
+import type { Day, Moment, WallTime } from '@Types/time';
 
-import type { TypedField, TypedValues } from '../quickEntry';
-import { dayOf, minuteOfDay, MS_PER_MINUTE, nextFullHour } from '../time';
-import { toInstant, toWall } from '../time/zone';
+import { timeAfter, type TypedField, type TypedValues } from '../quickEntry';
+import { dayOf, minuteOfDay, nextFullHour } from '../time';
 import { type FormInput, type ManualOverrides, ruleForDay } from './capture';
 
 /** The form, with the start that it shows and the rule of its whole series. */
@@ -30,16 +29,6 @@ export function pickTime(form: ShownForm, time: number, by: 'chip' | 'picker'): 
     keptDay: by === 'picker' && !hasTypedDay ? (overrides.keptDay ?? dayOf(startAt)) : undefined,
     replacedTime: overrides.replacedTime ?? (hasSeveral ? minuteOfDay(startAt) : undefined),
   };
-}
-
-/**
- * What the clock reads when those minutes have gone by. A task cannot name the second pass of a
- * doubled hour, and the first may be over already, so it gets the end of that hour.
- */
-function timeAfter(minutes: number, { instant, zone }: Moment): WallTime {
-  const then: Instant = instant + minutes * MS_PER_MINUTE;
-  const time = toWall(then, zone);
-  return then - toInstant(time, zone) < MS_PER_MINUTE ? time : nextFullHour(time);
 }
 
 export function pickSoon(form: ShownForm, minutes: number, now: Moment): ManualOverrides {
