@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { DEFAULT_SETTINGS, newDetails } from '@Constants/defaults';
 import { detailsFromForm, isOverruled, scheduleFromForm } from '@Planner/editing/capture';
 import {
@@ -8,10 +10,13 @@ import {
   pickTime,
   pickTyped,
 } from '@Planner/editing/picks';
+import { previewSave } from '@Planner/editing/preview';
 import { readQuickEntry } from '@Planner/quickEntry';
 import { nthTime, simpleSchedule } from '@Planner/recurrence';
+import { TaskIndex } from '@Planner/tasks/TaskIndex';
 import { readMinute, wallText } from '@Planner/time/text';
 
+import { SEED } from '../support/seed';
 import { day, moment, wall } from '../support/time';
 
 /** A Wednesday. */
@@ -198,4 +203,32 @@ test.each([
   [[], { date: 1 }, false],
 ])('words that gave %j, after %j by hand, are overruled: %s', (fields, overrides, expected) => {
   expect(isOverruled(fields, overrides)).toBe(expected);
+});
+
+test('after any words and picks, a new task is saved with the start and rule that the form shows', () => {
+  const ifRepeating = (fields) => (form) => (form.recurrence ? rule(fields)(form) : {});
+  const step = fc.constantFrom(
+    'Gym tomorrow',
+    'Gym mon wed fri at 7am',
+    'Pills at 8am and 8pm every day for 7 days',
+    'Rent on the last working day of every month',
+    'Birthday every year on 29 February',
+    'Stamps Friday any time',
+    ...['2027-01-06', '2027-01-31', '2027-02-28'].map(date),
+    ...['08:00', '20:00', '23:59'].flatMap((time) => [chip(time), picker(time)]),
+    ...['none', 'daily', 'weekly', 'monthly', 'yearly'].map(repeat),
+    ...[{ interval: 3 }, { times: [480, 840, 1200] }, { times: [60] }].map(ifRepeating),
+    ...[soon, anyTime(true), anyTime(false)],
+  );
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 7 }), (steps) => {
+      const { startAt, recurrence, anyTime: isAnyTime } = fill(steps);
+      const shown = { startAt, recurrence, anyTime: isAnyTime };
+      const draft = { ...task(NOW), title: 'Task', ...shown };
+      const { problems, change } = previewSave(new TaskIndex(), draft, null, moment(NOW));
+      expect(problems).toEqual({});
+      expect(change.tasks).toMatchObject([shown]);
+    }),
+    { seed: SEED, numRuns: 300 },
+  );
 });

@@ -1,6 +1,5 @@
+import { ChoiceRow } from '@Components/Pickers/ChoiceRow';
 import type { EditScope } from '@Planner/editing/taskCommands';
-
-import { ChoiceRow } from './ChoiceRow';
 
 const SCOPES = ['occurrence', 'future'] as const;
 const LABELS = { occurrence: 'This occurrence', future: 'All future occurrences' };

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { type Choice, ChoiceRow } from '@Components/Pickers/ChoiceRow';
 import { PickerTile } from '@Components/Pickers/PickerTile';
 import { AppText } from '@Components/ui/AppText';
 import { Icon } from '@Components/ui/Icon';
@@ -15,7 +16,6 @@ import { comingWeekday, dayOf, minuteOfDay } from '@Planner/time';
 import type { WallTime } from '@Types/time';
 
 import type { OnPick } from '../useTaskForm';
-import { type Choice, ChoiceRow } from './ChoiceRow';
 
 const SATURDAY = 6;
 const MONDAY = 1;

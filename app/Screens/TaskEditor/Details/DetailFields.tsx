@@ -3,6 +3,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FullScreenWarning } from '@Components/AlarmHealth/FullScreenWarning';
+import { earlyAlertWords } from '@Components/Alerts/alertWords';
+import { RingAgainRow } from '@Components/Alerts/RingAgainRow';
 import { SwatchGrid } from '@Components/Colours/SwatchGrid';
 import { useColourName } from '@Components/Colours/useColourName';
 import { AppText } from '@Components/ui/AppText';
@@ -13,17 +15,13 @@ import { LinkRow } from '@Components/ui/LinkRow';
 import { Notice } from '@Components/ui/Notice';
 import { Sheet } from '@Components/ui/Sheet';
 import { ToggleRow } from '@Components/ui/ToggleRow';
-import { NOTES_LIMIT, RING_AGAIN_LIMIT } from '@Constants/limits';
+import { NOTES_LIMIT } from '@Constants/limits';
 import { GAP } from '@Constants/theme';
-import type { ManualOverrides } from '@Planner/editing/capture';
-import { RING_AGAIN_CHOICES, type TaskDetails } from '@Types/records';
-import { capitalised } from '@Utils/text';
+import type { TaskDetails } from '@Types/records';
 
-import { ChoiceRow } from '../Components/ChoiceRow';
 import { LengthCounter } from '../Components/LengthCounter';
 import { useSheet } from '../useSheet';
 import type { OnPick } from '../useTaskForm';
-import { earlyAlertWords, lengthWords, ringAgainWords } from './alertWords';
 import { EarlyAlertsSheet } from './EarlyAlertsSheet';
 
 interface Props extends Omit<TaskDetails, 'title'> {
@@ -33,20 +31,16 @@ interface Props extends Omit<TaskDetails, 'title'> {
   onPick: OnPick;
 }
 
-const value = (text: string) => (
-  <AppText size="small" tone="muted">
-    {text}
-  </AppText>
-);
+const value = (text: string) => <AppText tone="muted">{text}</AppText>;
 
 /** Rows that show their value, and open a sheet to change it. */
 export const DetailFields = memo(function DetailFields(props: Props) {
   const { colour, anyTime, fullScreen, earlyAlerts, ringAgain, notes } = props;
   const { passedAlerts, notesProblem, onPick } = props;
   const nameOf = useColourName();
-  const sheet = useSheet<'colour' | 'earlyAlerts' | 'ringAgain'>();
-  function choose(picked: ManualOverrides) {
-    onPick(picked);
+  const sheet = useSheet<'colour' | 'earlyAlerts'>();
+  function chooseColour(chosen: string) {
+    onPick({ colour: chosen });
     sheet.close();
   }
 
@@ -84,11 +78,10 @@ export const DetailFields = memo(function DetailFields(props: Props) {
             }
             onPress={() => sheet.open('earlyAlerts')}
           />
-          <LinkRow
-            icon="refresh-outline"
-            label="Ring again"
-            value={value(ringAgain === null ? 'Off' : capitalised(ringAgainWords(ringAgain)))}
-            onPress={() => sheet.open('ringAgain')}
+          <RingAgainRow
+            value={ringAgain}
+            colour={colour}
+            onChange={(minutes) => onPick({ ringAgain: minutes })}
           />
         </>
       )}
@@ -107,7 +100,7 @@ export const DetailFields = memo(function DetailFields(props: Props) {
 
       {sheet.name === 'colour' && (
         <Sheet title="Colour" onClose={sheet.close}>
-          <SwatchGrid value={colour} onChange={(chosen) => choose({ colour: chosen })} />
+          <SwatchGrid value={colour} onChange={chooseColour} />
         </Sheet>
       )}
       {sheet.name === 'earlyAlerts' && (
@@ -117,21 +110,6 @@ export const DetailFields = memo(function DetailFields(props: Props) {
           onChange={(leads) => onPick({ earlyAlerts: leads })}
           onClose={sheet.close}
         />
-      )}
-      {sheet.name === 'ringAgain' && (
-        <Sheet title="Ring again" onClose={sheet.close}>
-          {value(`Until you answer, up to ${RING_AGAIN_LIMIT} times. Ring every:`)}
-          <ChoiceRow
-            name="How often"
-            colour={colour}
-            choices={[null, ...RING_AGAIN_CHOICES].map((minutes) => ({
-              label: minutes === null ? 'Off' : lengthWords(minutes),
-              selected: minutes === ringAgain,
-              onPress: () => choose({ ringAgain: minutes }),
-            }))}
-            columns={3}
-          />
-        </Sheet>
       )}
     </View>
   );

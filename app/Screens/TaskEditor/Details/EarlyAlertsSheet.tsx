@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { LEAD_UNITS, lengthWords } from '@Components/Alerts/alertWords';
+import { ChoiceRow } from '@Components/Pickers/ChoiceRow';
 import { AppText } from '@Components/ui/AppText';
 import { Button } from '@Components/ui/Button';
 import { layout } from '@Components/ui/layout';
@@ -12,10 +14,8 @@ import { sortedTimes } from '@Planner/editing/capture';
 import { MINUTES_PER_DAY } from '@Planner/time';
 import { capitalised } from '@Utils/text';
 
-import { ChoiceRow } from '../Components/ChoiceRow';
 import { NumberField } from '../Components/NumberField';
 import { Section, TextButton } from '../Components/Section';
-import { LEAD_UNITS, lengthWords } from './alertWords';
 
 const USUAL_LEADS = [5, 15, 30, 60, 120, ...[1, 2, 7].map((days) => days * MINUTES_PER_DAY)];
 const LARGEST_AMOUNT = 999;

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { ChoiceRow } from '@Components/Pickers/ChoiceRow';
 import { AppText } from '@Components/ui/AppText';
 import { Button } from '@Components/ui/Button';
 import { Card } from '@Components/ui/Card';
@@ -14,7 +15,6 @@ import { dayOf } from '@Planner/time';
 import { FREQUENCIES, type Frequency, type Recurrence } from '@Types/recurrence';
 import { capitalised } from '@Utils/text';
 
-import { ChoiceRow } from '../Components/ChoiceRow';
 import { NumberField } from '../Components/NumberField';
 import { DayFields } from './DayFields';
 import { EndFields } from './EndFields';

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ChoiceRow } from '@Components/Pickers/ChoiceRow';
 import { AppText } from '@Components/ui/AppText';
 import { layout } from '@Components/ui/layout';
 import { useFormats } from '@Hooks/useTheme';
@@ -9,7 +10,6 @@ import { type DayPattern, MONTH_EDGES, type MonthlyDay, WEEKS_OF_MONTH } from '@
 import type { Day } from '@Types/time';
 import { capitalised } from '@Utils/text';
 
-import { ChoiceRow } from '../Components/ChoiceRow';
 import { NumberField } from '../Components/NumberField';
 import { toggled, WeekdayBoxes } from './WeekdayBoxes';
 

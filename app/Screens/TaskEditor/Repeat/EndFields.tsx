@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ChoiceRow } from '@Components/Pickers/ChoiceRow';
 import { PickerTile } from '@Components/Pickers/PickerTile';
 import { AppText } from '@Components/ui/AppText';
 import { layout } from '@Components/ui/layout';
@@ -12,7 +13,6 @@ import { clampedDay, dayOf, dayOfMonth, monthOf, timeOn } from '@Planner/time';
 import type { Recurrence, RepeatEnd } from '@Types/recurrence';
 import type { Day } from '@Types/time';
 
-import { ChoiceRow } from '../Components/ChoiceRow';
 import { NumberField } from '../Components/NumberField';
 import { Section } from '../Components/Section';
 

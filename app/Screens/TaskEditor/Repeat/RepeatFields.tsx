@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChoiceRow } from '@Components/Pickers/ChoiceRow';
 import { Chip } from '@Components/ui/Chip';
 import { IconButton } from '@Components/ui/IconButton';
 import { layout } from '@Components/ui/layout';
@@ -12,7 +13,6 @@ import { FREQUENCIES, type Recurrence, type Schedule } from '@Types/recurrence';
 import type { WallTime } from '@Types/time';
 import { capitalised } from '@Utils/text';
 
-import { ChoiceRow } from '../Components/ChoiceRow';
 import { Section, TextButton } from '../Components/Section';
 import { useSheet } from '../useSheet';
 import type { OnPick } from '../useTaskForm';

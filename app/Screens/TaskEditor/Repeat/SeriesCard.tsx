@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { earlyAlertWords, ringAgainWords } from '@Components/Alerts/alertWords';
 import { AppText } from '@Components/ui/AppText';
 import { Card } from '@Components/ui/Card';
 import { Icon } from '@Components/ui/Icon';
@@ -11,7 +12,6 @@ import { seriesDraftOf } from '@Planner/editing/singleEdits';
 import { comingUp } from '@Planner/occurrences/open';
 
 import { TextButton } from '../Components/Section';
-import { earlyAlertWords, ringAgainWords } from '../Details/alertWords';
 import type { Edited } from '../useEdited';
 import { RuleSentence } from './RuleSentence';
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ChoiceRow } from '@Components/Pickers/ChoiceRow';
 import { PickerTile } from '@Components/Pickers/PickerTile';
 import { attempt } from '@Components/Toasts/toast';
 import { AppText } from '@Components/ui/AppText';
@@ -19,7 +20,6 @@ import { dayOf, timeOn } from '@Planner/time';
 import { planner } from '@Stores/planner';
 import type { Day } from '@Types/time';
 
-import { ChoiceRow } from '../Components/ChoiceRow';
 import type { Edited } from '../useEdited';
 
 const LENGTHS = [

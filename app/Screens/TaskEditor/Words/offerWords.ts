@@ -1,3 +1,4 @@
+import { earlyAlertWords } from '@Components/Alerts/alertWords';
 import type { Offer, TypedField } from '@Planner/quickEntry';
 import { repeatWords } from '@Planner/recurrence';
 import type { Formats } from '@Planner/text/formats';
@@ -5,8 +6,6 @@ import { nearDayWords } from '@Planner/text/wording';
 import { timeOn } from '@Planner/time';
 import type { Day } from '@Types/time';
 import { capitalised } from '@Utils/text';
-
-import { earlyAlertWords } from '../Details/alertWords';
 
 /** What an offer would set: "Tomorrow 10:00", or "Every year on 2 Jun". */
 export function offerWords(

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '@Components/ui/AppPressable';
-import { AppText } from '@Components/ui/AppText';
 import { PILL } from '@Constants/theme';
 import { useTheme, useTints } from '@Hooks/useTheme';
+
+import { AppPressable } from '../ui/AppPressable';
+import { AppText } from '../ui/AppText';
 
 export interface Choice {
   label: string;
@@ -14,7 +15,7 @@ export interface Choice {
 
 interface Props {
   name: string;
-  colour: string;
+  colour?: string;
   choices: Choice[];
   /** Sets them out in a grid, for more than fit on one line. */
   columns?: number;
