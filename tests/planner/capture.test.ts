@@ -16,7 +16,6 @@ import { nthTime, simpleSchedule } from '@Planner/recurrence';
 import { TaskIndex } from '@Planner/tasks/TaskIndex';
 import { readMinute, wallText } from '@Planner/time/text';
 
-import { SEED } from '../support/seed';
 import { day, moment, wall } from '../support/time';
 
 /** A Wednesday. */
@@ -229,6 +228,6 @@ test('after any words and picks, a new task is saved with the start and rule tha
       expect(problems).toEqual({});
       expect(change.tasks).toMatchObject([shown]);
     }),
-    { seed: SEED, numRuns: 300 },
+    { numRuns: 300 },
   );
 });
