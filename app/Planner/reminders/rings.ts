@@ -61,8 +61,8 @@ export function groupOf(ring: Ring, occurrences = [ring.occurrenceAt]): RingGrou
 }
 
 export const ringIn = (group: RingGroup, taskId: string, occurrenceAt: WallTime): Ring => ({
-  ...group.shared,
   taskId,
   occurrenceAt,
   dueAt: occurrenceAt + group.movedBy,
+  ...group.shared,
 });

@@ -32,7 +32,7 @@ export function alertOf({
   queuedAt,
   turnStartedAt,
 }: AlertRecord): Alert {
-  return { ...ring, takesScreen: queuedAt !== null, turnStartedAt, shownAt, againCount };
+  return { takesScreen: queuedAt !== null, turnStartedAt, shownAt, againCount, ...ring };
 }
 
 /** What is on show, what will ring again, and whose turn it is on the screen. */
