@@ -22,6 +22,7 @@ import { showSheet } from '../ui/Questions';
 import { Sheet } from '../ui/Sheet';
 import { LaterTimePicker } from './LaterTimePicker';
 
+const DETAIL_HEIGHT = 28;
 const MOVE_NAMES = { evening: 'This evening', tomorrow: 'Tomorrow', nextWeek: 'Next week' };
 
 /** Offers to snooze, move or skip the occurrence, with Undo. `onAnswered` follows a saved choice. */
@@ -110,11 +111,12 @@ function Choices({ occurrence, onAnswered, onClose }: ChoicesProps) {
           <Button
             label={dismissal === 'skip' ? 'Skip' : 'Clear'}
             kind="plain"
+            maxScale={1.4}
             onPress={() => choose(() => planner().dismiss(ref))}
             style={styles.half}
           />
         )}
-        <Button label="Cancel" kind="plain" onPress={onClose} style={styles.half} />
+        <Button label="Cancel" kind="plain" maxScale={1.4} onPress={onClose} style={styles.half} />
       </View>
     </>
   );
@@ -128,34 +130,41 @@ interface TileProps {
   onPress: () => void;
 }
 
+/** The detail lies over the button, so that it is no part of the button's name. */
 function Tile({ label, detail, colour, isNarrow, onPress }: TileProps) {
   const tints = useTints(colour);
   return (
-    <AppPressable
-      aria-label={label}
-      accessibilityHint={detail}
-      onPress={onPress}
+    <View
       style={[
         styles.tile,
         isNarrow ? styles.quarter : styles.half,
         { backgroundColor: tints.card },
       ]}
     >
-      <AppText strong centred maxScale={1.4}>
-        {label}
-      </AppText>
+      <AppPressable
+        accessibilityHint={detail}
+        onPress={onPress}
+        style={[styles.choice, detail !== undefined && styles.underDetail]}
+      >
+        <AppText strong centred maxScale={1.4}>
+          {label}
+        </AppText>
+      </AppPressable>
       {detail !== undefined && (
-        <AppText size="small" centred colour={tints.text} maxScale={1.4}>
+        <AppText size="small" centred colour={tints.text} maxScale={1.2} style={styles.detail}>
           {detail}
         </AppText>
       )}
-    </AppPressable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  tile: { minHeight: 60, padding: 4, borderRadius: RADIUS },
+  tile: { minHeight: 60, borderRadius: RADIUS },
+  choice: { flexGrow: 1, padding: 4 },
+  underDetail: { paddingTop: GAP, paddingBottom: DETAIL_HEIGHT, marginBottom: -DETAIL_HEIGHT },
+  detail: { minHeight: DETAIL_HEIGHT, paddingHorizontal: 4, pointerEvents: 'none' },
   quarter: { flexGrow: 1, minWidth: '22%' },
   half: { flexGrow: 1, flexBasis: '45%' },
 });

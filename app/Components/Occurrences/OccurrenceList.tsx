@@ -19,7 +19,7 @@ import { useContentPadding } from '../ui/Screen';
 import { deleteRow } from './deleting';
 import { openLater } from './LaterSheet';
 import { DoneFoldLine, ListHeading } from './ListHeading';
-import { isRow, keyOf, type ListItem, type Row, rowKey } from './listItems';
+import { isRow, type ListItem, newKeyExtractor, type Row, rowKey } from './listItems';
 import { OccurrenceRow, type RowActions } from './OccurrenceRow';
 import { ReorderingList } from './ReorderingList';
 import { SlidingRow, useRowSwipe } from './RowSwipe';
@@ -65,6 +65,9 @@ export function OccurrenceList(props: Props) {
   const padding = useContentPadding(props.under ?? 'tabs');
   const { gesture, touch, offset, swipedKey } = useRowSwipe(props.swipes ?? true);
   const onScreen = Math.max(Math.ceil((useWindowDimensions().height - top) / ROW_HEIGHT), 2);
+
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- each day starts its keys afresh
+  const keyOf = useMemo(() => newKeyExtractor(), [firstDay]);
 
   const actions = useMemo(
     (): RowActions => ({

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { usePlanner } from '@Hooks/usePlanner';
 import { useTheme } from '@Hooks/useTheme';
@@ -32,7 +32,7 @@ interface Props {
   isCopy?: boolean;
 }
 
-const HIDDEN = { opacity: 0 };
+const variants = StyleSheet.create({ inset: { marginLeft: 16 }, hidden: { opacity: 0 } });
 const DELETE = { name: 'delete', label: 'Delete' };
 const ACTIONS = { open: [{ name: 'later', label: 'Later' }, DELETE], done: [DELETE] };
 
@@ -61,7 +61,7 @@ function Card(props: Props) {
   return (
     <View
       testID={isCopy ? undefined : 'occurrence-row'}
-      style={isHidden ? [styles.card, HIDDEN] : styles.card}
+      style={[styles.card, row.isEarlier && variants.inset, isHidden && variants.hidden]}
       onStartShouldSetResponderCapture={() => {
         actions.touch(row);
         return false;
@@ -73,6 +73,7 @@ function Card(props: Props) {
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'later' ? actions.later(row) : actions.remove(row)
         }
+        identity={rowKey(row)}
         onPress={() => actions.open(row)}
         onLongPress={done ? undefined : () => actions.later(row)}
         style={styles.body}
@@ -99,7 +100,7 @@ function Card(props: Props) {
         aria-checked={done}
         aria-label={`${title}, ${time}`}
         // A ticked overdue row is on its way out, and a double tap must not bring it back.
-        identity={isOverdueRow ? `${rowKey(row)} ${done}` : undefined}
+        identity={`${rowKey(row)} ${isOverdueRow && done ? 'leaving' : 'tick'}`}
         onPress={() => actions.toggle(row)}
         style={styles.tick}
       >

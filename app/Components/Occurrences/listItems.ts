@@ -32,6 +32,8 @@ export interface Row extends Occurrence {
   /** It is in Today's Overdue section, which a tick or Clear takes it out of. */
   isOverdueRow?: boolean;
   earlier?: Earlier;
+  /** It is one of those that the row above stands for. */
+  isEarlier?: boolean;
   /** A line about its series, in place of the notes: "Every day". */
   remark?: string;
   /** Its time names its day, even under a heading that does. */
@@ -44,7 +46,21 @@ export const isRow = (item: ListItem): item is Row => 'task' in item;
 
 export const rowKey = (row: Occurrence): string => refKey(refOf(row));
 
-export function keyOf(item: ListItem): string {
+function nameOf(item: ListItem): string {
   if (isRow(item)) return rowKey(item);
   return 'heading' in item ? item.heading : `done in ${item.section}`;
+}
+
+/**
+ * Gives keys in order of first appearance. With a new one for each day, the day refills the rows
+ * that are already mounted, which takes under half the time of mounting its own.
+ */
+export function newKeyExtractor(): (item: ListItem) => string {
+  const keys = new Map<string, string>();
+  return (item) => {
+    const name = nameOf(item);
+    const key = keys.get(name) ?? String(keys.size);
+    keys.set(name, key);
+    return key;
+  };
 }

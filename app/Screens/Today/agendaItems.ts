@@ -29,7 +29,7 @@ function overdueItems(overdue: OverdueRow[], context: Context): ListItem[] {
     const others = isOpen ? earlierThan(taskIndex, latest, now) : [];
     return [
       { ...latest, isOverdueRow: true, earlier: { count, isOpen, onToggle } },
-      ...others.map((each) => ({ ...each, isOverdueRow: true })),
+      ...others.map((each) => ({ ...each, isOverdueRow: true, isEarlier: true })),
     ];
   });
   return [{ heading: 'Overdue', count: overdue.length, tone: 'danger', action }, ...rows];
