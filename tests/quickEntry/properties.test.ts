@@ -7,13 +7,14 @@ import {
   TIMES_PER_DAY_LIMIT,
 } from '@Constants/limits';
 import { FAMILIES } from '@Planner/quickEntry/findPhrases';
+import { scan } from '@Planner/quickEntry/scan';
 import { sourceOf } from '@Planner/quickEntry/source';
 import { nextTime } from '@Planner/recurrence';
 import { timeOn } from '@Planner/time';
 import { readDay, readWall, wallText } from '@Planner/time/text';
 
 import { LABELLED } from './labelled';
-import { read, valuesText } from './summary';
+import { momentAt, NOW, read, valuesText } from './summary';
 
 const RUNS = { numRuns: 400 };
 const wordsOf = (text) => text.match(/[\p{L}\p{N}]+/gu) ?? [];
@@ -108,14 +109,14 @@ test.each(['1', '1 ', ' ', '(', 'mon ', 'every ', 'in 1h ', '1/', '"', 'at 5 ', 
   },
 );
 
-test('a cue never hides a text from a rule that would match it', () => {
-  const isHeard = (text) => {
+test('a cue never hides a phrase from its rule', () => {
+  const { wall: now, day: today, instant, zone } = momentAt(NOW);
+  const reference = { now, today, baseDay: today, instant, zone, dateOrder: 'dmy' } as const;
+  const uncued = FAMILIES.map(({ rules }) => ({ cue: /^/, rules }));
+  const check = (text) => {
     const { folded } = sourceOf(text);
-    return FAMILIES.every(
-      ({ cue, rules }) =>
-        !cue || cue.test(folded) || rules.every(({ pattern }) => ` ${folded}`.search(pattern) < 0),
-    );
+    expect(scan(folded, FAMILIES, reference)).toEqual(scan(folded, uncued, reference));
   };
-  expect(LABELLED.filter(({ text }) => !isHeard(text))).toEqual([]);
-  fc.assert(fc.property(anyText, isHeard), RUNS);
+  LABELLED.forEach(({ text }) => check(text));
+  fc.assert(fc.property(anyText, check), RUNS);
 });

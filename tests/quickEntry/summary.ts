@@ -1,6 +1,7 @@
 import { readQuickEntry } from '@Planner/quickEntry';
-import { dayOf, MS_PER_MINUTE } from '@Planner/time';
+import { dayOf } from '@Planner/time';
 import { dayText, minuteText, readDay, readWall } from '@Planner/time/text';
+import { toInstant } from '@Planner/time/zone';
 
 const UTC = { id: 'UTC', offsetAt: () => 0 };
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
@@ -9,11 +10,17 @@ const MARKS = { unread: '?', rival: '?', unsupported: '!', suggestion: '+' };
 /** A Wednesday. */
 export const NOW = '2027-01-06T10:20';
 
-export function read(text, { now = NOW, selected = '', ...options } = {}) {
-  const wall = readWall(now);
-  const typedAt = { wall, day: dayOf(wall), instant: wall * MS_PER_MINUTE, zone: UTC };
-  return readQuickEntry(text, { typedAt, selectedDay: readDay(selected), ...options });
+export function momentAt(time, zone = UTC) {
+  const wall = readWall(time);
+  return { wall, day: dayOf(wall), instant: toInstant(wall, zone), zone };
 }
+
+export const read = (text, { now = NOW, selected = '', zone = UTC, ...options } = {}) =>
+  readQuickEntry(text, {
+    typedAt: momentAt(now, zone),
+    selectedDay: readDay(selected),
+    ...options,
+  });
 
 function patternText({ frequency, interval, weekdays, on, date }) {
   const days =

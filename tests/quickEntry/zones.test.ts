@@ -3,14 +3,10 @@ import { join } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import { readQuickEntry } from '@Planner/quickEntry';
-import { dayOf } from '@Planner/time';
 import { zoneNamed } from '@Planner/time/namedZone';
-import { readWall } from '@Planner/time/text';
-import { toInstant } from '@Planner/time/zone';
 
 import { LABELLED } from './labelled';
-import { summaryOf, valuesText } from './summary';
+import { read, summaryOf, valuesText } from './summary';
 
 /** Each zone with a time inside its spring gap, or a plain one where clocks never change. */
 const ZONES = [
@@ -49,8 +45,5 @@ test.each([
   ['Feed in 8 hours', '2027-10-30T22:00', '2027-10-31 05:00'],
   ['Feed in 45 min', '2027-10-31T01:30', '2027-10-31 02:00'],
 ])('in London, "%s" typed at %s is %s', (text, now, expected) => {
-  const zone = zoneNamed('Europe/London');
-  const wall = readWall(now);
-  const typedAt = { wall, day: dayOf(wall), instant: toInstant(wall, zone), zone };
-  expect(valuesText(readQuickEntry(text, { typedAt }))).toBe(expected);
+  expect(valuesText(read(text, { now, zone: zoneNamed('Europe/London') }))).toBe(expected);
 });

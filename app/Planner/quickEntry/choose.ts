@@ -1,7 +1,7 @@
 import { continues, hasOwnPreposition } from './context';
 import { clash, hasOnly, meaningOf, namesDay, namesTime, overlap, repeats } from './meaning';
 import { REMIND_ME } from './phrases/earlyAlerts';
-import { inTextOrder, textBefore } from './source';
+import { inTextOrder, textAfter, textBefore } from './source';
 import type { Meaning, Phrase, Span } from './types';
 import { anyOf, ASKS_TO_SCHEDULE, UNTIL } from './words';
 
@@ -21,6 +21,7 @@ export interface Choice {
 const SUBJECT_WORD = new RegExp(
   `(?:^| )(?:(for|to|about|of|after)|${anyOf('from re since than between dated not or')}|${UNTIL}) (?:(?:an?|the|my|our) )?$|^plan $`,
 );
+const OPENS_RANGE = new RegExp(`^ (?:to|${UNTIL}) `);
 const ALERT_LEAD_IN = new RegExp(
   `(?:^|[ ,(])((?:${REMIND_ME}|(?:(?:and|so|but) )?(?:(?:need to|must) )?(?:leave(?: home| work| the house)?|arrive|set off|(?:be|get) there))(?: for)? )$`,
 );
@@ -57,6 +58,8 @@ function isSubject(run: Run, folded: string, asks: boolean): boolean {
   if (hasOwnPreposition(run, folded) || describes(run) || repeats(run.means)) return false;
   const [word, mayBeWhen] = SUBJECT_WORD.exec(textBefore(folded, run)) ?? [];
   if (!word || run.means.alerts || run.means.until) return false;
+  // "From 3 August to the 10th"
+  if (word.includes('from') && OPENS_RANGE.test(textAfter(folded, run))) return false;
   if (mayBeWhen && run.means.times) return false;
   return !(asks && mayBeWhen && mayBeWhen !== 'after');
 }

@@ -1,6 +1,7 @@
 import { SWATCHES } from '@Constants/swatches';
 
-import type { Phrase } from './types';
+import { matchesIn } from './source';
+import type { Phrase, Source } from './types';
 
 const TAG = /(?:^|[ ,(])#/g;
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
@@ -10,8 +11,11 @@ const spellingsOf = (name: string): string[] =>
   [' ', '-', ''].map((gap) => name.trim().toLowerCase().split(/\s+/).join(gap));
 
 /** The first `#school` or `#red`. A name that the person gave wins over a swatch's own. */
-export function findColour(typed: string, colourNames: Readonly<Record<string, string>>): Phrase[] {
-  if (!typed.includes('#')) return [];
+export function findColour(
+  { typed, folded }: Source,
+  colourNames: Readonly<Record<string, string>>,
+): Phrase[] {
+  if (!folded.includes('#')) return [];
   const names = [
     ...Object.entries(colourNames),
     ...SWATCHES.map(({ colour, name }) => [colour, name] as const),
@@ -21,7 +25,7 @@ export function findColour(typed: string, colourNames: Readonly<Record<string, s
     .filter(({ spelling }) => spelling)
     .sort((a, b) => b.spelling.length - a.spelling.length);
 
-  for (const { 0: mark, index } of typed.matchAll(TAG)) {
+  for (const { 0: mark, index } of matchesIn(folded, TAG)) {
     const from = index + mark.length;
     const named = names.find(({ spelling }) => {
       const end = from + spelling.length;

@@ -10,7 +10,7 @@ const NEXT_VERB = new RegExp(`^ ${TASK_VERB}(?![\\w'-])`);
 const OWN_PREPOSITION = /^(?:(?:at|on|by|in|for|every|each|before)\b|@)/;
 const DETERMINER = /(?:^| )(?:the|my|our|your|their|some) $/;
 const ARTICLE = /(?:^| )an? $/;
-const OWNING = /(?:'s|(?:today|row|tonight)s)$/;
+const OWNING = /(?:'s|(?:today|row|tonight|next (?:week|month|\w+day))s)$/;
 /** After these, "tomorrow's viewing" is the event itself, where "print tomorrow's tickets" is not. */
 const INTRODUCES_EVENT = new RegExp(
   `(?:^|(?:^| )${anyOf('about of for attend add book schedule set up create forget have got remember need want')} )(?:(?:an?|the|my|our) )?$`,
@@ -86,8 +86,8 @@ function describesNoun(phrase: Phrase, closed: boolean, folded: string): boolean
   const before = textBefore(folded, phrase);
   const words = folded.slice(phrase.start, phrase.end);
   if (phrase.means.alerts || phrase.means.every) return false;
-  if (OWNING.test(words)) return !closed;
   if (hasOwnPreposition(phrase, folded)) return false;
+  if (OWNING.test(words)) return !closed;
   if (DETERMINER.test(before)) return true;
   const mayDescribe = /\d/.test(words) || phrase.needs !== 'nothing';
   return !closed && (ARTICLE.test(before) || (mayDescribe && PREVIOUS_VERB.test(before)));
@@ -154,7 +154,8 @@ export function inContext(candidates: readonly Phrase[], source: Source) {
 
   // In "about tomorrow's viewing at 10am" or "Friday dentist 3pm", the time alone would be wrong.
   const hasTime = believed.some(({ means }) => means.times);
-  const isWanted = believed.length > 0 || ASKS_TO_SCHEDULE.test(folded);
+  const asks = ASKS_TO_SCHEDULE.test(folded);
+  const isWanted = asks || believed.length > 0;
   const isEvent = (phrase: Phrase) =>
     isWanted &&
     INTRODUCES_EVENT.test(textBefore(folded, phrase)) &&
@@ -165,7 +166,11 @@ export function inContext(candidates: readonly Phrase[], source: Source) {
   const beforeNoun = standing.filter((phrase) => !isBelieved.has(phrase));
   const events = [
     ...describing.filter((phrase) => isPlain(phrase) && isEvent(phrase)),
-    ...beforeNoun.filter((phrase) => isPlain(phrase) && (hasTime || isEvent(phrase))),
+    ...beforeNoun.filter(
+      (phrase) =>
+        isPlain(phrase) &&
+        (hasTime || isEvent(phrase) || (asks && phrase.means.day?.kind === 'ofYear')),
+    ),
   ].map((phrase) => ({ ...phrase, describes: true }));
 
   return { believed: [...believed, ...events].sort(inTextOrder), names };

@@ -63,12 +63,13 @@ function nearestTo({ withinDay, alerts }: Meaning): Meaning[] {
 function aboutRefused({ start, end, means }: Phrase, read: Meaning): Question {
   if (!means.until || repeats(read))
     return { start, end, kind: 'unsupported', readings: nearestTo(means) };
-  // "For 7 days" with no repeat.
+  // "For 7 days" with no repeat may only be how long the thing lasts.
+  const isLength = means.until.kind === 'after' || means.until.kind === 'count';
   const readings = [every('daily'), ...(read.day?.kind === 'weekday' ? [every('weekly')] : [])];
   return {
     start,
     end,
-    kind: namesTime(read) ? 'unread' : 'suggestion',
+    kind: isLength && !namesTime(read) ? 'suggestion' : 'unread',
     readings: readings.map((repeat) => ({ ...means, ...repeat })),
   };
 }

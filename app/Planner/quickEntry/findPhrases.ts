@@ -5,28 +5,26 @@ import { CALENDAR_DATES } from './phrases/calendarDates';
 import { CLOCK_TIMES } from './phrases/clockTimes';
 import { EARLY_ALERTS } from './phrases/earlyAlerts';
 import { FROM_NOW } from './phrases/fromNow';
-import { NEAR_DAYS, NEAR_WEEKS } from './phrases/nearDays';
+import { NEAR_DAYS } from './phrases/nearDays';
 import { PARTS_OF_DAY } from './phrases/partsOfDay';
 import { PARTS_OF_MONTH } from './phrases/partsOfMonth';
-import { REPEAT_ENDS, REPEATS } from './phrases/repeats';
+import { REPEATS } from './phrases/repeats';
 import { WEEKDAY_SETS } from './phrases/weekdaySets';
 import { scan } from './scan';
 import type { Phrase, Reference } from './types';
 
 /** When two rules match the same words, the earlier family wins. */
 export const FAMILIES = [
-  REPEAT_ENDS,
-  PARTS_OF_MONTH,
   REPEATS,
+  PARTS_OF_MONTH,
   CALENDAR_DATES,
   NEAR_DAYS,
-  NEAR_WEEKS,
   WEEKDAY_SETS,
   FROM_NOW,
   EARLY_ALERTS,
   CLOCK_TIMES,
   PARTS_OF_DAY,
-];
+].flat();
 
 /** Everything in the text that could say when, in order, and the names that only look as if they do. */
 export function findPhrases(folded: string, reference: Reference) {

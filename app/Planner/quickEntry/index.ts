@@ -44,7 +44,7 @@ export function readQuickEntry(text: string, options: ReadOptions): TypedEntry {
   const { colourNames = {}, keptInTitle = [], accepted: acceptedIds = [] } = options;
   const reference = referenceOf(options);
   const whole = sourceOf(text);
-  const colour = findColour(whole.typed, colourNames);
+  const colour = findColour(whole, colourNames);
   const source = { typed: whole.typed, folded: masked(whole.folded, colour) };
   const { typed, folded } = source;
 

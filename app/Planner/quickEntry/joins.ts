@@ -87,6 +87,14 @@ function alertWithTime(phrase: Phrase, next: Phrase): Phrase | null {
   return { ...phrase, end: next.end, means: { alerts: [{ ...timed, times }] } };
 }
 
+/** "Except 6 March" and "8 March" */
+function withMoreExcepted(phrase: Phrase, next: Phrase, folded: string): Phrase | null {
+  const isListed = next.means.day && LIST_GAP.test(folded.slice(phrase.end, next.start));
+  return isListed && folded.startsWith('except', phrase.start) && phrase.doubt
+    ? { ...phrase, end: next.end }
+    : null;
+}
+
 /** A day named twice: "tomorrow (Thursday)", "15 Jan, Friday". */
 function withSameDay(
   phrase: Phrase,
@@ -123,5 +131,6 @@ export const joinedNeighbours = (
     (phrase, next) =>
       withPart(phrase, next, folded) ??
       alertWithTime(phrase, next) ??
+      withMoreExcepted(phrase, next, folded) ??
       withSameDay(phrase, next, folded, reference),
   );

@@ -9,12 +9,14 @@ import { textBefore } from './source';
 import type { NamedDay, Phrase, Reference } from './types';
 import { BY, EVERY, TODAY, TOMORROW, UNTIL } from './words';
 
-const ENDING = `${UNTIL}|up (?:to|until)|end(?:s|ing)(?: on)?`;
+const ENDING = `${UNTIL}|up (?:to|until)|end(?:s|ing)(?: on)?|(?<=(?:from|starting) [\\w ]{3,20} )to`;
 const STARTING = '(?:starting|beginning)(?: on| from)?|from';
 const DAY_LEAD_IN = new RegExp(
   `(?:^|[ ,(])((${ENDING})|(${STARTING})|(${EVERY})|(except(?: on| for)?)|${BY}|before|on|at|due) $`,
 );
-const TIME_LEAD_IN = new RegExp(`(?:^| )(from|starting(?: at| from)?|for|before|(${UNTIL})) $`);
+const TIME_LEAD_IN = new RegExp(
+  `(?:^| )(from|starting(?: at| from)?|for|before|after|(${UNTIL}|(?:and )?ending)) $`,
+);
 const SHIFT = new RegExp(`(?:^| )((?:in )?(${LENGTH_OR_ONE}) (?:(before)|after|from) )$`);
 const TAKES_NO_ON = new RegExp(
   `^(?:${TODAY}|${TOMORROW}|(?:to|2)ni|this |in |later |(?:the )?day after)`,
@@ -82,7 +84,8 @@ function timeWithLeadIn(phrase: Phrase, folded: string, hasRepeat: boolean): Phr
   const [lastTime] = phrase.means.times ?? [];
   if (until) return hasRepeat ? { ...span, means: { lastTime }, needs: 'closed' } : phrase;
   if (lead === 'from') return { ...phrase, ...span, needs: hasRepeat ? 'closed' : 'neighbour' };
-  return { ...phrase, ...span, needs: phrase.needs === 'nothing' ? 'nothing' : 'closed' };
+  const isPlain = phrase.needs === 'nothing' || /noon|mid/.test(folded.slice(span.start, span.end));
+  return { ...phrase, ...span, needs: isPlain ? 'nothing' : 'closed' };
 }
 
 export function withLeadIns(
@@ -97,7 +100,8 @@ export function withLeadIns(
     const reached = all[all.length - 1]?.end ?? 0;
     let led = phrase;
     if (day && hasOnly(phrase.means, 'day', 'parts')) {
-      const moved = phrase.doubt ? null : shifted(phrase, day, folded, reference);
+      // "Every 6 months from 1 March" is no day 6 months after it.
+      const moved = phrase.doubt || hasRepeat ? null : shifted(phrase, day, folded, reference);
       // The length was found too, as an early alert or as counted from now.
       while (moved && moved.start < (all[all.length - 1]?.end ?? 0)) all.pop();
       if (moved) {

@@ -1,4 +1,5 @@
 import type { Length } from './entry';
+import { matchesIn } from './source';
 import { NUMBER_WORD, numberNamed } from './words';
 
 const UNIT =
@@ -16,7 +17,7 @@ export const LENGTH_OR_ONE = `(?:${LENGTH}|(?:the )?(?:day|week))`;
 
 const MOST_MONTHS = 12 * 50;
 
-export function amountNamed(words: string): number {
+function amountNamed(words: string): number {
   if (words.includes('half')) return 0.5;
   if (words.includes('quarter')) return 0.25;
   if (words.includes('couple')) return 2;
@@ -36,8 +37,7 @@ function sizeOf(unit: string): [keyof Length, number] {
 export function lengthNamed(named: string): Length | null {
   const words = named.replace(/^(?:the )?(?=day|week)/, 'a ');
   const length = { months: 0, days: 0, minutes: Number(/\d+$/.exec(words)?.[0] ?? 0) };
-  TERMS.lastIndex = 0;
-  for (let term = TERMS.exec(words); term; term = TERMS.exec(words)) {
+  for (const term of matchesIn(words, TERMS)) {
     const [, amount, halfBefore, unit, digits, letter, halfAfter] = term;
     const [field, size] = sizeOf(unit ?? letter ?? '');
     length[field] +=

@@ -6,12 +6,12 @@ import { Chrono, configuration } from 'chrono-node/en';
 import { clampedDay, dayOfMonth, monthIn, monthOf, MS_PER_MINUTE, yearOf } from '../time';
 import { fixed } from './days';
 import type { DateOrder } from './entry';
+import { LOOSE_REPEAT, LOOSE_WORDS, type LooseWords, MONTH_STEM } from './looseWords';
 import { namesDay, namesTime, repeats } from './meaning';
 import { afterLength } from './phrases/fromNow';
-import { masked, textAfter, textBefore } from './source';
+import { masked, matchesIn, textAfter, textBefore } from './source';
 import { respelt } from './spelling';
 import type { Meaning, Reference, Span } from './types';
-import { NUMBER_WORD, NUMBERED } from './words';
 
 export interface Suspect extends Span {
   /** What chrono-node made of it. */
@@ -26,81 +26,16 @@ const CHRONO: Record<DateOrder, Chrono> = { dmy: chronoFor(true), mdy: chronoFor
 
 /** Most titles hold none of these, and chrono-node could find nothing worth a notice in them. */
 const MAY_SAY_WHEN =
-  /\d|day|morrow|tmr|night|noon|week|month|year|hour|min|\b(?:mon|tue|wed|thu|fri|sat|sun|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
+  /\d|(?<!birth|holi)day|morrow|tmr|night|noon|week|month|year|hour|\bmin(?:ute)?s?\b|\b(?:mon|tue|wed|thu|fri|sat|sun|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
 /** Plainly a day or a time, whatever else the text says. */
 const PLAIN =
   /(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tomorrow|tonight|\d ?[ap]\.?m\b|\d:[0-5][05]\b|\d\d:\d\d|\b(?:in|next|within) .*(?:min|hour|day|week|month)|\d\/\d+\/\d|later$/;
-const MONTH_STEM = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
-const MONTH_NAME = `${MONTH_STEM}(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?`;
+const ASKS_FOR_ALARM = /\b(?:alarm|alert|calendar|event|notif|remind|schedul|flag|let me know)/;
 const NAMED_DATE = new RegExp(
   `(?:st|nd|rd|th) (?:of )?${MONTH_STEM}|${MONTH_STEM}\\w* (?:the )?\\w+(?:st|nd|rd|th)\\b`,
 );
 const NOT_WHEN =
-  /^(?:for |now$|(?:last|past) )|ago$|yesterday|before$|earlier$|second|^an? [a-z]+$|^the |^\d+[a-z]$|^(?!next)\w+ (?:min|hour|day|week|month|year)\w*$/;
-
-type Kind = 'day' | 'time' | 'repeat' | 'detailOfRepeat';
-
-const COUNT = '(?:1[0-2]|[1-9]|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)';
-const BEFORE_HOUR = new RegExp(`^(?:(?:@|around|by|for) ?)?(?=\\d|${COUNT})`);
-const ENDS = '(?= ?(?:$|[,.!*]))';
-const loose = (pattern: string) =>
-  new RegExp(`(?<![\\w'$_#/:.-])(?:${pattern})(?![\\w'%/-]|[:.]\\d)`, 'g');
-
-/** [words, what they would give, whether they are worth a notice when nothing else was read] */
-const LOOSE: [RegExp, Kind, boolean][] = [
-  [
-    loose(
-      '(?:every|each) (?:\\w+ ){0,2}?(?:\\w*day|week|month|year|hour|min|night|morning|evening)\\w*',
-    ),
-    'repeat',
-    true,
-  ],
-  [
-    loose(
-      '(?:bi-?)?(?:dai|night|week|fortnight|month|quarter|year|hour|annual)ly|annual|every ?day|all days|weekdays?|weekends|repeat(?:s|ing|ed)?|recurr(?:ing|ent)|every \\w+',
-    ),
-    'repeat',
-    false,
-  ],
-  [loose('(?:mon|tues|wednes|thurs|fri|satur|sun)days'), 'repeat', true],
-  [
-    loose(
-      `(?:in|of|during|until|till) (?:${MONTH_NAME}|week \\d+|the (?:holidays|summer|winter))|(?:except|apart from|excluding|but not) \\w+|\\w+(?:st|nd|rd|th)(?= (?:to|and) )`,
-    ),
-    'detailOfRepeat',
-    false,
-  ],
-  [loose(`${MONTH_NAME} (?:the )?${NUMBER_WORD}`), 'day', true],
-  [loose(`(?<!'s )(?:the )?\\d\\d?(?:st|nd|rd|th)${ENDS}`), 'day', true],
-  [
-    loose(
-      `(?:on|by|next|this|in) ${MONTH_NAME}|(?:on|by|next|this) (?:the )?(?:\\w+(?:st|nd|rd|th)${ENDS}|\\d\\d?|easter|pay ?day|thanksgiving|term)|\\d\\d?(?:st|nd|rd|th)|(?:the )?weekend|christmas(?: day| eve)?`,
-    ),
-    'day',
-    false,
-  ],
-  [
-    loose(
-      `(?:0\\d|1[3-9]|2[0-3])[.h][0-5]\\d${ENDS}|(?:from|between) ${COUNT} (?:to|and|till) ${COUNT}${ENDS}|(?:in|for) the (?:morning|afternoon|evening)${ENDS}|${COUNT} (?:\\w+ )?(?:o'? ?clock|[ap]m)|(?:at|@) ?\\d+(?::\\d+| ?[ap]m)`,
-    ),
-    'time',
-    true,
-  ],
-  [
-    loose(
-      `(?:at|@|around|by|for) ?(?:${COUNT}|\\d{3,4}|\\d\\d?\\.\\d\\d)(?! (?:min|hour|day|week|month|year|people))|(?<=\\* )${COUNT}|(?<!${NUMBERED} )${COUNT}(?:\\.[0-5][05])?(?= \\*)`,
-    ),
-    'time',
-    false,
-  ],
-  [
-    loose(
-      `(?:morning|afternoon|evening|night)s?${ENDS}|dawn|dusk|twilight|sun(?:rise|set)|(?<=\\* )(?:after|before) \\w+`,
-    ),
-    'time',
-    false,
-  ],
-];
+  /^(?:for |now$|(?:last|past) )|ago$|yesterday|before$|earlier$|second|^an? [a-z]+$|^the |^\d+(?:[a-z]|-\d+)$|^(?!next)\w+ (?:min|hour|day|week|month|year)\w*$/;
 
 /** chrono-node counts in the engine's zone, so it is given noon and only wall-clock fields are used. */
 function noonOf({ today }: Reference): Date {
@@ -130,7 +65,7 @@ function guessOf({ start, refDate }: ParsedResult, reference: Reference): Meanin
 
 /**
  * Finds words that look like a day, a time or a repeat. Faint ones, such as "sat" or a bare number,
- * count only when something was read and they would give what it lacks.
+ * count only when something was read or an alarm asked for, and they would give what is lacking.
  *
  * @param unread The folded text, with everything that is accounted for masked.
  */
@@ -141,10 +76,13 @@ export function findSuspects(unread: string, read: Meaning, reference: Reference
     repeat: repeats(read),
     detailOfRepeat: !repeats(read),
   };
-  const lacks = (kind: Kind) => (has.day || has.time || has.repeat) && !has[kind];
+  const asks = ASKS_FOR_ALARM.test(unread);
+  const expectsWhen = has.day || has.time || has.repeat || !!read.alerts || asks;
+  const lacks = (kind: LooseWords['gives']) =>
+    kind === 'earlyAlert' ? asks : expectsWhen && !has[kind];
   const suspects: Suspect[] = [];
 
-  for (const { 0: word, index: start } of unread.matchAll(/[a-z]{4,}/g)) {
+  for (const { 0: word, index: start } of matchesIn(unread, /[a-z]{4,}/g)) {
     const right = respelt(
       word,
       /\d/.test(unread.slice(Math.max(0, start - 4), start + word.length + 2)),
@@ -163,14 +101,14 @@ export function findSuspects(unread: string, read: Meaning, reference: Reference
     });
   }
 
-  const addLoose = ([pattern, kind, isPlain]: (typeof LOOSE)[number]) => {
-    if (!isPlain && !lacks(kind)) return;
-    for (const { 0: words, index: start } of masked(unread, suspects).matchAll(pattern)) {
-      const rewritten = kind === 'time' ? words.replace(BEFORE_HOUR, 'at ') : words;
-      suspects.push({ start, end: start + words.length, rewritten });
+  const addLoose = ({ pattern, gives, isPlain, rewrite }: LooseWords) => {
+    if (!isPlain && !lacks(gives)) return;
+    for (const { 0: words, index: start } of matchesIn(masked(unread, suspects), pattern)) {
+      suspects.push({ start, end: start + words.length, rewritten: rewrite?.(words) ?? words });
     }
   };
-  LOOSE.slice(0, 1).forEach(addLoose);
+  // First, or chrono-node would take the Monday of "every third Monday" for one day.
+  addLoose(LOOSE_REPEAT);
 
   const rest = masked(unread, suspects);
   if (MAY_SAY_WHEN.test(rest)) {
@@ -187,6 +125,6 @@ export function findSuspects(unread: string, read: Meaning, reference: Reference
       }
     }
   }
-  LOOSE.slice(1).forEach(addLoose);
+  LOOSE_WORDS.forEach(addLoose);
   return suspects;
 }

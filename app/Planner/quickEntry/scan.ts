@@ -1,7 +1,7 @@
 import type { Finding, Meaning, NamedDay, Needs, Phrase, Reference } from './types';
 
 export interface Rule {
-  pattern: RegExp;
+  pattern(): RegExp;
   /** Null when the words turn out not to be a phrase of this kind. */
   read(match: RegExpExecArray, reference: Reference): Finding | null;
 }
@@ -11,14 +11,18 @@ export interface Rule {
 const WORD_START = '[ ,;:(\\[!?~*](?<!\\d[,:;])';
 const WORD_END = "(?![\\w%/@=]|['.-]\\w|[:;,]\\d)";
 
-export const rule = (pattern: string, read: Rule['read']): Rule => ({
-  pattern: new RegExp(`${WORD_START}(?:${pattern})${WORD_END}`, 'g'),
-  read,
-});
+/** The pattern is compiled when it is first needed, so that the app starts no slower for it. */
+export function rule(words: string, read: Rule['read']): Rule {
+  let compiled: RegExp | undefined;
+  return {
+    pattern: () => (compiled ??= new RegExp(`${WORD_START}(?:${words})${WORD_END}`, 'g')),
+    read,
+  };
+}
 
 /** Rules that are only tried on a text that holds the cue, which most texts do not. */
 export interface Family {
-  cue?: RegExp;
+  cue: RegExp;
   rules: readonly Rule[];
 }
 
@@ -43,13 +47,14 @@ export function scan(folded: string, families: readonly Family[], reference: Ref
   const padded = ` ${folded}`;
   const all: Phrase[] = [];
   for (const { cue, rules } of families) {
-    if (cue && !cue.test(folded)) continue;
-    for (const { pattern, read } of rules) {
+    if (!cue.test(folded)) continue;
+    for (const { pattern: compile, read } of rules) {
+      const pattern = compile();
       pattern.lastIndex = 0;
       for (let match = pattern.exec(padded); match; match = pattern.exec(padded)) {
         match[0] = match[0].slice(1);
         const finding = read(match, reference);
-        if (finding) all.push({ ...finding, start: match.index, end: pattern.lastIndex - 1 });
+        if (finding) all.push({ start: match.index, end: pattern.lastIndex - 1, ...finding });
         else pattern.lastIndex = match.index + 1;
       }
     }

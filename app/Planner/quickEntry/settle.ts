@@ -22,9 +22,14 @@ function leadOf(
   { now, today, baseDay }: Reference,
 ): number {
   if (typeof alert === 'number') return alert;
+  // "The night before" cannot be counted from a task that has no day or time yet.
+  if (day === null && time === null) return 0;
   const dueDay = day ?? (time !== null && timeOn(baseDay, time) <= now ? baseDay + 1 : baseDay);
   const due = time === null ? nextFullHour(now) : timeOn(dueDay, time);
-  const ownDay = (alert.day && firstFitting(alert.day, today)) ?? dueDay - (alert.daysBefore ?? 0);
+  // "Thursday" or "the 10th" is the last one before the due day.
+  const earliest = Math.max(today, dueDay - (alert.day?.kind === 'weekday' ? 6 : 30));
+  const ownDay =
+    (alert.day && firstFitting(alert.day, earliest)) ?? dueDay - (alert.daysBefore ?? 0);
   const { minutes, isEitherHalf } = timesOf(alert, () => '');
   const lead = due - timeOn(ownDay, minutes[0] ?? DEFAULT_MINUTE);
   // A bare hour on the day itself is the last one before the due time.

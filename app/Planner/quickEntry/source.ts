@@ -30,6 +30,13 @@ export const textBefore = (text: string, { start }: Span): string =>
 
 export const textAfter = (text: string, { end }: Span): string => text.slice(end, end + REACH);
 
+/** As `matchAll`, which would copy the pattern on every call. */
+export function matchesIn(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}
+
 export const overlaps = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
 
 export const inTextOrder = (a: Span, b: Span): number => a.start - b.start;

@@ -21,8 +21,12 @@ function isSlipOf(word: string, name: string): boolean {
 
 /** The day or month that the word is a misspelling of. Beside a number, a rough likeness will do. */
 export function respelt(word: string, isBesideNumber: boolean): string | undefined {
-  if (NAMES.includes(word.replace(/s$/, '')) || REAL_WORDS.test(word)) return undefined;
   const startsAlike = (name: string) =>
     isBesideNumber && name.startsWith(word.slice(0, 4)) && Math.abs(name.length - word.length) < 2;
-  return NAMES.find((name) => word[0] === name[0] && (isSlipOf(word, name) || startsAlike(name)));
+  const like = NAMES.find(
+    (name) => word[0] === name[0] && (isSlipOf(word, name) || startsAlike(name)),
+  );
+  return like && (NAMES.includes(word.replace(/s$/, '')) || REAL_WORDS.test(word))
+    ? undefined
+    : like;
 }

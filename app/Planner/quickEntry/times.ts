@@ -1,8 +1,9 @@
 // Settles the times of day. Minutes count from the named day's start, so the small hours of its
 // night are more than a day's.
 import { TIMES_PER_DAY_LIMIT } from '@Constants/limits';
+import type { WallTime } from '@Types/time';
 
-import { MINUTES_PER_DAY } from '../time';
+import { minuteOfDay, MINUTES_PER_DAY } from '../time';
 import { namesDay, repeats } from './meaning';
 import type { DayPart, Meaning, NamedTime } from './types';
 
@@ -21,7 +22,7 @@ const occasion = (opening: string, closing: string): RegExp =>
 
 const MORNING_TITLE = occasion('morning', 'morning|breakfast|wake(?: me)?(?: up)?|get(?: me)? up');
 const EVENING_TITLE = occasion(
-  'evening|night(?= (?:shift|feed|out|meds|pills|tablets|walk|routine))',
+  'evening|dinner|supper|night(?= (?:shift|feed|out|meds|pills|tablets|walk|routine))',
   'tonight|night|evening|dinner|supper|bedtime|(?:^|to |before )bed',
 );
 
@@ -39,6 +40,12 @@ function bareHour(hour: number, part: PartName | undefined): number {
   if (hour === 12 || part === 'morning' || (part === 'midday' && hour === 11)) return hour;
   return part || hour <= LAST_AFTERNOON_HOUR ? hour + 12 : hour;
 }
+
+export const statedTime = (time: WallTime): NamedTime => ({
+  hour: Math.floor(minuteOfDay(time) / 60),
+  minute: time % 60,
+  form: 'stated',
+});
 
 export interface Times {
   minutes: number[];

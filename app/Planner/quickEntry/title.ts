@@ -1,4 +1,4 @@
-import { masked, textBefore } from './source';
+import { masked, matchesIn, textBefore } from './source';
 import type { Phrase, Span } from './types';
 
 // These look at the text with the phrases masked, which may stand anywhere among the words.
@@ -16,7 +16,7 @@ const WORDS = /[\w']+(?:,? [\w']+)*/g;
 export function requestWords(folded: string, phrases: readonly Span[]): Span[] {
   const rest = masked(folded, phrases);
   const [opening = ''] = OPENING_REQUEST.exec(rest) ?? [];
-  const spans = [...opening.matchAll(WORDS)].map(({ 0: words, index }) => ({
+  const spans = matchesIn(opening, WORDS).map(({ 0: words, index }) => ({
     start: index,
     end: index + words.length,
   }));

@@ -16,7 +16,7 @@ export const MONTH = `(?:${anyOf(`january february march april may june july aug
 
 export const TODAY = anyOf('today 2day tdy tday');
 export const TOMORROW = anyOf(
-  'tomm?[oa]rr?ow tomm?orr?o tomoz tomo tmrw? tmw tmro tomrw tmrow tomrorow 2morrow 2moro',
+  'tomm?[oa]rr?ow tomm?orr?o tomoz tomo tmrw? tmw tmro tomrw tmrow tomrorow 2morrow 2moro 2moz',
 );
 
 const SMALL_NUMBERS = `one two three four five six seven eight nine ten eleven twelve thirteen
@@ -48,6 +48,13 @@ export const ORDINAL = `(?:${ORDINAL_DIGITS}|${ORDINAL_WORD})`;
 /** Nouns that a number names: "room 12". */
 export const NUMBERED = anyOf('chapter room flat unit level part page week year number');
 
+// Quick tests that most texts fail, which spare them the long patterns.
+export const WEEKDAY_CUE =
+  /\b(?:(?:mon|tues?|weds?|thur?s?|fri|sat|sun)s?\b|(?!to|every)\w{3,7}day)/;
+export const MONTH_CUE = /(?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)/;
+export const ORDINAL_CUE =
+  /(?:\d(?:st|nd|rd|th)|first|second|third|[rfxnhl]th\b|[ie]eth\b|veth|last|final)/;
+
 export const EVERY = '(?:(?:repeat(?:s|ing)?|recurring) )?(?:eve?ry|each)';
 export const WORKDAY = '(?:week ?day|work(?:ing)? ?day|business day|school day)';
 export const UNTIL = "(?:until+|'?till?|through|thru)";
@@ -63,7 +70,7 @@ export const JOINING_WORD = anyOf(`about after and at because before but by for 
 /** The text asks for something to be scheduled, so a day after "for" is when, not what. */
 export const ASKS_TO_SCHEDULE = new RegExp(
   `\\b${anyOf(`add(?:ed)? book(?:ed)?(?!\\sclub) put set (?:re)?schedul(?:e|ed) remind\\w* alarms? alert notif\\w+
-  nudge calendar appointment appt arranged? due mark create reserve[d]? planned forget remember pencil\\w* meeting\\swith`)}\\b`,
+  nudge calendar appointment appt arranged? due mark create reserve[d]? planned wake\\w* events? forget remember pencil\\w* meeting\\swith`)}\\b`,
 );
 
 /** Verbs that tasks begin with, less those that are as often nouns ("Friday run"). */

@@ -9,10 +9,12 @@ import { type Family, found, rule, unclearDay } from '../scan';
 import type { Finding, NamedDay, Needs, Reference } from '../types';
 import {
   MONTH,
+  MONTH_CUE,
   NUMBER_WORD,
   NUMBERED,
   numberNamed,
   ORDINAL,
+  ORDINAL_CUE,
   ORDINAL_DIGITS,
   ORDINAL_WORD,
   WEEKDAY,
@@ -186,18 +188,9 @@ const severalDates = rule(
   },
 );
 
-export const CALENDAR_DATES: Family = {
-  cue: new RegExp(
-    `\\d(?:[-/.]|,? (?:at )?)\\d|${ORDINAL}|${MONTH}|month|(?:day|on|tue|wed|thu|fri|sat|sun|the) \\d`,
-  ),
-  rules: [
-    dayThenMonth,
-    monthThenDay,
-    yearFirst,
-    inDigits,
-    dayOfAnyMonth,
-    dayOfNextMonth,
-    bareDate,
-    severalDates,
-  ],
-};
+export const CALENDAR_DATES: Family[] = [
+  { cue: MONTH_CUE, rules: [dayThenMonth, monthThenDay, severalDates] },
+  { cue: /\d[-/.]\d/, rules: [yearFirst, inDigits] },
+  { cue: new RegExp(`${ORDINAL_CUE.source}|month`), rules: [dayOfAnyMonth, dayOfNextMonth] },
+  { cue: /(?:day|on|tues?|weds?|thur?s?|fri|sat|sun|the)\.? \d\d?(?:[ ,.]|$)/, rules: [bareDate] },
+];

@@ -78,7 +78,7 @@ const hourAndMinute = rule(
       !hour.startsWith('0') && (at ? !mark && MEASURING.test(input) : MONEY.test(input));
     if (mayBeAmount || (!mark && minute % 5 !== 0)) return null;
     if (at) return foundTime(time, PRICING.test(input) ? 'preceded' : 'closedOrPreceded');
-    if (!mark || minute % 5 !== 0) return foundTime(time, 'preceded');
+    if ((!mark && !hour.startsWith('0')) || minute % 5 !== 0) return foundTime(time, 'preceded');
     return foundTime(time, time?.form === 'stated' ? 'closed' : 'neighbour');
   },
 );
@@ -111,7 +111,7 @@ const pastOrTo = rule(
 );
 
 const inWords = rule(
-  `${AT}(${HOUR_WORD})[ -](?:(?:hundred )?(?:and )?(?:oh? |(?=ten|eleven|twe|\\w+(?:teen|ty)))(${NUMBER_WORD})|hundred)(?: (${HALF_DAY}))?${END}`,
+  `${AT}(${HOUR_WORD}|(?:thir|four|fif|six|seven|eigh|nine)teen)[ -](?:(?:hundred )?(?:and )?(?:oh? |(?=ten|eleven|twe|\\w+(?:teen|ty)))(${NUMBER_WORD})|hundred)(?: (${HALF_DAY}))?${END}`,
   ([, at, hour = '', minute = '0', halfDay]) =>
     foundTime(
       timeNamed(hour, numberNamed(minute), halfDay),
@@ -155,18 +155,18 @@ const range = rule(
   },
 );
 
-export const CLOCK_TIMES: Family = {
-  cue: new RegExp(`\\d|\\b${HOUR_WORD}|noon|mid`),
-  rules: [
-    range,
-    withHalfDay,
-    withColon,
-    oClock,
-    hourAlone,
-    hourAndMinute,
-    withHours,
-    pastOrTo,
-    inWords,
-    noonOrMidnight,
-  ],
-};
+export const CLOCK_TIMES: Family[] = [
+  { cue: /-|\b(?:to|until+|till?|through|thru|and) (?:\d|[otfsen])/, rules: [range] },
+  { cue: /[ap]\.?m|\d ?[ap]\b/, rules: [withHalfDay] },
+  { cue: /:/, rules: [withColon] },
+  { cue: /clock|ish/, rules: [oClock] },
+  { cue: new RegExp(`(?:^|\\W)${HOUR}(?:\\W|ish|$)`), rules: [hourAlone] },
+  { cue: /\d[. ]?\d\d/, rules: [hourAndMinute] },
+  { cue: /\d ?h/, rules: [withHours] },
+  {
+    cue: /half|quarter|(?:\d|[a-z][enoxrty]|mins?|minutes) (?:past|after|to|till?) /,
+    rules: [pastOrTo],
+  },
+  { cue: new RegExp(`(?:${HOUR_WORD}|teen)[ -]`), rules: [inWords] },
+  { cue: /noon|mid/, rules: [noonOrMidnight] },
+];

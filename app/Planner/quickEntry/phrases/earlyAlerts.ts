@@ -41,7 +41,10 @@ const partBefore = rule(
     found({ alerts: [{ daysBefore: before ? 1 : 0, parts: [partNamed(part)] }] }, 'closed'),
 );
 
-export const EARLY_ALERTS: Family = {
-  cue: /before|earl|prior|advance|ahead|warning|notice|reminder|the \w+ of/,
-  rules: [lengthBefore, partBefore],
-};
+export const EARLY_ALERTS: Family[] = [
+  {
+    cue: /before|earl|prior|advance|ahead|warning|notice|s reminder|(?:min|minute|h|hr|hour|day|week|\d\w) reminder/,
+    rules: [lengthBefore],
+  },
+  { cue: /(?:ing|noon|night) (?:before|of)/, rules: [partBefore] },
+];

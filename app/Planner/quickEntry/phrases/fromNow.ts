@@ -2,12 +2,13 @@ import type { Recurrence } from '@Types/recurrence';
 import type { Moment, WallTime } from '@Types/time';
 
 import { nthTime } from '../../recurrence';
-import { comingWeekday, dayOf, minuteOfDay, MS_PER_MINUTE, nextFullHour, timeOn } from '../../time';
+import { comingWeekday, dayOf, MS_PER_MINUTE, nextFullHour, timeOn } from '../../time';
 import { toInstant, toWall } from '../../time/zone';
 import { dayAfter, fixed, inWeekOf, WORKDAYS } from '../days';
 import type { Length } from '../entry';
-import { amountNamed, LENGTH, lengthNamed } from '../lengths';
+import { LENGTH, lengthNamed } from '../lengths';
 import { type Family, found, rule, unclearDay } from '../scan';
+import { statedTime } from '../times';
 import type { Finding, Meaning, Needs, Reference } from '../types';
 import { NUMBER, numberNamed, TODAY, TOMORROW, WEEKDAY, weekdayNamed } from '../words';
 
@@ -30,7 +31,7 @@ export function afterLength(length: Length, reference: Reference): Meaning {
   const then = timeAfter(length.minutes, reference) + timeOn(days);
   return {
     day: fixed(dayOf(then)),
-    times: [{ hour: 0, minute: minuteOfDay(then), form: 'stated' }],
+    times: [statedTime(then)],
   };
 }
 
@@ -77,13 +78,15 @@ const inRoughly = rule(
   },
 );
 
-const WEEKS = `(a|${NUMBER}) weeks?`;
+const WEEKS = `((?:a|${NUMBER}) weeks?|(?:a )?fortnight)(?:'? time)?`;
+
+const daysIn = (weeks: string): number => lengthNamed(weeks.replace(/^f/, 'a f'))?.days ?? 0;
 
 // "a week on Saturday", "in 2 weeks on Friday"
 const weeksFromDay = rule(
   `(in )?${WEEKS}(?: (from|on))? (?:${TODAY}|(${TOMORROW})|(${WEEKDAY}))`,
   ([, within, count = '', link, tomorrow, name], { today }) => {
-    const days = amountNamed(count) * 7;
+    const days = daysIn(count);
     if (!name) return found({ day: fixed(today + (tomorrow ? 1 : 0) + days) });
     const weekday = weekdayNamed(name);
     const isInThatWeek = within && link !== 'from';
@@ -95,12 +98,15 @@ const weeksFromDay = rule(
 );
 
 const dayInWeeks = rule(
-  `(${WEEKDAY}),? (?:in ${WEEKS}(?:'? time| from now)?|${WEEKS} from (?:now|today))`,
+  `(${WEEKDAY}),? (?:in ${WEEKS}(?: from now)?|${WEEKS} from (?:now|today))`,
   ([, name = '', within, count = within ?? ''], { today }) =>
-    found({ day: fixed(inWeekOf(today + amountNamed(count) * 7, weekdayNamed(name))) }),
+    found({ day: fixed(inWeekOf(today + daysIn(count), weekdayNamed(name))) }),
 );
 
-export const FROM_NOW: Family = {
-  cue: /(?:min|h(?:ou)?r|day|week|wk|night|mo|mth|y(?:ea)?r|\d ?[mhdw])/,
-  rules: [inLength, lengthFromNow, inWorkdays, inRoughly, weeksFromDay, dayInWeeks],
-};
+export const FROM_NOW: Family[] = [
+  { cue: /\b(?:in|after|within) /, rules: [inLength] },
+  { cue: /from now| time|\+|(?:alarm|reminder|timer) for|later/, rules: [lengthFromNow] },
+  { cue: /(?:working|business|work) day/, rules: [inWorkdays] },
+  { cue: /in (?:a few|several|\d+(?:-| to | or ))/, rules: [inRoughly] },
+  { cue: /week|fortnight/, rules: [weeksFromDay, dayInWeeks] },
+];

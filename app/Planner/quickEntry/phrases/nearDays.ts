@@ -2,7 +2,7 @@ import { comingWeekday, weekdayOf } from '../../time';
 import { dayAfter, fixed, FRIDAY, inWeekOf, SATURDAY, SUNDAY } from '../days';
 import { type Family, found, rule, unclearDay } from '../scan';
 import type { NamedDay } from '../types';
-import { anyOf, FULL_WEEKDAY, TODAY, TOMORROW, WEEKDAY, weekdayNamed } from '../words';
+import { anyOf, FULL_WEEKDAY, TODAY, TOMORROW, WEEKDAY, WEEKDAY_CUE, weekdayNamed } from '../words';
 
 const NEXT = '(?:(?:the )?(?:next|nxt)|the following)';
 const OWNING = "(?:'s)?";
@@ -46,7 +46,7 @@ const dayOfThisWeek = rule(
   },
 );
 
-const nextWeekOrMonth = rule(`${NEXT} (?:(week|wk)|month)${OWNING}`, ([, week], { today }) => {
+const nextWeekOrMonth = rule(`${NEXT} (?:(week|wk)|month)(?:'?s)?`, ([, week], { today }) => {
   const day = week ? today + 7 : dayAfter(today, { months: 1, days: 0 });
   return found({ day: fixed(day) }, 'closedOrPreceded');
 });
@@ -115,11 +115,14 @@ const nameWithDay = rule(
   () => found({}),
 );
 
-export const NEAR_DAYS: Family = {
-  rules: [todayOrTomorrow, comingDay, pastDay, holiday, nameWithDay],
-};
-
-export const NEAR_WEEKS: Family = {
-  cue: /week|wk|next|nxt|following|eow/,
-  rules: [dayOfNextWeek, dayOfThisWeek, nextWeekOrMonth, weekend, endOfWeek, weekLater, vagueDay],
-};
+export const NEAR_DAYS: Family[] = [
+  { cue: /to[dm]|t[dm]|2[dm]/, rules: [todayOrTomorrow] },
+  { cue: WEEKDAY_CUE, rules: [comingDay] },
+  { cue: /yesterday|last /, rules: [pastDay] },
+  { cue: /mas|boxing|year|nye|valentine|halloween/, rules: [holiday] },
+  { cue: /day|sun|sat|wed|noon|1\D+1|for [12]|24\/7/, rules: [nameWithDay] },
+  {
+    cue: /week|wk|next|nxt|following|eow/,
+    rules: [dayOfNextWeek, dayOfThisWeek, nextWeekOrMonth, weekend, endOfWeek, weekLater, vagueDay],
+  },
+];

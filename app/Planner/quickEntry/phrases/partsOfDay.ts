@@ -1,5 +1,6 @@
 import { fixed } from '../days';
 import { type Family, found, rule } from '../scan';
+import { statedTime } from '../times';
 import type { DayPart } from '../types';
 import { BY } from '../words';
 
@@ -30,7 +31,7 @@ const partOfToday = rule(
 );
 
 const partOfDay = rule(
-  `(?:in the |at |first thing (?:in the )?)(${DAY_PART})|(first thing|lunch ?time)|(?:early |late )?(${DAY_PART}|morn|eve|nite|arvo|am|pm)`,
+  `(?:in the |during (?:the )?|(?<=(?:alarm|reminder|event|meeting)s? )for (?:the )?|at |first thing (?:in the )?)(${DAY_PART})|(first thing|lunch ?time)|(?:early |late )?(${DAY_PART}|morn|eve|nite|arvo|am|pm)`,
   ([, led, plain, bare]) =>
     found({ parts: [partNamed(led ?? plain ?? bare ?? '')] }, bare ? 'preceded' : 'closed'),
 );
@@ -43,12 +44,18 @@ export const ROUTINE =
 
 const routine = rule(ROUTINE, ([words]) => found({ parts: [partNamed(words)] }, 'closed'));
 
+const thisTime = rule('(?:at )?(?:this|the same|same) time', (_, { now }) =>
+  found({ times: [statedTime(now)] }, 'neighbour'),
+);
+
 const anyTime = rule(
   '(?:at )?(?:(any ?time)|some ?time|some point)(?: (?:of|in|during) (?:the )?day)?|whenever|all[ -]day|no (?:set )?time',
   ([, plain]) => found({ anyTime: true }, plain ? 'closed' : 'neighbour'),
 );
 
-export const PARTS_OF_DAY: Family = {
-  cue: /morn|noon|eve|night|nite|lunch|arvo|thing|time|point|after|before|break|dinner|supper|tea|all.day| of |\b(?:[ap]m|eod|cob)\b/,
-  rules: [partOfToday, partOfDay, routine, anyTime],
-};
+export const PARTS_OF_DAY: Family[] = [
+  { cue: /ni(?:ght|te)|this /, rules: [partOfToday] },
+  { cue: /morn|noon|eve(?!ry)|night|nite|time|arvo|thing|\b[ap]m\b/, rules: [partOfDay] },
+  { cue: /after|before|at [bldst]|thing|(?:end|close) of|eod|cob/, rules: [routine] },
+  { cue: /time|point|whenever|all.day/, rules: [thisTime, anyTime] },
+];

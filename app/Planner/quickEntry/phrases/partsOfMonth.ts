@@ -11,9 +11,11 @@ import {
   AND,
   EVERY,
   MONTH,
+  MONTH_CUE,
   NUMBER,
   numberNamed,
   ORDINAL,
+  ORDINAL_CUE,
   UNTIL,
   WEEKDAY,
   weekdayNamed,
@@ -143,7 +145,12 @@ const wholeMonth = rule(
   },
 );
 
-export const PARTS_OF_MONTH: Family = {
-  cue: new RegExp(`${WHICH}|${MONTH}|month|eom|year|quarterly`),
-  rules: [severalDaysOfMonth, nthDay, dateOfEveryMonth, dateOfRepeat, partOfMonth, wholeMonth],
-};
+export const PARTS_OF_MONTH: Family[] = [
+  { cue: ORDINAL_CUE, rules: [severalDaysOfMonth, nthDay] },
+  { cue: /month|quarterly/, rules: [dateOfEveryMonth, dateOfRepeat] },
+  {
+    cue: /(?:end|day|start|beginning|middle|week) of |mid|early|late|month.end|eom/,
+    rules: [partOfMonth],
+  },
+  { cue: new RegExp(`${MONTH_CUE.source}|next year`), rules: [wholeMonth] },
+];

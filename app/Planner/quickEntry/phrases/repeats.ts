@@ -11,6 +11,7 @@ import {
   anyOf,
   ASKS_TO_SCHEDULE,
   EVERY,
+  FULL_WEEKDAY,
   MONTH,
   NUMBER,
   numberNamed,
@@ -57,7 +58,7 @@ const everyPeriod = rule(
 const ADVERB = 'daily|everyday|nightly|weekly|fortnightly|monthly|quarterly|yearly|annual(?:ly)?';
 
 const adverb = rule(
-  `(repeat(?:s|ing|ed)? |recurring |once |on an? (?=\\w+ basis))?(?:(bi|semi|half)[ -]?)?(${ADVERB}|(hourly))(?: basis)?(?=( (?:reminder|alarm|alert|event|meeting|appointment|call))?)`,
+  `(repeat(?:s|ing|ed)? |recurring |once |on an? (?=\\w+ basis))?(?:(bi|semi|half)[ -]?)?(${ADVERB}|(hourly))(?: basis)?(?=( (?:reminder|alarm|alert|event|meeting|appointment|call|stand-?up|class))?)`,
   ({ input, 1: lead, 2: prefix, 3: word = '', 4: hourly, 5: noun }) => {
     // "Weekly review" is a name, and "set a weekly reminder" a request.
     const isPlain =
@@ -131,37 +132,27 @@ const unsupportedPeriod = rule(
   () => unsupported('closed'),
 );
 
-export const REPEATS: Family = {
-  cue: /eve?ry|each|ly\b|annual|once|ice |times|\d ?x|alternate|(?:ing|noon|night|day)s/,
-  rules: [
-    everyPeriod,
-    adverb,
-    partsOfDays,
-    everyAtTime,
-    everyStep,
-    timesPerPeriod,
-    unsupportedPeriod,
-  ],
-};
-
-const forLength = rule(`(?:for|over) (?:the next |up to )?(${LENGTH})`, ([, words = '']) => {
-  const length = lengthNamed(words);
-  return length?.minutes === 0 ? found({ until: { kind: 'after', length } }, 'closed') : null;
-});
+const forLength = rule(
+  `(?:for|over) (?:(?:the next |up to )?(${LENGTH})|(?<=(?:eve?ry|each|ly) .{0,30})the next (week|month|year))`,
+  ([, counted, one, words = counted ?? `a ${one}`]) => {
+    const length = lengthNamed(words);
+    return length?.minutes === 0 ? found({ until: { kind: 'after', length } }, 'closed') : null;
+  },
+);
 
 const forCount = rule(
   `(?:for |up to )?(?:${TIMES}|(${NUMBER}) (?:occurrences|sessions|doses|lessons)|x ?(\\d+))(?: only| in (?:all|total))?`,
   ([, twice, thrice, times, named, after]) => {
     const count = countNamed(twice, thrice, times ?? named ?? after);
     return count > 0 && count < 1000
-      ? found({ until: { kind: 'count', count } }, 'preceded')
+      ? found({ until: { kind: 'count', count } }, 'neighbour')
       : null;
   },
 );
 
 // "every day next week", "every Monday in March"
 const withinPeriod = rule(
-  `(?<=(?:${EVERY} (?:day|weekday|${DAY_PART}|${WEEKDAY})|daily|days)(?: (?:at )?\\d[\\d:.]{0,4} ?(?:[ap]m)?)? )` +
+  `(?<=(?:${EVERY} (?:day|weekday|${DAY_PART}|${WEEKDAY})|daily|everyday|weekdays|${FULL_WEEKDAY}s)(?: (?:at )?\\d[\\d:.]{0,4} ?(?:[ap]m)?)? )` +
     `(?:(?:for )?(this|next|the rest of the) (week|month)|(?:in|of|during|throughout) (${MONTH}))`,
   ([, which, period, name], { today }) => {
     const ahead = which === 'next' ? 1 : 0;
@@ -175,8 +166,20 @@ const withinPeriod = rule(
   },
 );
 
-/** These are only read with a repeat. */
-export const REPEAT_ENDS: Family = {
-  cue: /for |over |ice|times|x ?\d|\d ?x|ences|ions|doses|lessons|eve?ry|each|daily|days/,
-  rules: [forLength, forCount, withinPeriod],
-};
+export const REPEATS: Family[] = [
+  { cue: /for |over /, rules: [forLength] },
+  {
+    cue: /ice|times|x(?:\b|\d)|ences|sessions|doses|lessons|days|nights/,
+    rules: [forCount, timesPerPeriod],
+  },
+  {
+    cue: /(?:this|next|rest of the) (?:week|month)|(?:in|of|during|throughout) [adfjmnos]/,
+    rules: [withinPeriod],
+  },
+  {
+    cue: /eve?ry|each|once|alternate/,
+    rules: [everyPeriod, everyAtTime, everyStep, unsupportedPeriod],
+  },
+  { cue: /ly\b|everyday|annual/, rules: [adverb] },
+  { cue: /(?:ing|noon|night)s/, rules: [partsOfDays] },
+];

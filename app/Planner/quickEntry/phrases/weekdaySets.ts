@@ -1,6 +1,7 @@
 import { ALL_WEEK, WEEKEND, WORKDAYS } from '../days';
 import { every } from '../meaning';
 import { type Family, found, rule, unclearDay } from '../scan';
+import { matchesIn } from '../source';
 import type { Meaning } from '../types';
 import {
   AND,
@@ -9,6 +10,7 @@ import {
   NUMBER,
   numberNamed,
   WEEKDAY,
+  WEEKDAY_CUE,
   weekdayNamed,
   WORKDAY,
 } from '../words';
@@ -21,7 +23,7 @@ const LIST = `${ITEM}(?:(?:${AND}|-| )(?:on |${EVERY} )?${ITEM}){0,6}`;
 const ITEMS = new RegExp(`(${GROUP}|m-f)|(m/?w/?f)|(${WEEKDAY})s?(?:${TO}(${WEEKDAY}))?`, 'g');
 
 function weekdaysNamed(list: string): number[] {
-  const named = [...list.matchAll(ITEMS)].flatMap(([, group, mwf, first = '', last]) => {
+  const named = matchesIn(list, ITEMS).flatMap(([, group, mwf, first = '', last]) => {
     if (group) return group.startsWith('weekend') ? WEEKEND : WORKDAYS;
     if (mwf) return [1, 3, 5];
     const from = weekdayNamed(first);
@@ -61,7 +63,11 @@ const bareWeekdays = rule(
     if (PLURAL.test(words))
       return found(means, on || weekdays.length > 1 ? 'closedOrPreceded' : 'closed');
     if (weekdays.length < 2 || /^(?:week|work|school|bus)\w* ?\w*$|'s/.test(list)) return null;
-    if (!TWO_IN_FULL.test(list) || weekdays.length === 5 || NAMES_REPEAT.test(input)) {
+    if (
+      !TWO_IN_FULL.test(list) ||
+      (weekdays.length === 5 && !input.includes('from')) ||
+      NAMES_REPEAT.test(input)
+    ) {
       return found(means, weekdays.length > 2 ? 'notDescribing' : 'closed');
     }
     // "Monday and Tuesday" may be this week's only.
@@ -71,11 +77,11 @@ const bareWeekdays = rule(
 );
 
 const nextFew = rule(
-  `(?:for )?(?:the )?next (${NUMBER}) (${FULL_WEEKDAY}|${WORKDAY})s`,
-  ([, count = '', list = '']) =>
+  `(?:for )?(this ${WEEKDAY} and )?(?:the )?next (${NUMBER}) (${FULL_WEEKDAY}|${WORKDAY})s`,
+  ([, andThis, count = '', list = '']) =>
     found({
       weekdays: weekdaysNamed(list),
-      until: { kind: 'count', count: numberNamed(count) || 1 },
+      until: { kind: 'count', count: Math.max(1, numberNamed(count) + (andThis ? 1 : 0)) },
     }),
 );
 
@@ -84,7 +90,14 @@ const except = rule(
   ([, list = '']) => found({ exceptWeekdays: weekdaysNamed(list) }, 'closed'),
 );
 
-export const WEEKDAY_SETS: Family = {
-  cue: new RegExp(`\\b${WEEKDAY}|${GROUP}|m-f|m/?w/?f`),
-  rules: [everyWeekday, bareWeekdays, nextFew, except],
-};
+export const WEEKDAY_SETS: Family[] = [
+  { cue: /eve?ry|each|alternat/, rules: [everyWeekday] },
+  {
+    cue: new RegExp(
+      `${WEEKDAY_CUE.source}.+${WEEKDAY_CUE.source}|(?:day|end|night|ing|noon|time)s|week|school|work|business|m-f|m/?w/?f`,
+    ),
+    rules: [bareWeekdays],
+  },
+  { cue: /next /, rules: [nextFew] },
+  { cue: /except|but |not |apart|excluding/, rules: [except] },
+];
