@@ -153,7 +153,9 @@ export function createPlanner(dependencies: Dependencies) {
       }
       return {
         tasks: taskIndex.all().map(({ task }) => task),
-        states: taskIndex.all().flatMap((history) => history.statesFrom()),
+        states: taskIndex
+          .all()
+          .flatMap((history) => history.statesFrom(-Infinity, { keep: false })),
         settings: repository.settings,
       };
     },

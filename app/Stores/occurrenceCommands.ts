@@ -86,7 +86,6 @@ export function occurrenceCommands(core: PlannerCore, undoList: UndoList) {
 
     dismiss,
     clearEarlier,
-    skipEarlier: clearEarlier,
 
     /** `rows` are the overdue rows on show. Only those that do not repeat can be moved. */
     clearOverdue(how: 'clear' | 'today' | 'tomorrow', rows: readonly OccurrenceRef[]) {

@@ -4,7 +4,7 @@ import type { Day, Instant, Moment, WallTime, Zone } from '@Types/time';
 import { compareText, insertSorted, type Order } from '@Utils/sorted';
 
 import { expand, type Expansion, isRepeating, occursAt } from '../recurrence';
-import { chunkOf, DAYS_PER_CHUNK, type HistoryChunk, type TaskHistory } from '../tasks/TaskHistory';
+import { chunkOf, type TaskHistory } from '../tasks/TaskHistory';
 import type { TaskIndex } from '../tasks/TaskIndex';
 import { dayOf, minuteOfDay, MINUTES_PER_DAY, MS_PER_DAY, timeOn } from '../time';
 import { toInstant, toWall } from '../time/zone';
@@ -96,30 +96,30 @@ const byCreation: Order<Task> = (a, b) => a.createdAt - b.createdAt || compareTe
 export const byDueTime: Order<Occurrence> = (a, b) =>
   a.dueAt - b.dueAt || byCreation(a.task, b.task) || a.occurrenceAt - b.occurrenceAt;
 
+/** One task at one time of day. */
 interface Track {
   history: TaskHistory;
-  minute: number;
   window: Expansion;
 }
 
-/** Runs for every dot of the calendar, so it is a plain loop that looks each chunk up once. */
-function addTrack({ history, minute, window }: Track, lists: Occurrence[][], firstDay: Day): void {
-  const { task } = history;
-  const { days, from, to } = window;
-  let chunk: HistoryChunk | undefined;
-  let chunkEnd = history.hasStates ? -Infinity : Infinity;
-  for (let index = 0, count = days.length; index < count; index++) {
-    const day = days[index] as Day;
-    const occurrenceAt = day * MINUTES_PER_DAY + minute;
-    if (occurrenceAt < from || occurrenceAt >= to) continue;
-    if (day >= chunkEnd) {
-      chunk = history.chunk(chunkOf(day));
-      chunkEnd = (chunkOf(day) + 1) * DAYS_PER_CHUNK;
+const byTaskCreation: Order<Track> = (a, b) => byCreation(a.history.task, b.history.task);
+
+/** Runs for every dot of the calendar, so it is plain loops that only add. */
+function addTrack(track: Track, minute: number, lists: Occurrence[][], firstDay: Day): void {
+  const { history } = track;
+  const { task, hasStates } = history;
+  const { days, cycle, from, to } = track.window;
+  const step = cycle * MINUTES_PER_DAY;
+  for (let index = 0; index < days.length; index++) {
+    let offset = (days[index] as Day) - firstDay;
+    let at = (days[index] as Day) * MINUTES_PER_DAY + minute;
+    for (; at < to; at += step, offset += cycle) {
+      if (at < from) continue;
+      const state = hasStates ? history.stateAt(at) : undefined;
+      if (state && (state.status === 'skipped' || state.overrideAt !== null)) continue;
+      const list = lists[offset] as Occurrence[];
+      list[list.length] = { task, occurrenceAt: at, dueAt: at, state };
     }
-    const state = chunk?.get(occurrenceAt);
-    if (state && (state.status === 'skipped' || state.overrideAt !== null)) continue;
-    const list = lists[day - firstDay] as Occurrence[];
-    list[list.length] = { task, occurrenceAt, dueAt: occurrenceAt, state };
   }
 }
 
@@ -134,16 +134,21 @@ export function occurrencesByDay(
   const to = timeOn(firstDay + dayCount);
   const offRule: Occurrence[] = [];
 
-  // A track is one task at one time of day. Sorting the tracks leaves every day's list sorted.
-  const tracks: Track[] = [];
+  // Filling the days a minute at a time leaves every list sorted.
+  const tracksAt = new Array<Track[] | undefined>(MINUTES_PER_DAY);
   for (const history of histories) {
     if (history.hasStates) collectOffRule(history, from, to, offRule);
     const window = expand(history.task, from, to);
     if (window.days.length === 0) continue;
-    for (const minute of window.minutes) tracks.push({ history, minute, window });
+    for (const minute of window.minutes) {
+      const tracks = tracksAt[minute];
+      if (tracks) insertSorted(tracks, { history, window }, byTaskCreation);
+      else tracksAt[minute] = [{ history, window }];
+    }
   }
-  tracks.sort((a, b) => a.minute - b.minute || byCreation(a.history.task, b.history.task));
-  for (const track of tracks) addTrack(track, days, firstDay);
+  tracksAt.forEach((tracks, minute) => {
+    for (const track of tracks as Track[]) addTrack(track, minute, days, firstDay);
+  });
   for (const occurrence of offRule) {
     insertSorted(days[dayOf(occurrence.dueAt) - firstDay] as Occurrence[], occurrence, byDueTime);
   }

@@ -79,17 +79,25 @@ export function daysBefore(rule: Recurrence, start: Day, day: Day): number {
   );
 }
 
-/** The rule's days from `from` up to but not including `to`. */
-export function daysBetween(rule: Recurrence, start: Day, from: Day, to: Day): Day[] {
+/** After how many days the rule's days come round again. Months are uneven, so theirs never do. */
+export const cycleOf = (rule: Recurrence): number =>
+  rule.frequency === 'daily'
+    ? rule.interval
+    : rule.frequency === 'weekly'
+      ? 7 * rule.interval
+      : Infinity;
+
+/** The rule's days from `from` up to but not including `to`, for one cycle at most. */
+export function firstCycle(rule: Recurrence, start: Day, from: Day, to: Day): Day[] {
+  const { frequency } = rule;
+  const first = daysBefore(rule, start, from);
+  const count =
+    frequency === 'weekly' ? rule.weekdays.length : frequency === 'daily' ? 1 : Infinity;
   const days: Day[] = [];
-  let index = daysBefore(rule, start, from);
-  // Evenly spaced days are most of any calendar, and need only an addition each.
-  const isEven =
-    rule.frequency === 'daily' || (rule.frequency === 'weekly' && rule.weekdays.length === 1);
-  const step = isEven ? rule.interval * (rule.frequency === 'daily' ? 1 : 7) : 0;
-  for (let day = nthDay(rule, start, index); day < to;) {
-    days[days.length] = day;
-    day = isEven ? day + step : nthDay(rule, start, ++index);
+  for (let index = 0; index < count; index++) {
+    const day = nthDay(rule, start, first + index);
+    if (day >= to) break;
+    days[index] = day;
   }
   return days;
 }

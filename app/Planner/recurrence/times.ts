@@ -2,7 +2,7 @@ import type { Recurrence, Schedule } from '@Types/recurrence';
 import type { Day, WallTime } from '@Types/time';
 
 import { dayOf, MINUTES_PER_DAY, timeOn } from '../time';
-import { daysBefore, daysBetween, nthDay } from './days';
+import { cycleOf, daysBefore, firstCycle, nthDay } from './days';
 
 /** How many times the rule names before `time`, counted from the midnight that begins `start`. */
 function slotsBefore(rule: Recurrence, start: Day, time: WallTime): number {
@@ -41,9 +41,13 @@ export function countBefore({ startAt, recurrence: rule }: Schedule, time: WallT
 /** Infinity for a repeat with no end. */
 export const countAll = (schedule: Schedule): number => countBefore(schedule, Infinity);
 
-/** Each of `minutes` on each of `days` is an occurrence, if it is from `from` and before `to`. */
+/**
+ * Each of `minutes` on each of `days`, and every `cycle` days after, is an occurrence, if it is from
+ * `from` and before `to`.
+ */
 export interface Expansion {
   days: Day[];
+  cycle: number;
   minutes: readonly number[];
   from: WallTime;
   to: WallTime;
@@ -56,22 +60,25 @@ export function expand(schedule: Schedule, from: WallTime, to: WallTime): Expans
   if (startAt > from) from = startAt;
   if (!rule) {
     const days = startAt === from && startAt < to ? [start] : [];
-    return { days, minutes: [startAt - start * MINUTES_PER_DAY], from, to };
+    return { days, cycle: Infinity, minutes: [startAt - start * MINUTES_PER_DAY], from, to };
   }
   const { end } = rule;
   if (end) to = Math.min(to, 'until' in end ? timeOn(end.until + 1) : nthTime(schedule, end.count));
-  const days = from < to ? daysBetween(rule, start, dayOf(from), dayOf(to - 1) + 1) : [];
-  return { days, minutes: rule.times, from, to };
+  const days = from < to ? firstCycle(rule, start, dayOf(from), to / MINUTES_PER_DAY) : [];
+  return { days, cycle: cycleOf(rule), minutes: rule.times, from, to };
 }
 
 /** The occurrences from `from` up to but not including `to`. */
 export function timesBetween(schedule: Schedule, from: WallTime, to: WallTime): WallTime[] {
   const window = expand(schedule, from, to);
   const times: WallTime[] = [];
-  for (const day of window.days) {
-    for (const minute of window.minutes) {
-      const time = day * MINUTES_PER_DAY + minute;
-      if (time >= window.from && time < window.to) times.push(time);
+  for (let { days } = window; days.length > 0; days = days.map((day) => day + window.cycle)) {
+    for (const day of days) {
+      for (const minute of window.minutes) {
+        const time = timeOn(day, minute);
+        if (time >= window.to) return times;
+        if (time >= window.from) times.push(time);
+      }
     }
   }
   return times;

@@ -100,13 +100,14 @@ export class TaskHistory {
     return this.chunk(chunkOf(dayOf(occurrenceAt)))?.get(occurrenceAt);
   }
 
-  /** Each state whose original time is `from` or later, once. */
-  statesFrom(from: WallTime = -Infinity): OccurrenceState[] {
+  /** Each state whose original time is `from` or later, once. An export does not `keep` what it reads. */
+  statesFrom(from: WallTime = -Infinity, { keep = true } = {}): OccurrenceState[] {
     const first = chunkOf(dayOf(from));
     const states: OccurrenceState[] = [];
-    for (const number of this.chunks.keys()) {
+    for (const [number, known] of this.chunks) {
       if (number < first) continue;
-      this.chunk(number)?.forEach((state) => {
+      const chunk = keep ? this.chunk(number) : (known ?? this.readChunk(this.task, number));
+      chunk?.forEach((state) => {
         if (state.occurrenceAt >= from && ownChunkOf(state) === number) states.push(state);
       });
     }
