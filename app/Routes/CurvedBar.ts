@@ -16,7 +16,11 @@ interface NavigatorProps {
   shadowStyle: ViewStyle;
   screenOptions: BottomTabNavigationOptions;
   screenLayout: (props: { route: { name: string }; children: ReactNode }) => ReactElement;
-  tabBar: (props: { routeName: TabName; selectedTab: TabName }) => ReactNode;
+  tabBar: (props: {
+    routeName: TabName;
+    selectedTab: TabName;
+    navigate: (name: TabName) => void;
+  }) => ReactNode;
   renderCircle: (props: { selectedTab: TabName }) => ReactNode;
   children: ReactNode;
 }

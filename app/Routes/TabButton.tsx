@@ -4,7 +4,6 @@ import { AppPressable } from '@Components/ui/AppPressable';
 import { AppText } from '@Components/ui/AppText';
 import { Icon } from '@Components/ui/Icon';
 import { layout } from '@Components/ui/layout';
-import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { themedStyles } from '@Hooks/useTheme';
 import type { TabName } from '@Types/routes';
 
@@ -17,8 +16,13 @@ const ICONS = {
   Settings: 'settings',
 } as const;
 
-export function TabButton({ name, selected }: { name: TabName; selected: boolean }) {
-  const navigation = useStackNavigation();
+interface Props {
+  name: TabName;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ name, selected, onPress }: Props) {
   const styles = useStyles();
   const tone = selected ? 'white' : 'tabIdle';
   return (
@@ -26,7 +30,7 @@ export function TabButton({ name, selected }: { name: TabName; selected: boolean
       testID={`tab-${name.toLowerCase()}`}
       aria-label={name}
       selected={selected}
-      onPress={() => navigation.navigate('Tabs', { screen: name })}
+      onPress={onPress}
       style={[layout.centre, styles.tab]}
     >
       {selected && <View style={styles.marker} />}
@@ -43,7 +47,7 @@ const useStyles = themedStyles((theme) => ({
   marker: {
     position: 'absolute',
     top: 0,
-    width: 32,
+    width: 28,
     height: 4,
     borderBottomLeftRadius: 4,
     borderBottomRightRadius: 4,

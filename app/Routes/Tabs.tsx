@@ -1,5 +1,3 @@
-import { useNavigationState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFrameWidth } from '@Hooks/useFrameWidth';
@@ -12,11 +10,7 @@ import { TodayScreen } from '@Screens/Today';
 import { ADD_BUTTON_SIZE, AddButton } from './AddButton';
 import { CurvedBar, unscaled } from './CurvedBar';
 import { BAR_HEIGHT, TabButton } from './TabButton';
-
-/** A tab that is not showing is not mounted, so a change costs it nothing. */
-function WhileSelected({ name, children }: { name: string; children: ReactNode }) {
-  return useNavigationState(({ routes, index }) => routes[index]?.name === name) ? children : null;
-}
+import { TabContent } from './TabContent';
 
 export function Tabs() {
   const { tabBar, background } = useTheme();
@@ -32,12 +26,14 @@ export function Tabs() {
       bgColor={tabBar}
       borderTopLeftRight
       shadowStyle={{ borderBottomWidth: bottom, borderColor: tabBar, backgroundColor: background }}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => (
-        <WhileSelected name={route.name}>{children}</WhileSelected>
-      )}
-      tabBar={({ routeName, selectedTab }) => (
-        <TabButton name={routeName} selected={routeName === selectedTab} />
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ route, children }) => <TabContent name={route.name}>{children}</TabContent>}
+      tabBar={({ routeName, selectedTab, navigate }) => (
+        <TabButton
+          name={routeName}
+          selected={routeName === selectedTab}
+          onPress={() => navigate(routeName)}
+        />
       )}
       renderCircle={({ selectedTab }) => <AddButton tab={selectedTab} />}
     >

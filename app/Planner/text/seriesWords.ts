@@ -1,7 +1,7 @@
 import type { Moment } from '@Types/time';
 import { capitalised, counted } from '@Utils/text';
 
-import { type Occurrence, statusOf, tickTimeOf } from '../occurrences';
+import { isAnyTime, type Occurrence, statusOf, tickTimeOf } from '../occurrences';
 import { dayDone } from '../queries/seriesRecord';
 import { isRepeating } from '../recurrence';
 import { dayOf } from '../time';
@@ -11,9 +11,11 @@ import { dueWords, nearDayWords, statusWords, timeWords } from './wording';
 /** "Next tomorrow 09:00", or for a one-off "Tomorrow 09:00 | in 22 h". */
 export function nextWords(next: Occurrence, now: Moment, formats: Formats): string {
   const when = dueWords(next, -Infinity, now.day, formats);
-  return isRepeating(next.task) && statusOf(next, now) === 'upcoming'
-    ? `Next ${when}`
-    : `${capitalised(when)} | ${statusWords(next, now, formats)}`;
+  if (statusOf(next, now) === 'upcoming') {
+    if (isRepeating(next.task)) return `Next ${when}`;
+    if (isAnyTime(next)) return capitalised(when);
+  }
+  return `${capitalised(when)} | ${statusWords(next, now, formats)}`;
 }
 
 /** "yesterday", or "Mon 5 Oct 2026" */

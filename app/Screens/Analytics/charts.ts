@@ -10,9 +10,6 @@ export function useChartWidth(): number {
   return useFrameWidth() - 2 * (GUTTER + padding);
 }
 
-/** The stroke of a miss, which is hollow so that it does not depend on colour. */
-export const OUTLINE = 1.5;
-
 export const chartLabel = (theme: Theme) => ({
   fill: theme.muted,
   fontSize: TYPE_SIZES.caption,

@@ -9,6 +9,7 @@ import { Icon } from '@Components/ui/Icon';
 import { layout } from '@Components/ui/layout';
 import { Screen } from '@Components/ui/Screen';
 import { Segments } from '@Components/ui/Segments';
+import { useIsTabShown } from '@Hooks/useIsTabShown';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useTaskQuery } from '@Hooks/useTaskQuery';
 import { useFormats } from '@Hooks/useTheme';
@@ -41,7 +42,8 @@ export function AnalyticsScreen() {
   const [chosenDay, chooseDay] = useState<Day | null>(null);
   const { list, measureFrame, measureHeader, showFirstRow } = useListUnderGrid('tabs');
   // The first frame draws only what is on screen.
-  const isComplete = useDeferredValue(true, false);
+  const isShown = useIsTabShown();
+  const isComplete = useDeferredValue(isShown, false) && isShown;
   const chosen = analytics?.days.find(({ day }) => day === chosenDay);
   const items = useMemo((): ListItem[] => {
     if (!chosen) return [];
@@ -67,7 +69,7 @@ export function AnalyticsScreen() {
         <View style={layout.fill} onLayout={measureFrame}>
           <OccurrenceList
             ref={list}
-            items={items}
+            items={isShown ? items : []}
             firstDay={chosen?.day ?? today}
             top={480}
             header={

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ColourFilter } from '@Components/Colours/ColourFilter';
@@ -7,6 +7,7 @@ import { OccurrenceList } from '@Components/Occurrences/OccurrenceList';
 import { layout } from '@Components/ui/layout';
 import { Screen } from '@Components/ui/Screen';
 import { GUTTER } from '@Constants/theme';
+import { useIsTabShown } from '@Hooks/useIsTabShown';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
 import { useView } from '@Stores/view';
@@ -24,10 +25,15 @@ export function CalendarScreen() {
   const day = useView((view) => view.calendarDay) ?? today;
   const span = useView((view) => view.calendarSpan);
   const page = usePage(day, span);
-  const items = useMemo(
-    () => dayItems(page, day, span, today, formats),
+  const isShown = useIsTabShown();
+  const latest = useMemo(
+    () => ({ day, items: dayItems(page, day, span, today, formats) }),
     [page, day, span, today, formats],
   );
+  // A new month shows its grid first, and its rows a frame later.
+  const isTurned = useView((view) => view.calendarDate !== null);
+  const earlier = useDeferredValue(latest);
+  const listed = isTurned && earlier.day !== day ? earlier : latest;
   const { list, measureFrame, measureHeader, showTop, showFirstRow } = useListUnderGrid('tabs');
   const onSelect = useCallback(
     (tapped: Day) => {
@@ -45,22 +51,23 @@ export function CalendarScreen() {
     [span, showTop],
   );
   const pager = { page, day, span, onSelect, onTurn };
-  const listed = {
+  const isEmpty = isShown && listed.items.length === 1;
+  const rows = {
     ref: list,
     testID: 'day-list',
-    items,
-    footer: items.length > 1 ? null : <NothingPlanned page={page} day={day} span={span} />,
+    items: isShown ? listed.items : [],
+    footer: isEmpty ? <NothingPlanned page={page} day={day} span={span} /> : null,
   };
 
   return (
     <Screen>
       <CalendarHeading day={day} span={span} onMoved={showTop} />
-      <ColourFilter />
+      {isShown && <ColourFilter />}
       {span === 'week' ? (
         // The days stay in view, and a swipe anywhere turns the week.
         <Pager {...pager}>
           <OccurrenceList
-            {...listed}
+            {...rows}
             firstDay={page.firstDay}
             lastDay={page.firstDay + 6}
             top={180}
@@ -70,8 +77,8 @@ export function CalendarScreen() {
       ) : (
         <View style={layout.fill} onLayout={measureFrame}>
           <OccurrenceList
-            {...listed}
-            firstDay={day}
+            {...rows}
+            firstDay={listed.day}
             top={400}
             header={
               <View style={styles.edgeToEdge} onLayout={measureHeader}>

@@ -1,11 +1,12 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
+import Svg, { Rect, Text } from 'react-native-svg';
 
 import { useFormats, useTheme } from '@Hooks/useTheme';
 import type { DayOutcomes } from '@Planner/queries/outcomes';
 import type { Day } from '@Types/time';
 
-import { chartLabel, OUTLINE, useChartWidth } from '../charts';
+import { chartLabel, useChartWidth } from '../charts';
+import { Bars } from './Bars';
 
 const TOP = 16;
 const PLOT_HEIGHT = 130;
@@ -25,12 +26,6 @@ function gridStep(highest: number): number {
   const half = Math.max(Math.ceil(highest / 2), 1);
   const unit = half <= 20 ? 1 : 10 ** Math.floor(Math.log10(half)) / 2;
   return Math.ceil(half / unit) * unit;
-}
-
-/** The outline of a bar with a rounded top, as path data. */
-function barPath(x: number, base: number, width: number, height: number): string {
-  const r = Math.min(width / 4, height);
-  return `M${x} ${base}v${r - height}q0 ${-r} ${r} ${-r}h${width - 2 * r}q${r} 0 ${r} ${r}v${height - r}z`;
 }
 
 /** A week's bars stand side by side. A month's are too thin for that, so missed stands on done. */
@@ -53,24 +48,12 @@ export function BarChart({ days, chosenDay, onChoose }: Props) {
   const levels = [0, step, 2 * step];
   const chosenIndex = days.findIndex(({ day }) => day === chosenDay);
 
-  // One path for each kind of bar, however many days there are.
-  let doneBars = '';
-  let missedBars = '';
-  days.forEach(({ done, missed }, index) => {
-    const x = middleOf(index) - bar / 2;
-    const apart = !stacks && done.length > 0 && missed.length > 0 ? bar / 2 + 1 : 0;
-    const below = stacks && done.length > 0 ? rise(done.length) + 1 : 0;
-    if (done.length > 0) doneBars += barPath(x - apart, BASE, bar, rise(done.length));
-    if (missed.length > 0) {
-      const height = Math.max(rise(missed.length) - OUTLINE - Math.sign(below), 1);
-      missedBars += barPath(
-        x + apart + OUTLINE / 2,
-        BASE - below - OUTLINE / 2,
-        bar - OUTLINE,
-        height,
-      );
-    }
-  });
+  const columns = days.map(({ done, missed }, index) => ({
+    middle: middleOf(index),
+    base: BASE,
+    done: done.length,
+    missed: missed.length,
+  }));
 
   function dayLabel({ day }: DayOutcomes, index: number) {
     const daysAgo = days.length - 1 - index;
@@ -96,10 +79,6 @@ export function BarChart({ days, chosenDay, onChoose }: Props) {
       aria-label={`Bar chart of done and missed tasks over ${days.length} days. The list has the same figures.`}
     >
       <Svg width={width} height={HEIGHT}>
-        <Path
-          d={levels.map((count) => `M${left} ${BASE - rise(count)}H${width}`).join('')}
-          stroke={theme.line}
-        />
         {chosenIndex >= 0 && (
           <Rect
             x={left + chosenIndex * slot}
@@ -110,8 +89,13 @@ export function BarChart({ days, chosenDay, onChoose }: Props) {
             fill={theme.line}
           />
         )}
-        <Path d={doneBars} fill={theme.accentText} />
-        <Path d={missedBars} fill={theme.card} stroke={theme.danger} strokeWidth={OUTLINE} />
+        <Bars
+          columns={columns}
+          barWidth={bar}
+          rise={rise}
+          stacks={stacks}
+          lines={levels.map((count) => `M${left} ${BASE - rise(count)}H${width}`)}
+        />
         {levels.map((count) => (
           <Text key={count} {...label} x={0} y={BASE - rise(count) + 4}>
             {count}

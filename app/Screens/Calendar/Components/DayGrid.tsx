@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { WeekRows } from '@Components/Days/WeekRows';
 import { usePlanner } from '@Hooks/usePlanner';
@@ -10,7 +11,11 @@ import type { Day } from '@Types/time';
 import { counted } from '@Utils/text';
 import { tintsOf } from '@Utils/tints';
 
-import { DayCell, DONE_MARK, useDayStyles } from './DayCell';
+import { DayCell } from './DayCell';
+import { dayStyles, dotKey } from './dayStyles';
+
+/** On a shorter screen the rows close up, to leave room for the day's list. */
+const ROOMY_HEIGHT = 720;
 
 interface Props {
   page: FilledPage;
@@ -22,7 +27,8 @@ export function DayGrid({ page, selected, onSelect }: Props) {
   const { firstDay, dayCount, days } = page;
   const theme = useTheme();
   const formats = useFormats();
-  const styles = useDayStyles();
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const styles = useMemo(() => dayStyles(theme, isRoomy), [theme, isRoomy]);
   const today = usePlanner((state) => state.now.day);
   const contents = useMemo(
     () =>
@@ -34,7 +40,7 @@ export function DayGrid({ page, selected, onSelect }: Props) {
           day,
           spoken: `${formats.weekday(day)} ${formats.longDate(day)}, ${tasks}${doneCount > 0 ? `, ${doneCount} done` : ''}`,
           dots: dottedOf(due)
-            .map((each) => tintsOf(each.task.colour, theme).dot + (isDone(each) ? DONE_MARK : ''))
+            .map((each) => dotKey(tintsOf(each.task.colour, theme).dot, isDone(each)))
             .join(' '),
           more: Math.max(due.length - DOT_LIMIT, 0),
         };

@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Weekdays } from '@Components/Days/WeekRows';
 import { layout } from '@Components/ui/layout';
+import { useFrameWidth } from '@Hooks/useFrameWidth';
 import { dayAfterPaging, type FilledPage, type Span } from '@Planner/queries/calendar';
 import { ignoreClickAfterDrag } from '@Services/Display/dragClicks';
 import type { Day } from '@Types/time';
@@ -61,7 +62,7 @@ export function Pager({ page, day, span, onSelect, onTurn, children }: Props) {
   const { index, firstDay } = page;
   /** In pages, so that a page stays where it is when it becomes the current one. */
   const position = useSharedValue(index);
-  const width = useSharedValue(1);
+  const width = useFrameWidth();
   const [isDragging, setDragging] = useState(false);
 
   useEffect(() => {
@@ -81,9 +82,9 @@ export function Pager({ page, day, span, onSelect, onTurn, children }: Props) {
         scheduleOnRN(ignoreClickAfterDrag);
         scheduleOnRN(setDragging, true);
       })
-      .onUpdate(({ translationX }) => position.set(index - translationX / width.get()))
+      .onUpdate(({ translationX }) => position.set(index - translationX / width))
       .onEnd(({ translationX, velocityX }, completed) => {
-        const share = -(translationX + velocityX * FLICK_SECONDS) / width.get();
+        const share = -(translationX + velocityX * FLICK_SECONDS) / width;
         const steps = completed && Math.abs(share) > TURNING_POINT ? Math.sign(share) : 0;
         position.set(withTiming(index + steps, SETTLING, () => scheduleOnRN(settle, steps)));
       });
@@ -91,11 +92,7 @@ export function Pager({ page, day, span, onSelect, onTurn, children }: Props) {
 
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
-      <View
-        collapsable={false}
-        style={children ? layout.fill : undefined}
-        onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
-      >
+      <View collapsable={false} style={children ? layout.fill : undefined}>
         <Weekdays first={firstDay % 7} />
         <View style={styles.pages}>
           <Slide index={index} position={position}>

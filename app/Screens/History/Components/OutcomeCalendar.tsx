@@ -4,7 +4,6 @@ import { Weekdays, WeekRows } from '@Components/Days/WeekRows';
 import { AppText } from '@Components/ui/AppText';
 import { IconButton } from '@Components/ui/IconButton';
 import { layout } from '@Components/ui/layout';
-import { GUTTER } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
 import { countsOf, type SeriesDay } from '@Planner/queries/seriesDays';
@@ -57,7 +56,7 @@ export function OutcomeCalendar({ days, month, selected, colour, onSelect, onTur
         <IconButton icon="chevron-back" label="Previous month" onPress={() => onTurn(-1)} />
         <IconButton icon="chevron-forward" label="Next month" onPress={() => onTurn(1)} />
       </View>
-      <View style={styles.edgeToEdge}>
+      <View style={styles.grid}>
         <Weekdays first={(days[0]?.day ?? 0) % 7} />
         <WeekRows cells={cells} />
       </View>
@@ -68,5 +67,6 @@ export function OutcomeCalendar({ days, month, selected, colour, onSelect, onTur
 const styles = StyleSheet.create({
   // As wide as a cell, whose border and padding count too.
   blank: { flex: 1, padding: 3 },
-  edgeToEdge: { marginHorizontal: -GUTTER },
+  // Brings the outer tiles into line with the cards.
+  grid: { marginHorizontal: -5 },
 });

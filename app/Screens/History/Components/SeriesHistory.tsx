@@ -9,7 +9,7 @@ import { ScreenBar } from '@Components/ui/ScreenBar';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useFormats } from '@Hooks/useTheme';
-import { refOf } from '@Planner/occurrences';
+import { refOf, statusOf } from '@Planner/occurrences';
 import { pageAround } from '@Planner/queries/calendar';
 import { dayToShow, latestDueOf, seriesDays } from '@Planner/queries/seriesDays';
 import { lastDoneOf, nextOpenOf } from '@Planner/queries/seriesRecord';
@@ -49,10 +49,11 @@ export function SeriesHistory({ parts }: { parts: TaskHistory[] }) {
   const { firstDay, dayCount } = pageAround(day, 'month', weekStart);
   const days = useMemo(() => seriesDays(parts, firstDay, dayCount), [parts, firstDay, dayCount]);
   const { due = [], skipped = [] } = days[day - firstDay] ?? {};
+  const isMissed = due.some((each) => statusOf(each, now) === 'missed');
   const items: ListItem[] = [
     {
       heading: longDayWords(day, now.day, formats),
-      note: due.length + skipped.length > 0 ? 'Tick or untick to correct' : 'Not due',
+      note: due.length + skipped.length === 0 ? 'Not due' : isMissed ? 'Tick to correct' : '',
     },
     ...due,
   ];

@@ -71,6 +71,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS,
     backgroundColor: theme.card,
   },
-  tab: { flexGrow: 1, minWidth: 56, padding: 4, borderRadius: RADIUS - 4 },
+  tab: { flexGrow: 1, minWidth: 64, padding: 4, borderRadius: RADIUS - 4 },
   selected: { backgroundColor: theme.accent },
 }));
