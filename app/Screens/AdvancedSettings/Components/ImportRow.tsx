@@ -50,12 +50,9 @@ export function ImportRow() {
           {state.step === 'refused' && (
             <>
               <Notice text={state.headline} />
-              {state.detail !== undefined && (
-                <AppText size="small" tone="muted">
-                  {state.detail}
-                </AppText>
-              )}
-              <AppText tone="muted">Your data is as it was.</AppText>
+              <AppText size="small" tone="muted">
+                {state.detail && `${state.detail} `}Your data is as it was.
+              </AppText>
               <Button label="Close" kind="plain" onPress={close} />
             </>
           )}
