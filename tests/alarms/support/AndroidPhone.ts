@@ -9,6 +9,9 @@ import { callJvm } from './jvm';
 /** How late the stand-in delivers an inexact alarm. */
 const INEXACT_DELAY_MS = 20 * 60_000;
 
+/** Reading the files afresh is most of a year's work, so a long test does it less often. */
+const [EVERY_TIME_UNTIL, THEN_EVERY] = [300, 20];
+
 const folders = [];
 afterAll(() => folders.forEach((folder) => rmSync(folder, { recursive: true })));
 
@@ -27,6 +30,7 @@ export class AndroidPhone {
   armed = { exactAt: null, backstopAt: null };
   /** Every notification posted, in order. */
   posts = [];
+  broadcastCount = 0;
   listeners = null;
   calls = new Set();
 
@@ -83,10 +87,12 @@ export class AndroidPhone {
     return this.call('endProcess');
   }
 
-  /** With no app or service running, each broadcast gets a process that knows only the files. */
+  /** With no app or service running, a broadcast gets a process that knows only the files. */
   async receive(name, ...values) {
     await this.call(name, ...values).catch(() => {});
-    if (!this.listeners && !this.hasService) await this.endProcess();
+    const endsProcess =
+      ++this.broadcastCount <= EVERY_TIME_UNTIL || this.broadcastCount % THEN_EVERY === 0;
+    if (endsProcess && !this.listeners && !this.hasService) await this.endProcess();
   }
 
   wakeAt() {

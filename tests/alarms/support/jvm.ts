@@ -52,9 +52,13 @@ let child = null;
 const waiting = [];
 
 function start() {
-  child = spawn('java', ['-cp', KOTLIN_JAR, 'app.personalplanner.alarms.core.BridgeKt'], {
-    stdio: ['pipe', 'pipe', 'inherit'],
-  });
+  child = spawn(
+    'java',
+    ['-XX:+UseSerialGC', '-cp', KOTLIN_JAR, 'app.personalplanner.alarms.core.BridgeKt'],
+    {
+      stdio: ['pipe', 'pipe', 'inherit'],
+    },
+  );
   createInterface({ input: child.stdout }).on('line', (line) =>
     waiting.shift().resolve(decode(Buffer.from(line, 'base64'))),
   );
