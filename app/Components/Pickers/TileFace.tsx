@@ -11,7 +11,7 @@ export interface PickerTileProps {
   label: string;
   /** The value as the tile shows it. */
   text: string;
-  /** A small word after it, such as "default". */
+  /** A small word under it, such as "default". */
   hint?: string;
   value: WallTime;
   colour: string;
@@ -39,12 +39,13 @@ export function TileFace({ mode, text, hint, colour }: PickerTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexShrink: 1, minWidth: 140, gap: 8, paddingHorizontal: 12 },
-  words: {
+  tile: {
+    flexGrow: 1,
     flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 6,
+    minWidth: 140,
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
   },
+  words: { flexShrink: 1 },
 });

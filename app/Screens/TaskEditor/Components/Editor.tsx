@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,7 @@ import type { EditorSubject } from '@Types/routes';
 
 import { saveTask } from '../saveTask';
 import type { Edited } from '../useEdited';
+import { useIsPastFirstFrame } from '../useIsPastFirstFrame';
 import { useLeaving } from '../useLeaving';
 import { useStoredDraft } from '../useStoredDraft';
 import { useTaskForm } from '../useTaskForm';
@@ -46,7 +47,7 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
   const titleTop = useRef(0);
   const [hasTriedToSave, setTriedToSave] = useState(false);
   // The first frame draws only what shows above a keyboard.
-  const isPastFirstFrame = useDeferredValue(true, false);
+  const isPastFirstFrame = useIsPastFirstFrame();
   const occurrence = edited?.occurrence;
 
   function save() {
