@@ -1,6 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ask } from '@Components/ui/Questions';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
@@ -12,7 +11,6 @@ export function useLeaving(hasChanges: boolean, onLeave: () => void) {
 
   function leave(go: () => void) {
     hasLeft.current = true;
-    Keyboard.dismiss();
     onLeave();
     go();
   }

@@ -1,5 +1,12 @@
 import { useRef, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  type TextInput,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { askToDelete } from '@Components/Occurrences/deleting';
@@ -27,14 +34,14 @@ import { LowerFields } from './LowerFields';
 import { ScopeChoice } from './ScopeChoice';
 import { Summary } from './Summary';
 import { TitleField } from './TitleField';
-import { WhenFields } from './WhenFields';
+import { WhenTiles } from './WhenTiles';
 
 const CRAMPED_HEIGHT = 300;
 
 export function Editor({ subject, edited }: { subject: EditorSubject; edited: Edited | null }) {
   const navigation = useStackNavigation();
   const form = useTaskForm(subject, edited);
-  const { draft, saved, target, onlyThis, hasChanges } = form;
+  const { draft, saved, target, hasChanges } = form;
   const { problems } = form.preview;
   const storedDraft = useStoredDraft(form);
   const leaveAfter = useLeaving(hasChanges, storedDraft.release);
@@ -46,7 +53,6 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
   const scroller = useRef<ScrollView>(null);
   const titleTop = useRef(0);
   const [hasTriedToSave, setTriedToSave] = useState(false);
-  // The first frame draws only what shows above a keyboard.
   const isPastFirstFrame = useIsPastFirstFrame();
   const occurrence = edited?.occurrence;
 
@@ -72,8 +78,12 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
   // Saving a new time would open the occurrence again, so that is left to Save, which says so.
   const saveAfterTick = () =>
     hasChanges && draft.startAt === saved?.startAt ? save() : leaveIfUnchanged();
-  const duplicate = () =>
+
+  function duplicate() {
+    // The copy's screen would otherwise lay itself out under a keyboard that it never saw open.
+    Keyboard.dismiss();
     leaveAfter(undefined, () => navigation.replace('TaskEditor', { copyOf: form.seriesDraft }));
+  }
 
   return (
     // The keyboard covers the home bar, whose room the footer would otherwise keep.
@@ -121,12 +131,10 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
             onDiscard={storedDraft.discard}
           />
         )}
-        <WhenFields
+        <WhenTiles
           startAt={draft.startAt}
           anyTime={draft.anyTime}
-          offersAnyTime={!onlyThis || saved?.anyTime === true}
           isDefaultTime={form.isDefaultTime}
-          isStartMoved={form.isStartMoved}
           colour={draft.colour}
           problem={problems.startAt}
           onPick={form.pick}

@@ -9,6 +9,7 @@ import { SeriesCard } from '../Repeat/SeriesCard';
 import { SkipUntilRow } from '../Repeat/SkipUntilRow';
 import type { Edited } from '../useEdited';
 import type { TaskForm } from '../useTaskForm';
+import { WhenChips } from './WhenChips';
 
 interface Props {
   form: TaskForm;
@@ -25,6 +26,15 @@ export function LowerFields({ form, edited, onSkipped }: Props) {
   const minutesLeft = (preview.nextOccurrence?.dueAt ?? Infinity) - now;
   return (
     <>
+      <WhenChips
+        startAt={draft.startAt}
+        anyTime={draft.anyTime}
+        offersAnyTime={!form.onlyThis || form.saved?.anyTime === true}
+        isDefaultTime={form.isDefaultTime}
+        isStartMoved={form.isStartMoved}
+        colour={draft.colour}
+        onPick={pick}
+      />
       {edited && form.onlyThis ? (
         <SeriesCard edited={edited} onEdit={() => form.setScope('future')} />
       ) : (

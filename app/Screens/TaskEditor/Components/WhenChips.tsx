@@ -2,12 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Choice, ChoiceRow } from '@Components/Pickers/ChoiceRow';
-import { PickerTile } from '@Components/Pickers/PickerTile';
 import { AppText } from '@Components/ui/AppText';
-import { Icon } from '@Components/ui/Icon';
-import { layout } from '@Components/ui/layout';
-import { Notice } from '@Components/ui/Notice';
-import { GAP } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
 import { pickAnyTime, pickDate, pickSoon, pickTime } from '@Planner/editing/picks';
@@ -29,13 +24,11 @@ interface Props {
   isDefaultTime: boolean;
   isStartMoved: boolean;
   colour: string;
-  problem: string | undefined;
   onPick: OnPick;
 }
 
-export const WhenFields = memo(function WhenFields(props: Props) {
-  const { startAt, anyTime, offersAnyTime, isDefaultTime, isStartMoved } = props;
-  const { colour, problem, onPick } = props;
+export const WhenChips = memo(function WhenChips(props: Props) {
+  const { startAt, anyTime, offersAnyTime, isDefaultTime, isStartMoved, colour, onPick } = props;
   const formats = useFormats();
   const today = usePlanner((state) => state.now.day);
   const day = dayOf(startAt);
@@ -70,34 +63,7 @@ export const WhenFields = memo(function WhenFields(props: Props) {
   }
 
   return (
-    <View>
-      <View style={styles.tiles}>
-        <PickerTile
-          mode="date"
-          label="Date"
-          text={dayText}
-          value={startAt}
-          colour={colour}
-          onChange={(picked) => onPick((form) => pickDate(form, dayOf(picked)))}
-        />
-        {anyTime ? (
-          <View style={[layout.row, styles.silent]}>
-            <Icon name="notifications-off-outline" tone="muted" />
-            <AppText tone="muted">Will not ring</AppText>
-          </View>
-        ) : (
-          <PickerTile
-            mode="time"
-            label="Time"
-            text={formats.time(startAt)}
-            hint={isDefaultTime ? 'default' : undefined}
-            value={startAt}
-            colour={colour}
-            onChange={(picked) => onPick((form) => pickTime(form, minuteOfDay(picked), 'picker'))}
-          />
-        )}
-      </View>
-      {problem !== undefined && <Notice text={problem} />}
+    <View style={styles.chips}>
       <ChoiceRow name="Usual days" colour={colour} choices={days} />
       <ChoiceRow name="Usual hours" colour={colour} choices={times} />
       {isStartMoved && (
@@ -109,7 +75,5 @@ export const WhenFields = memo(function WhenFields(props: Props) {
   );
 });
 
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, marginBottom: 4 },
-  silent: { flexGrow: 1, flexBasis: 140, justifyContent: 'center' },
-});
+// A chip's target is taller than it is drawn.
+const styles = StyleSheet.create({ chips: { marginTop: -4 } });
