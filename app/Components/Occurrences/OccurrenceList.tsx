@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useCallback, useMemo } from 'react';
+import { memo, type ReactElement, type Ref, useCallback, useMemo } from 'react';
 import { type FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -38,7 +38,7 @@ interface Props {
   /** False where a sideways swipe means something else. A long press still opens Later. */
   swipes?: boolean;
   under?: 'tabs' | 'nothing';
-  /** Called once a tick or an untick has been saved. */
+  /** Called once a tick or an untick has been saved, with the row as it was. */
   onToggled?: (row: Row) => void;
   ref?: Ref<FlatList<ListItem>>;
   testID?: string;
@@ -56,14 +56,14 @@ function toggle(row: Row): boolean {
 }
 
 /** The virtualised list of task cards that every screen shares. */
-export function OccurrenceList(props: Props) {
+export const OccurrenceList = memo(function OccurrenceList(props: Props) {
   const { items, firstDay, lastDay = firstDay, top, header, footer, onToggled } = props;
   const navigation = useStackNavigation();
   const formats = useFormats();
   const nameOf = useColourName();
   const today = usePlanner((state) => state.now.day);
   const padding = useContentPadding(props.under ?? 'tabs');
-  const { gesture, touch, offset, swipedKey } = useRowSwipe(props.swipes ?? true);
+  const { gesture, touch, offset, swiped } = useRowSwipe(props.swipes ?? true);
   const onScreen = Math.max(Math.ceil((useWindowDimensions().height - top) / ROW_HEIGHT), 2);
 
   // eslint-disable-next-line react-hooks/exhaustive-deps -- each day starts its keys afresh
@@ -88,19 +88,19 @@ export function OccurrenceList(props: Props) {
       const listedDay = Math.min(Math.max(dayOf(item.dueAt), firstDay), lastDay);
       const time = capitalised(dueWords(item, item.namesDay ? today : listedDay, today, formats));
       const card = { row: item, time, colourName: nameOf(item.task.colour), formats, actions };
-      const isSwiped = swipedKey !== null && swipedKey === rowKey(item);
+      const isSwiped = swiped !== null && rowKey(swiped) === rowKey(item);
       return (
         <>
           <OccurrenceRow {...card} isHidden={isSwiped} />
           {isSwiped && (
-            <SlidingRow offset={offset} canPostpone={!isDone(item)}>
+            <SlidingRow offset={offset} canPostpone={!isDone(swiped)}>
               <OccurrenceRow {...card} isCopy />
             </SlidingRow>
           )}
         </>
       );
     },
-    [firstDay, lastDay, today, formats, nameOf, actions, swipedKey, offset],
+    [firstDay, lastDay, today, formats, nameOf, actions, swiped, offset],
   );
 
   return (
@@ -132,6 +132,6 @@ export function OccurrenceList(props: Props) {
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

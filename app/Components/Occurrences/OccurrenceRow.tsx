@@ -38,8 +38,11 @@ const ACTIONS = { open: [{ name: 'later', label: 'Later' }, DELETE], done: [DELE
 
 /** A task's card. Lists mount many at once, so it has few views and no gesture or animation. */
 function Card(props: Props) {
-  const { row, time, colourName, formats, actions, isHidden, isCopy } = props;
-  const { task, isOverdueRow, earlier } = row;
+  const { time, colourName, formats, actions, isHidden, isCopy } = props;
+  const { task, occurrenceAt, isOverdueRow, earlier } = props.row;
+  // Read here, so that a tick can draw this row again without the list.
+  const state = usePlanner(({ taskIndex }) => taskIndex.get(task.id)?.stateAt(occurrenceAt));
+  const row = { ...props.row, state };
   const status = usePlanner(({ now }) => statusWords(row, now, formats));
   const canClear = usePlanner(({ now }) => isOverdueRow && statusOf(row, now) === 'missed');
   const done = isDone(row);

@@ -20,7 +20,7 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { deleteRow } from './deleting';
 import { openLater } from './LaterSheet';
-import { type Row, rowKey } from './listItems';
+import type { Row } from './listItems';
 import { ROW_GAP } from './rowStyles';
 
 /** Further than the calendar's pager needs, so that the pager wins inside a list's header. */
@@ -30,16 +30,16 @@ const ACTION_DISTANCE = 96;
 /** Left deletes and right opens Later. Call `touch` with the row, or null, as each touch starts. */
 export function useRowSwipe(isEnabled: boolean) {
   const offset = useSharedValue(0);
-  const [swipedKey, setSwipedKey] = useState<string | null>(null);
+  const [swiped, setSwiped] = useState<Row | null>(null);
 
   const swipe = useMemo(() => {
     const touched: { row: Row | null } = { row: null };
     const start = () => {
       if (!touched.row) return;
       ignoreClickAfterDrag();
-      setSwipedKey(rowKey(touched.row));
+      setSwiped(touched.row);
     };
-    const finish = () => setSwipedKey(null);
+    const finish = () => setSwiped(null);
     const act = (distance: number) => {
       finish();
       if (!touched.row) return;
@@ -63,7 +63,7 @@ export function useRowSwipe(isEnabled: boolean) {
     return { gesture, touch: (row: Row | null) => void (touched.row = row) };
   }, [isEnabled, offset]);
 
-  return { ...swipe, offset, swipedKey };
+  return { ...swipe, offset, swiped };
 }
 
 interface Props {

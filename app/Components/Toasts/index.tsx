@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, GUTTER, RADIUS, TAB_BAR_ROOM, THEMES, TOUCH } from '@Constants/theme';
@@ -12,9 +11,9 @@ import { planner } from '@Stores/planner';
 
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
+import { FadeIn } from '../ui/FadeIn';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { useFadeIn } from '../ui/motion';
 import { attempt, type ToastKind } from './toast';
 
 /** A toast is dark in both themes. */
@@ -29,13 +28,13 @@ function Toast({ text, before, after }: { text: string; before?: ReactNode; afte
   const styles = useStyles();
   useAnnouncement(text);
   return (
-    <Animated.View role="alert" style={[styles.toast, !after && styles.untouchable, useFadeIn()]}>
+    <FadeIn role="alert" style={[styles.toast, !after && styles.untouchable]}>
       {before}
       <AppText size="small" tone="white" numberOfLines={after ? 2 : undefined} style={styles.text}>
         {text}
       </AppText>
       {after}
-    </Animated.View>
+    </FadeIn>
   );
 }
 
@@ -43,6 +42,12 @@ function Flash({ message }: MessageComponentProps) {
   const kind = message.type as ToastKind;
   return <Toast text={message.message} before={<Icon name={ICONS[kind]} colour={dark[kind]} />} />;
 }
+
+const MESSAGES = (
+  <View>
+    <FlashMessage position="bottom" animated={false} MessageComponent={Flash} />
+  </View>
+);
 
 /** Messages, above an Undo that no message can push away. */
 export function Toasts() {
@@ -52,9 +57,7 @@ export function Toasts() {
   const isHidden = usePlanner(isRinging);
   return (
     <View style={[styles.toasts, { bottom: bottom + TAB_BAR_ROOM }, isHidden && styles.hidden]}>
-      <View>
-        <FlashMessage position="bottom" animated={false} MessageComponent={Flash} />
-      </View>
+      {MESSAGES}
       {undoMessage !== null && (
         <Toast
           text={undoMessage}

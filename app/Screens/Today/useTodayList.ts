@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
-import { isRow, type ListItem, type Row, rowKey } from '@Components/Occurrences/listItems';
+import type { ListItem, Row } from '@Components/Occurrences/listItems';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
-import { findOccurrence, isDone, refOf } from '@Planner/occurrences';
+import { isDone } from '@Planner/occurrences';
 import { agendaOf, agendaTasks } from '@Planner/queries/today';
 import { inColours, type TaskIndex } from '@Planner/tasks/TaskIndex';
 import { dayOf } from '@Planner/time';
@@ -34,14 +34,10 @@ function listOf(colours: readonly string[], context: Context): TodayList {
   return { day: now.day, items: agendaItems(agenda, context), toDo, done, taskIndex, colours };
 }
 
-/** The same rows in the same places, with this one as it is now stored. */
+/** The same items, with the counts as they are after the row was toggled. */
 function withToggled(list: TodayList, row: Row, taskIndex: TaskIndex): TodayList {
-  const toggled = { ...row, ...findOccurrence(taskIndex, refOf(row)) };
-  const items = list.items.map((item) =>
-    isRow(item) && item.task.id === row.task.id && rowKey(item) === rowKey(row) ? toggled : item,
-  );
-  const step = dayOf(row.dueAt) > list.day ? 0 : isDone(toggled) ? 1 : -1;
-  return { ...list, items, taskIndex, toDo: Math.max(list.toDo - step, 0), done: list.done + step };
+  const step = dayOf(row.dueAt) > list.day ? 0 : isDone(row) ? -1 : 1;
+  return { ...list, taskIndex, toDo: Math.max(list.toDo - step, 0), done: list.done + step };
 }
 
 /**
