@@ -1,10 +1,12 @@
 import { ScrollView, View } from 'react-native';
 
 import { Banners } from '@Components/AlarmHealth/Banners';
+import { RingAgainRow } from '@Components/Alerts/RingAgainRow';
 import { AppText } from '@Components/ui/AppText';
 import { layout } from '@Components/ui/layout';
 import { LinkRow } from '@Components/ui/LinkRow';
 import { Screen, useContentPadding } from '@Components/ui/Screen';
+import { FULL_SCREEN_RING_AGAIN } from '@Constants/defaults';
 import { changeSettings, useSettings } from '@Hooks/useSettings';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { SNOOZE_CHOICES, THEME_CHOICES, WEEK_STARTS } from '@Types/records';
@@ -12,7 +14,6 @@ import { capitalised } from '@Utils/text';
 
 import { ChoiceCard } from './Components/ChoiceCard';
 import { ColourRows } from './Components/ColourRows';
-import { RingAgainRow } from './Components/RingAgainRow';
 
 export function SettingsScreen() {
   const navigation = useStackNavigation();
@@ -42,7 +43,11 @@ export function SettingsScreen() {
             value={settings.snoozeMinutes}
             onChange={(snoozeMinutes) => changeSettings({ snoozeMinutes })}
           />
-          <RingAgainRow />
+          <RingAgainRow
+            value={settings.ringAgainDefault}
+            onChange={(ringAgainDefault) => changeSettings({ ringAgainDefault })}
+            note={`For new tasks. With this off, a new full-screen task still starts at every ${FULL_SCREEN_RING_AGAIN} min.`}
+          />
           <ColourRows />
           <ChoiceCard
             icon="calendar-outline"

@@ -39,7 +39,7 @@ export const OutcomeCell = memo(function OutcomeCell(props: Props) {
         ? tints.text
         : theme.muted;
   const tile = {
-    backgroundColor: isAllDone ? tints.fill : total > missed ? tints.card : undefined,
+    backgroundColor: isAllDone ? tints.fill : missed === 0 && total > 0 ? tints.card : undefined,
     borderColor: missed > 0 ? theme.danger : 'transparent',
   };
   const icon = isAllDone
