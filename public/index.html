@@ -24,6 +24,18 @@
       #root * {
         scrollbar-width: none;
       }
+      .plain-button {
+        display: flex;
+        flex-direction: column;
+        padding: 0;
+        border: 0;
+        background: none;
+        cursor: pointer;
+        user-select: none;
+      }
+      .plain-button:active {
+        opacity: 0.55;
+      }
     </style>
     <meta name="color-scheme" content="light dark" />
     <script>

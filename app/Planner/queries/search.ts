@@ -85,6 +85,14 @@ const wordsOf = (query: string) =>
     .split(/[\s#]+/)
     .filter(Boolean);
 
+function hasAll(text: string, words: string[]): boolean {
+  // An indexed loop, as this runs for every task at every keystroke.
+  for (let index = 0; index < words.length; index++) {
+    if (!text.includes(words[index] as string)) return false;
+  }
+  return true;
+}
+
 /** The entries that have every word, those with all of them in the title first. */
 export function search(
   entries: SearchEntry[],
@@ -94,20 +102,16 @@ export function search(
   const words = wordsOf(query);
   if (words.length === 0) return entries;
   // Only the start of a colour's name counts, or "re" would find all that is green or grey.
-  const namesOf = memoize((colour: string) =>
-    folded(` ${colourName(colour, colourNames)} ${colourName(colour, {})}`),
-  );
+  const wordsLeftBy = memoize((colour: string) => {
+    const names = folded(` ${colourName(colour, colourNames)} ${colourName(colour, {})}`);
+    return words.filter((word) => !names.includes(` ${word}`));
+  });
   const byTitle: SearchEntry[] = [];
   const others: SearchEntry[] = [];
-  for (const entry of entries) {
-    const { title, text, task } = entry;
-    if (words.every((word) => title.includes(word))) byTitle.push(entry);
-    else if (
-      words.every((word) => text.includes(word) || namesOf(task.colour).includes(` ${word}`))
-    ) {
-      others.push(entry);
-    }
-  }
+  entries.forEach((entry) => {
+    if (!hasAll(entry.text, wordsLeftBy(entry.task.colour))) return;
+    (hasAll(entry.title, words) ? byTitle : others).push(entry);
+  });
   return byTitle.concat(others);
 }
 

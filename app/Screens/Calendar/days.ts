@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { usePlanner } from '@Hooks/usePlanner';
 import {
+  type CalendarPage,
   dayAfterPaging,
   type FilledPage,
   filledPage,
@@ -36,4 +37,22 @@ export function usePage(day: Day, span: Span): FilledPage {
     () => filledPage({ index, firstDay, dayCount }, taskIndex, colours),
     [index, firstDay, dayCount, taskIndex, colours],
   );
+}
+
+const REST_MS = 300;
+
+/** Reads the history on either side of the page while it rests, so that turning need not. */
+export function useNeighboursRead(
+  { index, firstDay, dayCount }: CalendarPage,
+  isShown: boolean,
+): void {
+  useEffect(() => {
+    if (!isShown) return;
+    const around = { index, firstDay: firstDay - dayCount, dayCount: 3 * dayCount };
+    const timer = setTimeout(
+      () => filledPage(around, planner().store.getState().taskIndex, []),
+      REST_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [index, firstDay, dayCount, isShown]);
 }

@@ -17,7 +17,7 @@ import { CalendarHeading } from './Components/CalendarHeading';
 import { NothingPlanned } from './Components/NothingPlanned';
 import { Pager } from './Components/Pager';
 import { dayItems } from './dayItems';
-import { selectDay, turnPage, usePage } from './days';
+import { selectDay, turnPage, useNeighboursRead, usePage } from './days';
 
 export function CalendarScreen() {
   const formats = useFormats();
@@ -26,6 +26,7 @@ export function CalendarScreen() {
   const span = useView((view) => view.calendarSpan);
   const page = usePage(day, span);
   const isShown = useIsTabShown();
+  useNeighboursRead(page, isShown);
   const latest = useMemo(
     () => ({ day, items: dayItems(page, day, span, today, formats) }),
     [page, day, span, today, formats],
@@ -44,12 +45,16 @@ export function CalendarScreen() {
     [span, showTop, showFirstRow],
   );
   const onTurn = useCallback(
-    (steps: number) => {
-      turnPage(span, steps);
+    (steps: number, by = span) => {
+      turnPage(by, steps);
       showTop();
     },
     [span, showTop],
   );
+  const onToday = useCallback(() => {
+    selectDay(null);
+    showTop();
+  }, [showTop]);
   const pager = { page, day, span, onSelect, onTurn };
   const isEmpty = isShown && listed.items.length === 1;
   const rows = {
@@ -61,7 +66,7 @@ export function CalendarScreen() {
 
   return (
     <Screen>
-      <CalendarHeading day={day} span={span} onMoved={showTop} />
+      <CalendarHeading day={day} span={span} onTurn={onTurn} onToday={onToday} />
       {isShown && <ColourFilter />}
       {span === 'week' ? (
         // The days stay in view, and a swipe anywhere turns the week.

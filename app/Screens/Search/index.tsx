@@ -34,9 +34,13 @@ export function SearchScreen() {
     [found, filter],
   );
 
-  // A keystroke draws one screenful, and the cards below follow once it is on screen.
+  // A keystroke refills one screenful, and the cards below follow a frame later.
   const onScreen = Math.ceil((useWindowDimensions().height - TOP) / CARD_HEIGHT);
-  const isSettled = useDeferredValue(query) === query;
+  const earlier = useDeferredValue(results);
+  const shown =
+    earlier === results || results.length <= onScreen
+      ? results
+      : results.slice(0, onScreen).concat(earlier.slice(onScreen, results.length));
 
   const open = useCallback(
     (seriesId: string) => navigation.navigate('History', { seriesId }),
@@ -56,12 +60,12 @@ export function SearchScreen() {
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <FlatList
           ref={list}
-          data={isSettled ? results : results.slice(0, onScreen)}
+          data={shown}
           keyExtractor={keyOf}
           renderItem={({ item }) => <ResultCard entry={item} query={query} onOpen={open} />}
           initialNumToRender={onScreen}
           maxToRenderPerBatch={4}
-          windowSize={5}
+          windowSize={4}
           keyboardShouldPersistTaps="handled"
           // In a browser, any scroll would take the focus from the field.
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

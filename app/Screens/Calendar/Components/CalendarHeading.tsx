@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ColourFilterButton } from '@Components/Colours/ColourFilter';
@@ -17,7 +17,6 @@ import { useView } from '@Stores/view';
 import type { Day } from '@Types/time';
 import { capitalised } from '@Utils/text';
 
-import { selectDay, turnPage } from '../days';
 import { MonthSheet } from './MonthSheet';
 
 const SPANS = ['month', 'week'] as const;
@@ -25,19 +24,46 @@ const SPANS = ['month', 'week'] as const;
 interface Props {
   day: Day;
   span: Span;
-  /** Called when the heading has put other days on show. */
-  onMoved: () => void;
+  onTurn: (steps: number, span?: Span) => void;
+  onToday: () => void;
 }
 
-export function CalendarHeading({ day, span, onMoved }: Props) {
-  const formats = useFormats();
+const Arrows = memo(function Arrows({ span, onTurn }: Pick<Props, 'span' | 'onTurn'>) {
+  return (
+    <>
+      <IconButton icon="chevron-back" label={`Previous ${span}`} onPress={() => onTurn(-1)} />
+      <IconButton icon="chevron-forward" label={`Next ${span}`} onPress={() => onTurn(1)} />
+    </>
+  );
+});
+
+const ViewControls = memo(function ViewControls({
+  span,
+  onToday,
+}: Pick<Props, 'span' | 'onToday'>) {
   const accent = useTints();
+  return (
+    <View style={layout.spread}>
+      <Segments
+        name="View"
+        options={SPANS}
+        labelOf={capitalised}
+        value={span}
+        onChange={(calendarSpan) => useView.setState({ calendarSpan })}
+      />
+      <View style={layout.tight}>
+        <SearchButton />
+        <ColourFilterButton />
+        <Chip label="Today" resting={accent} onPress={onToday} />
+      </View>
+    </View>
+  );
+});
+
+export function CalendarHeading({ day, span, onTurn, onToday }: Props) {
+  const formats = useFormats();
   const [isJumping, setJumping] = useState(false);
   const month = monthOf(day);
-  const moving = (move: () => void) => () => {
-    move();
-    onMoved();
-  };
   return (
     <View style={layout.gutters}>
       <View style={layout.tight}>
@@ -56,36 +82,14 @@ export function CalendarHeading({ day, span, onMoved }: Props) {
           </AppText>
           <Icon name="chevron-down" size={18} tone="muted" />
         </AppPressable>
-        <IconButton
-          icon="chevron-back"
-          label={`Previous ${span}`}
-          onPress={moving(() => turnPage(span, -1))}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label={`Next ${span}`}
-          onPress={moving(() => turnPage(span, 1))}
-        />
+        <Arrows span={span} onTurn={onTurn} />
       </View>
-      <View style={layout.spread}>
-        <Segments
-          name="View"
-          options={SPANS}
-          labelOf={capitalised}
-          value={span}
-          onChange={(calendarSpan) => useView.setState({ calendarSpan })}
-        />
-        <View style={layout.tight}>
-          <SearchButton />
-          <ColourFilterButton />
-          <Chip label="Today" resting={accent} onPress={moving(() => selectDay(null))} />
-        </View>
-      </View>
+      <ViewControls span={span} onToday={onToday} />
       {isJumping && (
         <MonthSheet
           month={month}
           onClose={() => setJumping(false)}
-          onChoose={(chosen) => moving(() => turnPage('month', chosen - month))()}
+          onChoose={(chosen) => onTurn(chosen - month, 'month')}
         />
       )}
     </View>

@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { Platform } from 'react-native';
 
-import { AppPressable } from '@Components/ui/AppPressable';
-import { PlainText, PlainView } from '@Components/ui/Plain';
+import { PlainButton, PlainText, PlainView } from '@Components/ui/Plain';
 import { dayOfMonth } from '@Planner/time';
 import { dayText } from '@Planner/time/text';
 import type { Day } from '@Types/time';
@@ -29,7 +28,7 @@ export const DayCell = memo(function DayCell(props: Props) {
   // On the web a button's own label must contain its text, and "+2" is not worth speaking.
   const speaksByContent = Platform.OS === 'web' && more > 0;
   return (
-    <AppPressable
+    <PlainButton
       testID={`day-${dayText(day)}`}
       aria-label={speaksByContent ? undefined : spoken}
       aria-current={isToday ? 'date' : undefined}
@@ -54,6 +53,6 @@ export const DayCell = memo(function DayCell(props: Props) {
           )}
         </PlainView>
       )}
-    </AppPressable>
+    </PlainButton>
   );
 });

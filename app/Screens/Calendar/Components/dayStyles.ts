@@ -1,8 +1,8 @@
-// All but `cell` are for PlainView and PlainText, so they spell out what CSS needs.
-import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+// These are for the Plain components, so they spell out what CSS needs.
+import type { TextStyle, ViewStyle } from 'react-native';
 
 import { textStyle } from '@Components/ui/AppText';
-import { PILL, type Theme } from '@Constants/theme';
+import { PILL, type Theme, TOUCH } from '@Constants/theme';
 import { memoize } from '@Utils/memoize';
 
 export const DATE_SCALE = 1.3;
@@ -18,9 +18,6 @@ export const dotStyle = memoize((key: string): ViewStyle => ({
   backgroundColor: key.replace(DONE_MARK, ''),
   opacity: key.endsWith(DONE_MARK) ? 0.4 : 1,
 }));
-
-const CELL = { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'flex-start' } as const;
-const cells = StyleSheet.create({ compact: CELL, roomy: { ...CELL, minHeight: 54 } });
 
 export type DayStyles = ReturnType<typeof dayStyles>;
 
@@ -38,6 +35,13 @@ export function dayStyles(theme: Theme, isRoomy: boolean) {
     backgroundColor: 'transparent',
     color,
   });
+  const cell: ViewStyle = {
+    flex: 1,
+    minWidth: 0,
+    minHeight: isRoomy ? TOUCH + 6 : TOUCH,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+  };
   const dots: ViewStyle = {
     display: 'flex',
     flexDirection: 'row',
@@ -51,7 +55,7 @@ export function dayStyles(theme: Theme, isRoomy: boolean) {
     marginTop: -2,
   };
   return {
-    cell: isRoomy ? cells.roomy : cells.compact,
+    cell,
     inside: date(theme.text),
     outside: date(theme.muted, false),
     today: { ...date(theme.accentText), borderColor: theme.accentText },
