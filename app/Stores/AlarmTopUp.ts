@@ -75,7 +75,8 @@ export class AlarmTopUp {
     return this.enqueue(async () => {
       this.forget();
       this.held = new Map([...(await this.askPlatform()).keys()].map((taskId) => [taskId, '']));
-      await this.device.rearm?.();
+      await this.scheduler.list([]);
+      await this.device.rearm();
     });
   }
 

@@ -100,7 +100,7 @@ export interface AlarmDevice extends Omit<AlarmScheduler, 'schedule' | 'cancel'>
   /** Posts what is due, arms the next and delivers the journal to `onAction`. */
   catchUp(): Promise<void>;
   /** Makes again everything that it has asked of the system, trusting no record of it. */
-  rearm?(): Promise<void>;
+  rearm(): Promise<void>;
   /** Reports the alerts that the app itself should show, at once and on each change. */
   onAlerts(listener: (alerts: Alert[]) => void): () => void;
   /** The same as pressing the notification's button or body. A snooze can give its own length. */
