@@ -288,6 +288,7 @@ test.each([
   ['RRULE:FREQ=MINUTELY;COUNT=999999999', 'tooFrequent'],
   ['RRULE:FREQ=MINUTELY', 'tooFrequent'],
   ['RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30', 'noDates'],
+  ['RRULE:FREQ=MINUTELY;INTERVAL=2;BYMINUTE=1;COUNT=2', 'tooComplex'],
   ['RRULE:FREQ=FORTNIGHTLY', 'unreadable'],
   ['RRULE:RSCALE=HEBREW;FREQ=YEARLY', 'unreadable'],
   ['RDATE:20270230T090000', 'unreadable'],
@@ -295,9 +296,20 @@ test.each([
 ])('an item with %s is named, and the rest are added', async (line, kind) => {
   const { lines, named } = await importing(
     event('Bad', 'DTSTART:20270101T090000', line),
-    event('Good', 'DTSTART:20270107T090000', 'a line with no colon', 'LOCATION;ALTREP="x:Hall'),
+    event(
+      'Good',
+      'DTSTART:20270106T090000',
+      'RRULE:FREQ=DAILY;COUNT=2',
+      'a line with no colon',
+      'LOCATION;ALTREP="x:Hall',
+    ),
   );
   expect([lines(), named]).toEqual([['2027-01-07T09:00 Good upcoming'], [`Bad: ${kind}`]]);
+});
+
+test('a file with more endless repeats than the app holds is refused', async () => {
+  const daily = event('Daily', 'DTSTART:20270107T090000', 'RRULE:FREQ=DAILY');
+  await expect(importing(`${daily}\r\n`.repeat(30_001))).rejects.toThrow('30,000 tasks');
 });
 
 test('long text is shortened and named, and a place goes into the notes', async () => {

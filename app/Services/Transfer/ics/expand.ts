@@ -12,8 +12,9 @@ import {
 } from '@Planner/time';
 import type { Day, WallTime } from '@Types/time';
 
-import { LeftOut, type WorkBudget } from './remarks';
+import { LeftOut } from './remarks';
 import type { Rule } from './rule';
+import type { WorkBudget } from './WorkBudget';
 
 /** What it costs to begin a day, week, month or year, against looking at one day. */
 const PERIOD_STEPS = 5;
@@ -136,7 +137,7 @@ export function* expand(
   const clockTimes = hours.flatMap((hour) => minutes.map((minute) => hour * 60 + minute));
   const perDay =
     rule.frequency === 'MINUTELY'
-      ? MINUTES_PER_DAY
+      ? Math.ceil(MINUTES_PER_DAY / rule.interval)
       : isWithinDay
         ? 24 * minutes.length
         : clockTimes.length;

@@ -7,8 +7,9 @@ import type { Day, WallTime } from '@Types/time';
 import { expand, lastCounted } from './expand';
 import type { Item } from './items';
 import { type FileTime, timesOf } from './properties';
-import { LeftOut, type WorkBudget } from './remarks';
+import { LeftOut } from './remarks';
 import { type Rule, rulesOf } from './rule';
+import type { WorkBudget } from './WorkBudget';
 import type { FileZones } from './zones';
 
 const END = timeOn(LAST_DAY + 1);

@@ -10,9 +10,10 @@ import { calendarsIn, type Component } from './components';
 import { type Item, readItem, titleIn } from './items';
 import { NewTasks } from './NewTasks';
 import { textOf } from './properties';
-import { LeftOut, type Remark, WorkBudget } from './remarks';
+import { LeftOut, type Remark } from './remarks';
 import { addRepeat } from './repeats';
 import { knownUids } from './uids';
+import { WorkBudget } from './WorkBudget';
 import { FileZones } from './zones';
 
 const UIDS_PER_REPORT = 200;
@@ -59,6 +60,11 @@ function withWordsOf({ lines }: Component, replacement: Component): Component {
   return { ...replacement, lines: { SUMMARY, DESCRIPTION, LOCATION, ...replacement.lines } };
 }
 
+/** Each of these is sure to be a task, so too many can be refused before any is worked out. */
+const isEndless = ({ lines }: Component) => lines.RRULE?.some((line) => !/UNTIL|COUNT/i.test(line));
+
+const tooManyTasks = () => overLimit(limitWords(TASK_LIMIT, 'tasks'));
+
 function byUid(components: Component[]): Map<string, Component[]> {
   const groups = new Map<string, Component[]>();
   for (const component of components) {
@@ -85,6 +91,7 @@ export async function readCalendar(
     );
   }
   const components = calendars.flatMap(({ children }) => children);
+  if (components.filter(isEndless).length > TASK_LIMIT) throw tooManyTasks();
   const repeatsFromDue = calendars.some((each) => textOf(each, 'PRODID').includes('TASKS.ORG'));
   const budget = new WorkBudget();
   const zones = new FileZones(components, now.zone, budget);
@@ -105,6 +112,7 @@ export async function readCalendar(
 
   /** Adds all that `component` becomes, or names it. */
   function add(uid: string, component: Component, replacements: Component[]): void {
+    budget.beginItem();
     const added = new NewTasks(uid, defaults, now);
     try {
       const item = read(component);
@@ -120,6 +128,7 @@ export async function readCalendar(
         addRepeat(item, item.start, others, { added, zones, budget });
       } else added.addOnce(item);
     } catch (error) {
+      if (error instanceof Refusal) throw error;
       const kind = error instanceof LeftOut ? error.kind : 'unreadable';
       return void result.remarks.push({ kind, title: titleIn(component) });
     }
@@ -127,7 +136,7 @@ export async function readCalendar(
     added.tasks.forEach((task) => result.tasks.push(task));
     added.states.forEach((state) => result.states.push(state));
     added.remarks.forEach((remark) => result.remarks.push(remark));
-    if (result.tasks.length > TASK_LIMIT) throw overLimit(limitWords(TASK_LIMIT, 'tasks'));
+    if (result.tasks.length > TASK_LIMIT) throw tooManyTasks();
     if (result.states.length > STATE_LIMIT) {
       throw overLimit(limitWords(STATE_LIMIT, 'changed instances'));
     }

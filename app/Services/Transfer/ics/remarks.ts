@@ -35,15 +35,3 @@ export class LeftOut extends Error {
     super(REMARKS[kind]);
   }
 }
-
-const STEPS_PER_FILE = 60_000_000;
-
-/** Bounds the work that a file's repeats can ask for. A step is about one day looked at. */
-export class WorkBudget {
-  private left = STEPS_PER_FILE;
-
-  spend(steps: number): void {
-    this.left -= steps;
-    if (this.left < 0) throw new LeftOut('tooComplex');
-  }
-}

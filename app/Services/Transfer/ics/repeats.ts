@@ -13,7 +13,8 @@ import { comingInstances, instanceAt, type Instances } from './instances';
 import type { Item } from './items';
 import { isInRange, type NewTasks } from './NewTasks';
 import { type FileTime, propertiesOf, timeOf, timesOf } from './properties';
-import { LeftOut, type WorkBudget } from './remarks';
+import { LeftOut } from './remarks';
+import type { WorkBudget } from './WorkBudget';
 import type { FileZones } from './zones';
 
 /** How many dates stand in for a rule that the app does not have, and how far ahead they go. */
@@ -109,7 +110,7 @@ function addAsRule(repeat: Repeat): boolean {
 
   const task = added.add(item, schedule);
   const shifted = near.filter((at) => item.dueFor(at) !== at + shift && occursAt(task, at + shift));
-  repeat.budget.spend(near.length * CONVERSION_STEPS);
+  if (repeat.start.zoneId !== null) repeat.budget.spend(near.length * CONVERSION_STEPS);
   for (const at of shifted) added.setState(task, at + shift, { overrideAt: item.dueFor(at) });
   const lastNear = near.at(-1) as WallTime;
   const goesOn = countBefore(task, Infinity) > countBefore(task, lastNear + shift + 1);

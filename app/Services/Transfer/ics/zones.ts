@@ -11,8 +11,9 @@ import { partitionPoint } from '@Utils/sorted';
 import type { Component } from './components';
 import { expand, lastCounted } from './expand';
 import { type FileTime, textOf, timeOf, timesOf } from './properties';
-import { LeftOut, type WorkBudget } from './remarks';
+import { LeftOut } from './remarks';
 import { rulesOf } from './rule';
+import type { WorkBudget } from './WorkBudget';
 
 const UTC: Zone = { id: 'UTC', offsetAt: () => 0 };
 const END = timeOn(LAST_DAY + 1);
