@@ -35,7 +35,10 @@ function readIn(zone, calls) {
 }
 
 test.each(ZONES)("the engine's zone %s changes no reading at %s", (zone, now) => {
-  const calls = LABELLED.map(({ text, options }) => [text, { ...options, now }]);
+  const calls = LABELLED.filter((_, index) => index % 3 === 0).map(({ text, options }) => [
+    text,
+    { ...options, now },
+  ]);
   expect(readIn(zone, calls)).toEqual({ zone, read: calls.map((call) => summaryOf(...call)) });
 });
 

@@ -13,7 +13,7 @@ const ARTICLE = /(?:^| )an? $/;
 const OWNING = /(?:'s|(?:today|row|tonight|next (?:week|month|\w+day))s)$/;
 /** After these, "tomorrow's viewing" is the event itself, where "print tomorrow's tickets" is not. */
 const INTRODUCES_EVENT = new RegExp(
-  `(?:^|(?:^| )${anyOf('about of for attend add book schedule set up create forget have got remember need want')} )(?:(?:an?|the|my|our) )?$`,
+  `(?:^|(?:^| )${anyOf('about of for before attend add book schedule set up create forget have got remember need want')} )(?:(?:an?|the|my|our) )?$`,
 );
 const PREVIOUS_VERB = new RegExp(`(?:^| )(?:${TASK_VERB}|catch|join|record|reschedule|skip) $`);
 const TAKES_IN = /(?:^| )(?:hand|put|fill|log|turn|send|check|book) $/;

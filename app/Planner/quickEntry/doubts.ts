@@ -60,11 +60,12 @@ function nearestTo({ withinDay, alerts }: Meaning): Meaning[] {
     .map((stepMinutes) => ({ withinDay: { stepMinutes } }));
 }
 
-function aboutRefused({ start, end, means }: Phrase, read: Meaning): Question {
+function aboutRefused({ start, end, means }: Phrase, read: Meaning, folded: string): Question {
   if (!means.until || repeats(read))
     return { start, end, kind: 'unsupported', readings: nearestTo(means) };
   // "For 7 days" with no repeat may only be how long the thing lasts.
-  const isLength = means.until.kind === 'after' || means.until.kind === 'count';
+  const isLength =
+    /after|count/.test(means.until.kind) && !folded.slice(start, end).includes('next');
   const readings = [every('daily'), ...(read.day?.kind === 'weekday' ? [every('weekly')] : [])];
   return {
     start,
@@ -151,7 +152,7 @@ export function questionsOf(
       kind: doubt,
       readings: others,
     })),
-    ...settled.refused.map((phrase) => aboutRefused(phrase, read)),
+    ...settled.refused.map((phrase) => aboutRefused(phrase, read, source.folded)),
     ...left.map(({ start, end, means, isRival }): Question => ({
       start,
       end,
@@ -203,7 +204,8 @@ export function doubtsFrom(
         folded,
         reference,
       );
-      return read.includes(phrase)
+      const isPast = values.day !== null && values.day < reference.today;
+      return read.includes(phrase) && !isPast
         ? [{ id: offerId(phrase, folded), fields: fieldsOf(means), values }]
         : [];
     });

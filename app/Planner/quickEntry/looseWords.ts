@@ -48,18 +48,18 @@ export const LOOSE_REPEAT = plain(
 export const LOOSE_WORDS = [
   faint(
     'earlyAlert',
-    '(?:\\w+ )?(?:min|minute|hour|day|week|month)s? (?:before|after|earlier|prior|ahead)',
+    '(?:\\w+ )?(?:min|minute|hour|day|night|evening|week|month)s? (?:before|after|earlier|prior|ahead)',
   ),
   faint(
     'detailOfRepeat',
-    `(?:in|of|during|until|till) (?:${MONTH}|week \\d+|the (?:holidays|summer|winter))`,
+    `(?:in|of|during|until|till) (?:${MONTH}|the (?:holidays|summer|winter))|(?:in )?(?:day|week) \\d+`,
     '(?:except|apart from|excluding|but not) \\w+',
     `\\w+${NTH}(?= (?:to|and) )`,
   ),
   faint(
     'repeat',
     '(?:bi-?)?(?:dai|night|week|fortnight|month|quarter|year|hour|annual)ly|annual',
-    'every ?day|all days|weekdays?|weekends|every \\w+|repeat(?:s|ing|ed)?|recurr(?:ing|ent)',
+    'every ?day|all days|always|weekdays?|weekends|every \\w+|repeat(?:s|ing|ed)?|recurr(?:ing|ent)',
   ),
   plain(
     'day',
@@ -70,7 +70,7 @@ export const LOOSE_WORDS = [
   faint(
     'day',
     `(?:on|by|next|this|in|of|all) ${MONTH}|(?!jan|mar|apr|may|jun|aug)${MONTH}`,
-    `(?:on|by|next|this) (?:the )?(?:\\w+${NTH}${AT_END}|\\d\\d?|term)`,
+    `(?:on|by|next|this) (?:the )?(?:(?:twenty |thirty )?\\w+${NTH}${AT_END}|\\d\\d?|term)`,
     `(?:${HOUR}|an?|few) (?:day|week|month)s? (?:after|from|on|later|out)`,
     `\\d\\d?${NTH}|(?:on )?(?:(?:the )?weekend|pay ?day|${FEAST})${AT_END}`,
     `[1-3]?\\d[.-](?:1[0-2]|[1-9])${AT_END}`,
@@ -85,7 +85,7 @@ export const LOOSE_WORDS = [
   ),
   faint(
     'time',
-    `(?:at|@|around|by|for|it'?s|it is) ?(?:${HOUR}|\\w+teen|twenty|\\d{3,4}|\\d\\d?\\.\\d\\d)(?! (?:min|hour|day|week|month|year|people))`,
+    `(?:at|@|around|by|for|it'?s|it is) ?(?:${HOUR}|\\w+teen|twenty|\\d{3,4}|\\d\\d?\\.\\d\\d)(?! (?:min|hour|day|week|month|year|people))|at ${HOUR} hours`,
     `(?<=\\* )${HOUR}|(?<!${NUMBERED} )${HOUR}(?:\\.?[0-5][05])?(?= \\*)`,
     `(?:morning|afternoon|evening|night)s?${AT_END}|dawn|dusk|twilight|sun(?:rise|set)`,
     '(?:morning|afternoon|evening)(?= (?:meeting|appointment|alarm|reminder|event))',

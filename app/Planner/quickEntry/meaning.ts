@@ -23,10 +23,17 @@ function isOutsidePart({ parts: [part] = [] }: Meaning, { times: [time] = [] }: 
   return (part.name === 'morning') !== time.hour < 12;
 }
 
+/** "Saturday" cannot be the start of "on Sundays". */
+const isOutsideWeekdays = ({ weekdays }: Meaning, { day }: Meaning): boolean =>
+  day?.kind === 'weekday' && !!weekdays && !weekdays.includes(day.weekday);
+
+const contradicts = (a: Meaning, b: Meaning): boolean =>
+  isOutsidePart(a, b) || isOutsideWeekdays(a, b);
+
 export const clash = (a: Meaning, b: Meaning): boolean =>
   keysOf(a).some((key) => key !== 'alerts' && key in b && !isEqual(a[key], b[key])) ||
-  isOutsidePart(a, b) ||
-  isOutsidePart(b, a);
+  contradicts(a, b) ||
+  contradicts(b, a);
 
 export function meaningOf(phrases: readonly { means: Meaning }[]): Meaning {
   const all: Meaning = {};

@@ -82,7 +82,7 @@ export function findSuspects(unread: string, read: Meaning, reference: Reference
     kind === 'earlyAlert' ? asks : expectsWhen && !has[kind];
   const suspects: Suspect[] = [];
 
-  for (const { 0: word, index: start } of matchesIn(unread, /[a-z]{4,}/g)) {
+  for (const { 0: word, index: start } of matchesIn(unread, /\b[a-z]{4,}\b/g)) {
     const right = respelt(
       word,
       /\d/.test(unread.slice(Math.max(0, start - 4), start + word.length + 2)),
@@ -120,8 +120,9 @@ export function findSuspects(unread: string, read: Meaning, reference: Reference
       const guess = guessOf(result, reference);
       const isPlain = PLAIN.test(text) || (!!guess.day && NAMED_DATE.test(text));
       if (isPlain || (guess.day && lacks('day')) || (guess.times && lacks('time'))) {
-        const owning = rest.startsWith("'s", start + text.length) ? 2 : 0;
-        suspects.push({ start, end: start + text.length + owning, guess });
+        const span = { start, end: start + text.length };
+        const [restOfWord = ''] = /^(?:'s)?\w*/.exec(textAfter(rest, span)) ?? [];
+        suspects.push({ start, end: span.end + restOfWord.length, guess });
       }
     }
   }

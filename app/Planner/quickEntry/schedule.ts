@@ -70,7 +70,10 @@ function once(
   // At 00:30, "tonight at 1" is half an hour away.
   if (day === today && means.day?.kind === 'fixed' && at - MINUTES_PER_DAY > now)
     at -= MINUTES_PER_DAY;
-  if (at <= now && isEitherHalf && named < HALF_DAY && at + HALF_DAY > now) at += HALF_DAY;
+  // With "today", even "wake me at 7" is the one still to come.
+  const mayBeLater =
+    isEitherHalf || (day === today && means.times?.[0]?.form === 'bare' && !means.parts);
+  if (at <= now && mayBeLater && named < HALF_DAY && at + HALF_DAY > now) at += HALF_DAY;
   // "Tonight", typed after its usual hour.
   if (at <= now && !means.times && day === today)
     at = Math.min(nextFullHour(now), timeOn(today + 1) - 1);

@@ -6,6 +6,7 @@ import type { WallTime } from '@Types/time';
 import { minuteOfDay, MINUTES_PER_DAY } from '../time';
 import { namesDay, repeats } from './meaning';
 import type { DayPart, Meaning, NamedTime } from './types';
+import { FULL_WEEKDAY } from './words';
 
 type PartName = DayPart['name'];
 
@@ -17,8 +18,11 @@ const LAST_SMALL_HOUR = 4;
 const ERRAND =
   /\b(?:buy|book|order|plan|shop|defrost|prep(?:are)?|cancel|confirm|reserve|email|pay|about|take .*out)\b/;
 
+/** The "night" of an unread "Saturday night" is that day's, and no part of the title. */
 const occasion = (opening: string, closing: string): RegExp =>
-  new RegExp(`^(?:${opening}) |\\b(?:${closing})(?:$| (?:with|at|out|party)\\b)`);
+  new RegExp(
+    `^(?:${opening}) |(?<!${FULL_WEEKDAY} |morrow )\\b(?:${closing})(?:$| (?:with|at|out|party)\\b)`,
+  );
 
 const MORNING_TITLE = occasion('morning', 'morning|breakfast|wake(?: me)?(?: up)?|get(?: me)? up');
 const EVENING_TITLE = occasion(
@@ -30,8 +34,7 @@ const EVENING_TITLE = occasion(
 function partOfTitle(title: string, hour: number, hasDay: boolean): PartName | undefined {
   if (ERRAND.test(title)) return undefined;
   if (EVENING_TITLE.test(title)) return 'evening';
-  const isWaking =
-    MORNING_TITLE.test(title) || (hasDay && hour > LAST_SMALL_HOUR && /\balarm\b/.test(title));
+  const isWaking = MORNING_TITLE.test(title) || (hasDay && /\balarm\b/.test(title));
   return hour >= LAST_SMALL_HOUR && isWaking ? 'morning' : undefined;
 }
 

@@ -101,4 +101,3 @@ export interface Phrase extends Span, Finding {
   /** It is read, and its words still belong to the title: "birthday". */
   staysInTitle?: boolean;
 }
-export type { DateOrder } from './entry';

@@ -135,7 +135,7 @@ export const orMonthly = (finding: Finding): Finding =>
   finding.doubt ? finding : { ...finding, others: [{ ...finding.means, implied: 'monthly' }] };
 
 const dayOfAnyMonth = rule(
-  `${ON_WEEKDAY}(?:(the )?(${ORDINAL_DIGITS})|(?<=(?:on|by|for|before|until|till|from|starting|day) )the (${ORDINAL_WORD})|(?:the )?(first|start|beginning)(?= of (?:the|next) month))` +
+  `${ON_WEEKDAY}(?:(the )?(${ORDINAL_DIGITS})|(?<=(?:on|by|for|before|until|till|from|starting|day) )(?:the |(?<=on )(?=twe|thirt))(${ORDINAL_WORD})|(?:the )?(first|start|beginning)(?= of (?:the|next) month))` +
     '(?: of (the|this|next) month| (next) month)?',
   ([, weekday, the, digits, word, first, ofWhich, which = ofWhich], reference) => {
     const date = first ? 1 : dateNamed(digits ?? word ?? '');

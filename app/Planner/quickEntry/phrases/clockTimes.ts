@@ -120,11 +120,11 @@ const inWords = rule(
 );
 
 const noonOrMidnight = rule(
-  `${AT}(?:12(?::00)? ?|twelve )?(?:noon|mid[ -]?day|(mid ?night))${END}`,
-  ([, at, midnight]) =>
+  `${AT}(12(?::00)? ?|twelve )?(?:noon|mid[ -]?day|(mid ?night))${END}`,
+  ([, at, twelve, midnight]) =>
     foundTime(
       { hour: midnight ? 0 : 12, minute: 0, form: midnight ? 'midnight' : 'stated' },
-      at ? 'nothing' : 'closedOrPreceded',
+      at || twelve ? 'nothing' : 'closedOrPreceded',
     ),
 );
 
