@@ -16,7 +16,7 @@ export const acceptedPhrases = (ids: readonly string[], folded: string): Phrase[
   ids.flatMap((id) => {
     const [words, start, means, staysInTitle] = JSON.parse(id) as Stored;
     const inPlace =
-      folded.startsWith(words, start) && !/\w/.test(folded.charAt(start + words.length));
+      folded.startsWith(words, start) && !/[a-z]/.test(folded.charAt(start + words.length));
     const spans = inPlace ? [{ start, end: start + words.length }] : wholeWordSpans(words, folded);
     const [nearest] = spans.sort((a, b) => Math.abs(a.start - start) - Math.abs(b.start - start));
     return nearest ? [{ ...nearest, means, needs: 'nothing' as const, staysInTitle }] : [];
