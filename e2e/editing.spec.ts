@@ -137,6 +137,34 @@ test('a monthly 31st, moved to the 27th and then the 28th, is on the 28th', asyn
   await app.expectArmed(['2027-02-28T09:00', '2027-03-28T08:00']);
 });
 
+test('a move of one occurrence is taken up by "All future occurrences"', async ({ app }) => {
+  await app.open();
+  await app.add('Choir every Thursday at 9am');
+  await app.edit('Choir');
+  await app.field('Time').fill('11:00');
+  await app.save();
+  await app.expectArmed(['2027-01-07T11:00', '2027-01-14T09:00']);
+  await app.edit('Choir');
+  await app.tap('All future occurrences');
+  await app.save();
+  await app.expectArmed(['2027-01-07T11:00', '2027-01-14T11:00']);
+});
+
+test("one of a day's several times moves alone, or for good", async ({ app }) => {
+  await app.open();
+  await app.add('Tablets every day at 8am and 8pm');
+  await app.edit('Tablets');
+  await app.field('Time').fill('21:00');
+  await app.save();
+  await app.expectArmed(['2027-01-06T21:00', '2027-01-07T08:00']);
+  await app.edit('Tablets');
+  await app.tap('All future occurrences');
+  await app.tap('18:00');
+  await expect(app.text(/rings today at 18:00.*Every day at 08:00 and 18:00$/)).toBeVisible();
+  await app.save();
+  await app.expectArmed(['2027-01-06T18:00', '2027-01-07T08:00']);
+});
+
 test('a course can be ended on a day that has passed', async ({ app }) => {
   await app.open('2027-03-20T10:20');
   await app.load(backup([task('Drops', '2027-03-01T18:00', { repeat: 'daily' })]));

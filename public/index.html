@@ -36,6 +36,11 @@
       .plain-button:active {
         opacity: 0.55;
       }
+      /* A date or time input is invisible until focused, and loading its icon slows the editor. */
+      input:not(:focus)::-webkit-calendar-picker-indicator {
+        display: none;
+        background-image: none;
+      }
     </style>
     <meta name="color-scheme" content="light dark" />
     <script>
