@@ -115,7 +115,8 @@ export function findSuspects(unread: string, read: Meaning, reference: Reference
     for (const result of CHRONO[reference.dateOrder].parse(rest, noonOf(reference), {
       forwardDate: true,
     })) {
-      const { index: start, text } = result;
+      const { index: start } = result;
+      const text = result.text.trimEnd();
       if (NOT_WHEN.test(text)) continue;
       const guess = guessOf(result, reference);
       const isPlain = PLAIN.test(text) || (!!guess.day && NAMED_DATE.test(text));
