@@ -32,7 +32,7 @@ export function ByDay({ analytics, chosenDay, onChoose }: Props) {
         <AppText role="heading" aria-level={2} strong>
           By day
         </AppText>
-        <View style={layout.legend}>
+        <View style={[layout.legend, styles.legend]}>
           <Count value={done} label="done" tone="accentText" testID="stat-done" />
           <Count value={missed} label="missed" tone="danger" hollow testID="stat-missed" />
         </View>
@@ -74,4 +74,7 @@ export function ByDay({ analytics, chosenDay, onChoose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: 0 },
+  legend: { maxWidth: '100%' },
+});

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@Components/ui/AppPressable';
 import { AppText } from '@Components/ui/AppText';
@@ -27,12 +27,12 @@ export function MostMissed({ series }: { series: MissedSeries[] }) {
           style={layout.row}
         >
           <Dot colour={tintsOf(latest.task.colour, theme).text} />
-          <AppText numberOfLines={2} style={layout.fill}>
-            {latest.task.title}
-          </AppText>
-          <AppText size="small" tone="muted">
-            {count} missed
-          </AppText>
+          <View style={[layout.fill, layout.spread]}>
+            <AppText numberOfLines={2}>{latest.task.title}</AppText>
+            <AppText size="small" tone="muted">
+              {count} missed
+            </AppText>
+          </View>
           <Icon name="chevron-forward" size={18} tone="muted" />
         </AppPressable>
       ))}

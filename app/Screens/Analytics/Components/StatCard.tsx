@@ -31,7 +31,7 @@ export function StatCard({ icon, tone, value, unit, label, detail, testID }: Pro
         {label}
       </AppText>
       {detail ? (
-        <AppText size="caption" tone="muted">
+        <AppText size="caption" tone="muted" maxScale={1.4}>
           {detail}
         </AppText>
       ) : null}

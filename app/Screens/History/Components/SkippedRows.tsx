@@ -22,7 +22,7 @@ export function SkippedRows({ skipped }: { skipped: Occurrence[] }) {
           icon="play-skip-forward-outline"
           label={`Skipped, ${dueWords(each, dayOf(each.dueAt), dayOf(each.dueAt), formats)}`}
           onPress={() => attempt(() => planner().markOpen(refOf(each)))}
-          after={
+          value={
             <AppText size="small" strong tone="accentText" maxScale={1.3}>
               Bring back
             </AppText>

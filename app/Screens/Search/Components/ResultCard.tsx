@@ -71,7 +71,7 @@ const Card = memo(function Card({ entry, clue, now, formats, onOpen }: CardProps
         </View>
         <Text style={row.detail}>{standing}</Text>
         {clue !== undefined && (
-          <Text numberOfLines={1} style={row.remark}>
+          <Text numberOfLines={2} style={row.remark}>
             {clue}
           </Text>
         )}
