@@ -6,7 +6,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashGuard } from '@Components/ui/CrashGuard';
 import { ICON_FONT } from '@Components/ui/Icon';
 import { FONTS } from '@Constants/theme';
+import { ThemeContext } from '@Hooks/useTheme';
 import { AppRoutes } from '@Routes/AppRoutes';
+import { useAppearance } from '@Stores/appearance';
 import { keepCurrent } from '@Stores/keepCurrent';
 
 import regular from './assets/fonts/SpaceGrotesk-Medium.ttf';
@@ -27,14 +29,20 @@ function WhenReady({ children }: { children: ReactNode }) {
   return isOpen && (hasFonts || fontError) ? children : null;
 }
 
+function WithTheme({ children }: { children: ReactNode }) {
+  return <ThemeContext value={useAppearance(({ theme }) => theme)}>{children}</ThemeContext>;
+}
+
 export const App = () => (
   <GestureHandlerRootView>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <CrashGuard>
-        <WhenReady>
-          <AppRoutes />
-        </WhenReady>
-      </CrashGuard>
+      <WithTheme>
+        <CrashGuard>
+          <WhenReady>
+            <AppRoutes />
+          </WhenReady>
+        </CrashGuard>
+      </WithTheme>
     </SafeAreaProvider>
   </GestureHandlerRootView>
 );

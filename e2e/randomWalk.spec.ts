@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { naiveTimes } from '../tests/support/naiveRules';
 import { expect, test } from './support/app';
-import { daysAfter } from './support/backups';
 
 const SEED = Number(process.env.SEED ?? 20270106);
 const STEPS = Number(process.env.STEPS ?? 70);
@@ -14,40 +14,64 @@ const PHRASES = [
   'every friday at 7pm',
   'monthly on the 31st',
   'next week',
+  'every weekday at 7am',
+  'every day at 8am and 8pm',
+  'every 3 days at 9pm 4 times',
+  'last friday of every month at 5pm',
+  'tomorrow any time',
 ];
 
-/** The spec's rule, from the stored backup alone: each task's next 2, and every snooze. */
-function alarmsOwed({ tasks, occurrenceStates }, now) {
+const MINUTE = 60_000;
+const [DONE, SKIPPED] = [2, 4];
+const wall = (text) => Date.parse(`${text}Z`) / MINUTE;
+
+/** A task's states, read as docs/backup.md says: each number is a step from the one before. */
+function statesOf(packed = { occurrenceAt: [] }) {
+  const totals = {};
+  const read = (name, index) => {
+    const step = packed[name]?.[index] ?? null;
+    return step === null ? null : (totals[name] = (totals[name] ?? 0) + step);
+  };
+  return packed.occurrenceAt.map((_, index) =>
+    Object.fromEntries(
+      ['occurrenceAt', 'status', 'overrideAt', 'snoozedUntil'].map((name) => [
+        name,
+        read(name, index),
+      ]),
+    ),
+  );
+}
+
+function scheduleOf({ startAt, recurrence: rule }) {
+  const recurrence = rule && {
+    ...rule,
+    times: rule.times.map((time) => wall(`1970-01-01T${time}`)),
+    end: rule.end?.until ? { until: wall(`${rule.end.until}T00:00`) / 1440 } : rule.end,
+  };
+  return { startAt: wall(startAt), recurrence };
+}
+
+/** The spec's rule, from the backup alone: each task's next 2, and every snooze. */
+function alarmsOwed({ tasks, history }, now) {
   const owed = tasks.flatMap((task) => {
-    const states = occurrenceStates.filter(({ taskId }) => taskId === task.id);
-    const times = new Set(
-      states.filter((each) => each.overrideAt).map((each) => each.occurrenceAt),
-    );
-    const { frequency = 'none', on, end } = task.recurrence ?? {};
-    for (let days = 0; days < (frequency === 'none' ? 1 : 400) && end?.count !== 0; days++) {
-      const time = daysAfter(task.startAt, days);
-      const date = new Date(`${time}Z`).getUTCDate();
-      const endsMonth = daysAfter(time, 1).slice(8, 10) === '01';
-      const occurs = {
-        none: true,
-        daily: true,
-        weekly: days % 7 === 0,
-        monthly: date === on?.date || (endsMonth && date < on?.date),
-      }[frequency];
-      if (occurs && time.slice(0, 10) <= (end?.until ?? '9999')) times.add(time);
-    }
+    const states = statesOf(history.find(({ taskId }) => taskId === task.id));
+    const times = new Set([
+      ...states.filter((each) => each.overrideAt).map((each) => each.occurrenceAt),
+      ...naiveTimes(scheduleOf(task), now / MINUTE / 1440 + 100),
+    ]);
     const open = [...times]
       .map((time) => ({ time, state: states.find((each) => each.occurrenceAt === time) }))
-      .filter(({ state }) => !['done', 'skipped'].includes(state?.status));
+      .filter(({ state }) => ![DONE, SKIPPED].includes(state?.status));
     const snoozes = open.map(({ state }) => state?.snoozedUntil).filter((at) => at > now);
     const next = open
       .filter(({ state }) => !state?.snoozedUntil)
-      .map(({ time, state }) => `${state?.overrideAt ?? time}:00.000Z`)
-      .filter((at) => at > now);
-    return [...snoozes, ...next.sort().slice(0, 2)];
+      .map(({ time, state }) => state?.overrideAt ?? time)
+      .filter((time) => time * MINUTE > now && !(task.anyTime && time % 1440 === 1439))
+      .sort((a, b) => a - b);
+    return [...snoozes, ...next.slice(0, 2).map((time) => time * MINUTE)];
   });
   return owed
-    .map((at) => at.slice(0, 16))
+    .map((at) => new Date(at).toISOString().slice(0, 16))
     .sort()
     .slice(0, 50);
 }
@@ -58,14 +82,14 @@ async function withOne(locator, n, act) {
   if (count > 0) await act(locator.nth(n % count));
 }
 
-const openRow = (row) => row.getByRole('button').first().click();
+const openRow = (app, row) => app.press(row.getByRole('button').first());
 
 const ACTIONS = {
   add: (app, n) => app.add(`Task ${'ABCDEFGH'[n % 8]} ${PHRASES[n % PHRASES.length]}`),
-  tick: (app, n) => withOne(app.rows(), n, (row) => row.getByRole('checkbox').click()),
+  tick: (app, n) => withOne(app.rows(), n, (row) => app.press(row.getByRole('checkbox'))),
   edit: (app, n) =>
     withOne(app.rows(), n, async (row) => {
-      await openRow(row);
+      await openRow(app, row);
       await app.title.fill(`Edited ${n}`);
       if (n % 2 && (await app.button('All future occurrences').count())) {
         await app.tap('All future occurrences');
@@ -74,18 +98,32 @@ const ACTIONS = {
       if (n % 5) await app.tap(['09:00', '12:00', '18:00', '20:00'][n % 4]);
       await app.tap('Save');
       // A refusal, such as an end date before the start, is a fair outcome too.
-      await expect(app.text(/^Saved|must be|Choose a later/).first()).toBeVisible();
+      await expect(
+        app.text(/^Saved|^Nothing was changed|must be|Choose a later/).first(),
+      ).toBeVisible();
       if (await app.title.isVisible()) await app.reload();
     }),
   remove: (app, n) =>
     withOne(app.rows(), n, async (row) => {
-      await openRow(row);
+      await openRow(app, row);
       await app.tap('Delete');
       const answers = app.sheet.getByRole('button', { name: /occurrence|task/i });
       await answers.first().waitFor();
-      await withOne(answers, n, (answer) => answer.click());
+      await withOne(answers, n, (answer) => app.press(answer));
       if (n % 2) await app.tap('Undo');
     }),
+  later: (app, n) =>
+    withOne(
+      app.rows().filter({ has: app.page.getByRole('checkbox', { checked: false }) }),
+      n,
+      async (row) => {
+        await row.getByRole('button').first().click({ delay: 900 });
+        const choices = app.sheet.getByRole('button', { name: /hour|min|Tomorrow|Skip/ });
+        await app.button('Pick a time').waitFor();
+        await withOne(choices, n, (choice) => app.press(choice));
+        if (await app.sheet.isVisible()) await app.reload();
+      },
+    ),
   answer: (app, n) =>
     withOne(app.cards, n, (card) => app.tap(n % 2 ? 'Done' : 'Snooze 10 min', card)),
   jump: (app, n) => app.page.clock.fastForward([25, 400, 1500, 4000][n % 4] * 60_000),
@@ -119,7 +157,7 @@ test('a seeded random walk keeps the alarms in step with the tasks', async ({ ap
       await app.tap('Back');
       await app.tab('today');
       await expect(async () => {
-        const now = await page.evaluate(() => new Date().toISOString());
+        const now = await page.evaluate(() => Date.now());
         const armed = await app.armed();
         mostArmed = Math.max(mostArmed, armed.length);
         expect(armed).toEqual(alarmsOwed(JSON.parse(files.at(-1)), now));

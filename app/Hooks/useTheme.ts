@@ -1,13 +1,14 @@
+import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Theme } from '@Constants/theme';
+import { type Theme, THEMES } from '@Constants/theme';
 import { useAppearance } from '@Stores/appearance';
 import { accentTints, type Tints, tintsOf } from '@Utils/tints';
 
-// Declared once, since a new selector costs every text on the screen an effect at each render.
-const selectTheme = ({ theme }: { theme: Theme }) => theme;
+/** A context, since every text reads it: that is cheaper than a store, and reaches hidden tabs. */
+export const ThemeContext = createContext(THEMES.light);
 
-export const useTheme = (): Theme => useAppearance(selectTheme);
+export const useTheme = (): Theme => use(ThemeContext);
 
 export const useFormats = () => useAppearance((appearance) => appearance.formats);
 
