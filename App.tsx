@@ -4,13 +4,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashGuard } from '@Components/ui/CrashGuard';
-import { ICON_FONT } from '@Components/ui/Icon';
 import { FONTS } from '@Constants/theme';
 import { ThemeContext } from '@Hooks/useTheme';
 import { AppRoutes } from '@Routes/AppRoutes';
 import { useAppearance } from '@Stores/appearance';
 import { keepCurrent } from '@Stores/keepCurrent';
 
+import icons from './assets/fonts/Icons.ttf';
 import regular from './assets/fonts/SpaceGrotesk-Medium.ttf';
 import strong from './assets/fonts/SpaceGrotesk-SemiBold.ttf';
 
@@ -18,7 +18,7 @@ function WhenReady({ children }: { children: ReactNode }) {
   const [hasFonts, fontError] = useFonts({
     [FONTS.regular]: regular,
     [FONTS.strong]: strong,
-    ...ICON_FONT,
+    [FONTS.icons]: icons,
   });
   // Opening the store can write to it, so it is not done while drawing.
   const [isOpen, setOpen] = useState(false);

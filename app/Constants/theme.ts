@@ -53,7 +53,11 @@ const light: Theme = {
 
 export const THEMES = { dark, light };
 
-export const FONTS = { regular: 'SpaceGrotesk-Medium', strong: 'SpaceGrotesk-SemiBold' };
+export const FONTS = {
+  icons: 'Icons',
+  regular: 'SpaceGrotesk-Medium',
+  strong: 'SpaceGrotesk-SemiBold',
+};
 
 export const TYPE_SIZES = {
   caption: 12,

@@ -10,10 +10,10 @@ import type { TabName } from '@Types/routes';
 export const BAR_HEIGHT = 64;
 
 const ICONS = {
-  Today: 'today',
-  Calendar: 'calendar',
-  Analytics: 'stats-chart',
-  Settings: 'settings',
+  Today: { selected: 'today', idle: 'today-outline' },
+  Calendar: { selected: 'calendar', idle: 'calendar-outline' },
+  Analytics: { selected: 'stats-chart', idle: 'stats-chart-outline' },
+  Settings: { selected: 'settings', idle: 'settings-outline' },
 } as const;
 
 interface Props {
@@ -34,7 +34,7 @@ export function TabButton({ name, selected, onPress }: Props) {
       style={[layout.centre, styles.tab]}
     >
       {selected && <View style={styles.marker} />}
-      <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
+      <Icon name={ICONS[name][selected ? 'selected' : 'idle']} tone={tone} />
       <AppText size="caption" tone={tone} strong={selected} maxScale={1.1} numberOfLines={1}>
         {name}
       </AppText>

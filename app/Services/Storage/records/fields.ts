@@ -70,7 +70,7 @@ export const TASK_FIELDS: FieldList<Task> = {
   seriesId: ID,
 };
 
-/** The store keeps a state as a list of values in this order, so a new field goes last. */
+/** Store schema 1 kept a state as a list of values in this order, so a new field goes last. */
 export const STATE_FIELDS: FieldList<OccurrenceState> = {
   taskId: ID,
   occurrenceAt: WALL_TIME,
