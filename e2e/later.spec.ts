@@ -97,3 +97,29 @@ test('a notification shows the editor that is already open on its task', async (
   await app.save();
   await expect(app.rows('Pay the landlord')).toBeVisible();
 });
+
+test('a sheet takes the focus, and closes at a tap outside it', async ({ app, page }) => {
+  await openWith(app, task('Call Jo', '2027-01-06T09:00'));
+  await app.tap('Clear overdue');
+  await app.button('Cancel').click({ trial: true });
+  await expect(app.sheet.locator(':focus')).not.toHaveAttribute('aria-hidden');
+  await app.pause();
+  await page.mouse.click(100, 60);
+  await expect(app.sheet).toBeHidden();
+});
+
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+
+  test('a swipe right opens Later', async ({ app, page, context }) => {
+    await openWith(app, task('Call Jo', '2027-01-06T09:00'));
+    const y = (await app.rows('Call Jo').boundingBox()).y + 30;
+    const session = await context.newCDPSession(page);
+    const touch = (type, ...touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await touch('touchStart', { x: 60, y });
+    for (let x = 90; x <= 270; x += 30) await touch('touchMove', { x, y });
+    await touch('touchEnd');
+    await expect(app.button('Tomorrow', app.sheet)).toBeVisible();
+  });
+});

@@ -6,7 +6,7 @@ import BottomSheet, {
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, use, useEffect } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -54,10 +54,10 @@ function Backdrop(props: BottomSheetBackdropProps) {
       disappearsOnIndex={-1}
       pressBehavior="none"
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={(event) => pressUnlessStray(touchOf(event), 'backdrop', close)}
+      {/* Not a Pressable, which would take the sheet's first focus in a browser. */}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => pressUnlessStray(touchOf(event), 'backdrop', close)}
         style={layout.fill}
       />
     </BottomSheetBackdrop>
