@@ -3,7 +3,10 @@ import { join } from 'node:path';
 
 import { wallText } from '@Planner/time/text';
 
+import expected from '../fixtures/release-1/expected.json';
+import release1 from '../fixtures/release-1/ios.json';
 import { wall } from '../support/time';
+import { memoryStore } from '../support/world';
 import { ringIn } from './support/IosPhone';
 import { describeOn, openPhone } from './support/phoneWorld';
 
@@ -266,5 +269,37 @@ describeOn('ios')('the module on ios', () => {
     expect(size).toBeLessThan(120_000);
     const subtitles = pending(world).map(({ subtitle }) => subtitle);
     expect(subtitles.filter(Boolean).slice(0, 2)).toEqual(['08:00', '09:00']);
+  });
+});
+
+describeOn('ios')('an update from release 1.0.0 on ios, before the app is opened', () => {
+  const updated = () =>
+    openPhone('ios', '2027-03-03T08:45', {
+      keyValue: memoryStore(Object.entries(release1.store)),
+      prepare: (phone) => phone.installRelease1(release1),
+      staysClosed: true,
+    });
+  const heard = ({ rings }) => rings.map((ring) => `${wallText(ring.wall)} ${ring.title}`);
+
+  test('a refill keeps its alerts, its rings and its plea', async () => {
+    const world = await updated();
+    await world.phone.backgroundRefresh();
+    expect(world.phone.shown().map(({ title }) => title)).toEqual(['Walk', 'Call Jo']);
+    expect(pending(world).find(({ title }) => title === 'Choir').subtitle).toBe('18:00');
+    await world.runTo('2027-03-12T07:00');
+    expect(heard(world)).toEqual(expected.rings);
+    expect(world.phone.asksToOpen()).toBe(false);
+    await world.runTo('2027-03-25T07:45');
+    expect([world.rings.length, world.phone.asksToOpen()]).toEqual([48, true]);
+  });
+
+  test('its notification is snoozed for the length that it had set', async () => {
+    const world = await updated();
+    await world.press(world.phone.shown().at(-1), 'snooze');
+    await world.runTo('2027-03-03T09:20');
+    expect(heard(world)).toEqual([...expected.rings.slice(0, 2), '2027-03-03T09:15 Call Jo']);
+    await world.launch();
+    expect([world.rings.length, world.phone.store.getAllKeys()]).toEqual([3, []]);
+    expect(world.phone.shown().map(({ title }) => title)).toContain('Call Jo');
   });
 });

@@ -35,6 +35,8 @@ export class IosPhone {
   summarisedCount = 0;
   /** What the Alarm screen is playing. */
   ringing = { sound: false, vibrate: false };
+  /** By thread, when it last rang. */
+  rangAt = new Map();
   timerAt = null;
   listeners = null;
   calls = new Set();
@@ -56,6 +58,7 @@ export class IosPhone {
     if (!this.settings.canNotify) return this.centre.takeDown([id]);
     if (id === 'more') this.summarisedCount += parseInt(title);
     if (request.payload && fingerprint !== 'restored') {
+      this.rangAt.set(request.thread, this.clock.instant);
       this.onRing({ ...ringIn(request), shownAt: this.clock.instant });
     }
     const { instant } = this.clock;
@@ -185,7 +188,9 @@ export class IosPhone {
   shown() {
     const requests = [...this.centre.delivered.values()].map(({ request }) => request);
     const tops = new Map(requests.map((request) => [request.thread || request.id, request]));
-    return [...tops.values()].flatMap((request) => ringIn(request) ?? []);
+    return [...tops.values()]
+      .filter(({ payload }) => payload)
+      .map((request) => ({ ...ringIn(request), shownAt: this.rangAt.get(request.thread) }));
   }
 
   asksToOpen = () => [...this.centre.delivered.keys()].some((id) => id.startsWith('open-app'));
