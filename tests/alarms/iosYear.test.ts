@@ -82,7 +82,8 @@ describeOn('ios')('a year on ios', () => {
     const { wrongClock } = year;
     year.wrongClock = (opensApp) => {
       year.isClockWrong = true;
-      return wrongClock.call(year, opensApp);
+      // A request dropped under a wrong clock that no refill saw looks like one that was cleared.
+      return wrongClock.call(year, opensApp || phone.centre.skipped === 'dropped');
     };
     phone.wake = async () => {
       if (world.isOpen) await world.kill();
