@@ -17,7 +17,7 @@ export const DEFAULT_COLOUR = SWATCHES[6].colour;
 export const swatchOf = (colour: string) => SWATCHES.find((swatch) => swatch.colour === colour);
 
 /** The name it was given, or else its swatch's. An imported colour goes by its hex code. */
-export const colourName = (colour: string, givenNames: Record<string, string> = {}): string =>
+export const colourName = (colour: string, givenNames: Record<string, string>): string =>
   givenNames[colour] ?? swatchOf(colour)?.name ?? colour;
 
 const rankOf = (colour: string) => {

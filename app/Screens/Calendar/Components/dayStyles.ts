@@ -51,7 +51,7 @@ export function dayStyles(theme: Theme, isRoomy: boolean) {
     justifyContent: 'center',
     columnGap: 2,
     minHeight: 15,
-    maxWidth: '100%',
+    width: '100%',
     marginTop: -2,
   };
   return {
