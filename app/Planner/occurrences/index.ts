@@ -111,14 +111,18 @@ function addTrack(track: Track, minute: number, lists: Occurrence[][], firstDay:
   const { days, cycle, from, to } = track.window;
   const step = cycle * MINUTES_PER_DAY;
   for (let index = 0; index < days.length; index++) {
-    let offset = (days[index] as Day) - firstDay;
     let at = (days[index] as Day) * MINUTES_PER_DAY + minute;
+    let offset = (days[index] as Day) - firstDay;
+    if (at < from) {
+      at += step;
+      offset += cycle;
+    }
     for (; at < to; at += step, offset += cycle) {
-      if (at < from) continue;
-      const state = hasStates ? history.stateAt(at) : undefined;
-      if (state && (state.status === 'skipped' || state.overrideAt !== null)) continue;
       const list = lists[offset] as Occurrence[];
-      list[list.length] = { task, occurrenceAt: at, dueAt: at, state };
+      const state = hasStates ? history.stateAt(at) : undefined;
+      if (state === undefined || (state.status !== 'skipped' && state.overrideAt === null)) {
+        list[list.length] = { task, occurrenceAt: at, dueAt: at, state };
+      }
     }
   }
 }

@@ -56,6 +56,7 @@ type ChunkReader = (task: Task, number: ChunkNumber) => HistoryChunk;
 /** One task and its states, which are read a chunk at a time. An edit makes a new history. */
 export class TaskHistory {
   readonly task: Task;
+  readonly hasStates: boolean;
   /** The range of chunks that hold the task's start or any state. */
   readonly firstChunk: ChunkNumber;
   readonly lastChunk: ChunkNumber;
@@ -67,6 +68,7 @@ export class TaskHistory {
     private readonly readChunk: ChunkReader = () => new Map(),
   ) {
     this.task = summary.task;
+    this.hasStates = chunks.size > 0;
     const numbers = [chunkOf(dayOf(this.task.startAt)), ...chunks.keys()];
     this.firstChunk = Math.min(...numbers);
     this.lastChunk = Math.max(...numbers);
@@ -74,10 +76,6 @@ export class TaskHistory {
 
   static empty(task: Task, change: LastChange): TaskHistory {
     return new TaskHistory({ task, settledCount: 0, rescheduled: [], renamed: [], ...change });
-  }
-
-  get hasStates(): boolean {
-    return this.chunks.size > 0;
   }
 
   get chunkNumbers(): ChunkNumber[] {
