@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import { FONTS } from '@Constants/theme';
 import { ThemeContext } from '@Hooks/useTheme';
 import { AppRoutes } from '@Routes/AppRoutes';
 import { useAppearance } from '@Stores/appearance';
-import { keepCurrent } from '@Stores/keepCurrent';
+import { catchUpNow, keepCurrent } from '@Stores/keepCurrent';
 
 import icons from './assets/fonts/Icons.ttf';
 import regular from './assets/fonts/SpaceGrotesk-Medium.ttf';
@@ -26,7 +26,12 @@ function WhenReady({ children }: { children: ReactNode }) {
     keepCurrent();
     setOpen(true);
   }, []);
-  return isOpen && (hasFonts || fontError) ? children : null;
+  const isReady = isOpen && (hasFonts || fontError !== null);
+  // The first screen is drawn before the first top-up.
+  useEffect(() => {
+    if (isReady) setTimeout(catchUpNow);
+  }, [isReady]);
+  return isReady ? children : null;
 }
 
 function WithTheme({ children }: { children: ReactNode }) {

@@ -10,10 +10,14 @@ import { planner } from './planner';
 let isRunning = false;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-function catchUpEachMinute(): void {
-  void planner().catchUp();
+function waitForNextMinute(): void {
   clearTimeout(timer);
-  timer = setTimeout(catchUpEachMinute, MS_PER_MINUTE - (clock.now().instant % MS_PER_MINUTE));
+  timer = setTimeout(catchUpNow, MS_PER_MINUTE - (clock.now().instant % MS_PER_MINUTE));
+}
+
+export function catchUpNow(): void {
+  void planner().catchUp();
+  waitForNextMinute();
 }
 
 /** From the first screen on, keeps the state in step with the clock, the device and other tabs. */
@@ -30,9 +34,8 @@ export function keepCurrent(): void {
   AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
     followLocale();
-    catchUpEachMinute();
+    catchUpNow();
   });
   onOtherWriter(() => void catchUp());
-  // The first screen is drawn before the first top-up.
-  timer = setTimeout(catchUpEachMinute);
+  waitForNextMinute();
 }
