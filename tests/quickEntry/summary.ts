@@ -5,7 +5,7 @@ import { toInstant } from '@Planner/time/zone';
 
 const UTC = { id: 'UTC', offsetAt: () => 0 };
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-const MARKS = { unread: '?', rival: '?', unsupported: '!', suggestion: '+' };
+const MARKS = { unread: '?', rival: '?', ambiguous: '?', unsupported: '!', suggestion: '+' };
 
 /** A Wednesday. */
 export const NOW = '2027-01-06T10:20';

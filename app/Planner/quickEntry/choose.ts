@@ -36,7 +36,8 @@ function runsOf(phrases: readonly Phrase[], folded: string): Run[] {
       run &&
       isSameKind &&
       continues(previous, phrase, folded) &&
-      !overlap(run.means, phrase.means)
+      !overlap(run.means, phrase.means) &&
+      !clash(run.means, phrase.means)
     ) {
       run.phrases.push(phrase);
       run.means = meaningOf(run.phrases);
@@ -75,7 +76,7 @@ function withAlerts(runs: readonly Run[], folded: string): Run[] {
     const isSecond =
       run !== first &&
       [first, isTimed].some((due) => due && due.start < run.start && clash(due.means, means));
-    if (!isSecond && !(full && hasOnly(means, 'times'))) return run;
+    if (!isSecond && !(full && full !== run && hasOnly(means, 'times'))) return run;
     const [, lead] = ALERT_LEAD_IN.exec(textBefore(folded, run)) ?? [];
     if (!lead) return run;
     // An opening "Leave" is the title's own verb.

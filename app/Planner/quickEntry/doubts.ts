@@ -20,7 +20,7 @@ import {
 import { offerId, withOffer } from './offers';
 import { findSuspects, type Suspect } from './safetyNet';
 import { settle, type Settled } from './settle';
-import { inTextOrder, masked, overlaps } from './source';
+import { inTextOrder, masked, overlaps, textAfter } from './source';
 import type { Meaning, Phrase, Reference, Source, Span } from './types';
 
 /** A doubt, before its readings have been tried. */
@@ -120,13 +120,36 @@ function suggestedRepeats(
 }
 
 /** "At 9", typed at 10:20, is read as this evening and may have meant tomorrow morning. */
-function otherHalfOfDay({ read, values }: Settled, whole: Meaning): Question[] {
+function otherHalfOfDay({ read, values }: Settled, whole: Meaning, folded: string): Question[] {
   const phrase = read.find(({ means }) => means.times);
   const [time] = phrase?.means.times ?? [];
   if (!phrase || time?.form !== 'bare' || !hasOnly(whole, 'times', 'colour', 'alerts')) return [];
   const hasMoved = time.hour > 6 && time.hour < 12 && (values.time ?? 0) >= 12 * 60;
-  const readings: Meaning[] = [{ times: [{ ...time, form: 'stated' }] }];
-  return hasMoved ? [{ start: phrase.start, end: phrase.end, kind: 'suggestion', readings }] : [];
+  if (!hasMoved) return [];
+  const { start, end } = phrase;
+  // "9:30" is also how the morning is written on a 24-hour clock.
+  const kind = /\d[:.]\d/.test(folded.slice(start, end)) ? 'ambiguous' : 'suggestion';
+  return [{ start, end, kind, readings: [{ times: [{ ...time, form: 'stated' }] }] }];
+}
+
+const EVENT_NAME = /^(?: (?:to|my|our|the|an?|next|\w+'s))* [a-z]+/;
+
+/** "An hour before my flight" counts from a time that the words do not give. */
+function alertsFromUnknown(
+  { read, values }: Settled,
+  whole: Meaning,
+  folded: string,
+  unread: string,
+): Question[] {
+  const [shortest] = values.earlyAlerts;
+  if (shortest === undefined) return [];
+  if (namesTime(whole) || (namesDay(whole) && shortest >= MINUTES_PER_DAY)) return [];
+  return read.flatMap((phrase): Question[] => {
+    const countsBack = phrase.means.alerts && /(?:before|prior)$/.test(folded.slice(0, phrase.end));
+    const [event] = (countsBack && EVENT_NAME.exec(textAfter(unread, phrase))) || [];
+    const span = { start: phrase.end + 1, end: phrase.end + (event?.length ?? 0) };
+    return event ? [{ ...span, kind: 'unread', readings: [] }] : [];
+  });
 }
 
 export interface Evidence {
@@ -161,11 +184,11 @@ export function questionsOf(
     })),
   ];
   const accounted = [...settled.read, ...questions, ...ignored];
-  const suspects = findSuspects(masked(source.folded, accounted), read, reference).slice(
-    0,
-    DOUBT_LIMIT,
-  );
-  for (const question of suspects.map((suspect) => aboutSuspect(suspect, candidates, reference))) {
+  const unread = masked(source.folded, accounted);
+  const unanchored = alertsFromUnknown(settled, read, source.folded, unread);
+  const suspects = findSuspects(unread, source.folded, read, reference).slice(0, DOUBT_LIMIT);
+  const found = suspects.map((suspect) => aboutSuspect(suspect, candidates, reference));
+  for (const question of [...found, ...unanchored]) {
     if (!questions.some((other) => overlaps(other, question))) questions.push(question);
   }
   return [
@@ -173,13 +196,8 @@ export function questionsOf(
     ...settled.read.flatMap(({ start, end, others }): Question[] =>
       others ? [{ start, end, kind: 'suggestion', readings: others }] : [],
     ),
-    ...otherHalfOfDay(settled, read),
-    ...suggestedRepeats(
-      masked(source.folded, [...accounted, ...suspects]),
-      source,
-      read,
-      reference,
-    ),
+    ...otherHalfOfDay(settled, read, source.folded),
+    ...suggestedRepeats(masked(unread, suspects), source, read, reference),
   ];
 }
 

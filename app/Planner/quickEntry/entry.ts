@@ -65,9 +65,10 @@ export interface Doubt {
    * - `unread`: the words look like a day, a time or a repeat, and stayed in the title.
    * - `rival`: the same, because other words were read instead.
    * - `unsupported`: a repeat or an early alert that the app cannot keep. The rest was read.
+   * - `ambiguous`: "9:30" was read as this evening, and may be tomorrow morning.
    * - `suggestion`: nothing is wrong, but a birthday may be yearly.
    */
-  kind: 'unread' | 'rival' | 'unsupported' | 'suggestion';
+  kind: 'unread' | 'rival' | 'unsupported' | 'ambiguous' | 'suggestion';
   /** The words as typed. */
   text: string;
   /** May be empty. */

@@ -1,7 +1,7 @@
 // Phrases that stand together and say one thing become one phrase.
 import { MINUTES_PER_DAY } from '../time';
 import { firstFitting, fixed } from './days';
-import { hasOnly, namesRepeat } from './meaning';
+import { clash, hasOnly, namesRepeat } from './meaning';
 import { ROUTINE } from './phrases/partsOfDay';
 import { found, unclearDay } from './scan';
 import { textAfter } from './source';
@@ -66,6 +66,7 @@ function withPart(phrase: Phrase, next: Phrase, folded: string): Phrase | null {
   if (!parts || !hasOnly(next.means, 'parts') || next.start !== phrase.end + 1) return null;
   if (means.parts || means.until || means.alerts || phrase.doubt || isRoutine(next, folded))
     return null;
+  if (clash(means, next.means)) return null;
 
   const isBareWord = next.needs === 'preceded';
   const isBeforeWord = /^ (?!at )[a-z]/.test(textAfter(folded, next));

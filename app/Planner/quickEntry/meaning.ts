@@ -19,7 +19,7 @@ export const overlap = (a: Meaning, b: Meaning): boolean =>
 /** "Tonight" and "8am" cannot both be when. */
 function isOutsidePart({ parts: [part] = [] }: Meaning, { times: [time] = [] }: Meaning): boolean {
   if (!part || time?.form !== 'stated' || part.name === 'midday') return false;
-  if (part.name === 'night') return time.hour > 4 && time.hour < 17;
+  if (part.name === 'night') return time.hour > 6 && time.hour < 17;
   return (part.name === 'morning') !== time.hour < 12;
 }
 

@@ -1,17 +1,18 @@
 // A second look at the words that nothing read. It shares no rule with the first: chrono-node's
-// whole parser finds days and times, and a loose list finds what chrono-node does not know.
+// whole parser finds days and times, and `findLeftovers` what chrono-node does not know.
 import type { ParsedResult } from 'chrono-node';
 import { Chrono, configuration } from 'chrono-node/en';
 
 import { clampedDay, dayOfMonth, monthIn, monthOf, MS_PER_MINUTE, yearOf } from '../time';
 import { fixed } from './days';
 import type { DateOrder } from './entry';
-import { LOOSE_REPEAT, LOOSE_WORDS, type LooseWords, MONTH_STEM } from './looseWords';
+import { findLeftovers, reworded } from './leftovers';
 import { namesDay, namesTime, repeats } from './meaning';
 import { afterLength } from './phrases/fromNow';
 import { masked, matchesIn, textAfter, textBefore } from './source';
 import { respelt } from './spelling';
 import type { Meaning, Reference, Span } from './types';
+import { MONTH_CUE } from './words';
 
 export interface Suspect extends Span {
   /** What chrono-node made of it. */
@@ -29,8 +30,12 @@ const MAY_SAY_WHEN =
   /\d|(?<!birth|holi)day|morrow|tmr|night|noon|week|month|year|hour|\bmin(?:ute)?s?\b|\b(?:mon|tue|wed|thu|fri|sat|sun|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
 /** Plainly a day or a time, whatever else the text says. */
 const PLAIN =
-  /(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tomorrow|tonight|\d ?[ap]\.?m\b|\d:[0-5][05]\b|\d\d:\d\d|\b(?:in|next|within) .*(?:min|hour|day|week|month)|\d\/\d+\/\d|later$/;
-const ASKS_FOR_ALARM = /\b(?:alarm|alert|calendar|event|notif|remind|schedul|flag|let me know)/;
+  /(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tomorrow|tonight|\d ?[ap]\.?m\b|\d:[0-5][05]\b|\d\d:\d\d|\b(?:in|next|within) .*(?:min|hour|day|week|month)|\d\/\d+\/\d|later\b/;
+const ASKS_FOR_ALARM =
+  /\b(?:alarm|alert|calendar|event|notif|remind|schedul|flag|timer|wake|let me know)/;
+const MONTH_STEM = MONTH_CUE.source;
+const LOOSE_REPEAT =
+  /\b(?:(?:every|each) (?:\w+ ){0,2}?(?:\w*day|week|month|year|hour|min|night|morning|evening)\w*|(?:mon|tues|wednes|thurs|fri|satur|sun)days\b)/g;
 const NAMED_DATE = new RegExp(
   `(?:st|nd|rd|th) (?:of )?${MONTH_STEM}|${MONTH_STEM}\\w* (?:the )?\\w+(?:st|nd|rd|th)\\b`,
 );
@@ -69,20 +74,19 @@ function guessOf({ start, refDate }: ParsedResult, reference: Reference): Meanin
  *
  * @param unread The folded text, with everything that is accounted for masked.
  */
-export function findSuspects(unread: string, read: Meaning, reference: Reference): Suspect[] {
-  const has = {
-    day: namesDay(read),
-    time: namesTime(read),
-    repeat: repeats(read),
-    detailOfRepeat: !repeats(read),
-  };
+export function findSuspects(
+  unread: string,
+  folded: string,
+  read: Meaning,
+  reference: Reference,
+): Suspect[] {
+  const has = { day: namesDay(read), time: namesTime(read), repeat: repeats(read) };
   const asks = ASKS_FOR_ALARM.test(unread);
   const expectsWhen = has.day || has.time || has.repeat || !!read.alerts || asks;
-  const lacks = (kind: LooseWords['gives']) =>
-    kind === 'earlyAlert' ? asks : expectsWhen && !has[kind];
+  const lacks = (field: keyof typeof has) => expectsWhen && !has[field];
   const suspects: Suspect[] = [];
 
-  for (const { 0: word, index: start } of matchesIn(unread, /\b[a-z]{4,}\b/g)) {
+  for (const { 0: word, index: start } of matchesIn(unread, /\b[adfjmnostw][a-z]{3,9}\b/g)) {
     const right = respelt(
       word,
       /\d/.test(unread.slice(Math.max(0, start - 4), start + word.length + 2)),
@@ -101,17 +105,13 @@ export function findSuspects(unread: string, read: Meaning, reference: Reference
     });
   }
 
-  const addLoose = ({ pattern, gives, isPlain, rewrite }: LooseWords) => {
-    if (!isPlain && !lacks(gives)) return;
-    for (const { 0: words, index: start } of matchesIn(masked(unread, suspects), pattern)) {
-      suspects.push({ start, end: start + words.length, rewritten: rewrite?.(words) ?? words });
-    }
-  };
   // First, or chrono-node would take the Monday of "every third Monday" for one day.
-  addLoose(LOOSE_REPEAT);
+  for (const { 0: words, index: start } of matchesIn(masked(unread, suspects), LOOSE_REPEAT))
+    suspects.push({ start, end: start + words.length, rewritten: words });
 
   const rest = masked(unread, suspects);
-  if (MAY_SAY_WHEN.test(rest)) {
+  const isWanting = lacks('day') || lacks('time');
+  if (isWanting ? MAY_SAY_WHEN.test(rest) : PLAIN.test(rest) || NAMED_DATE.test(rest)) {
     for (const result of CHRONO[reference.dateOrder].parse(rest, noonOf(reference), {
       forwardDate: true,
     })) {
@@ -127,6 +127,11 @@ export function findSuspects(unread: string, read: Meaning, reference: Reference
       }
     }
   }
-  LOOSE_WORDS.forEach(addLoose);
+  for (const { start, end } of findLeftovers(masked(unread, suspects), folded, {
+    ...has,
+    asks,
+    expectsWhen,
+  }))
+    suspects.push({ start, end, rewritten: reworded(unread.slice(start, end)) });
   return suspects;
 }

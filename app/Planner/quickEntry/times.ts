@@ -39,7 +39,7 @@ function partOfTitle(title: string, hour: number, hasDay: boolean): PartName | u
 }
 
 function bareHour(hour: number, part: PartName | undefined): number {
-  if (part === 'night' && hour % 12 <= LAST_SMALL_HOUR) return (hour % 12) + 24;
+  if (part === 'night' && hour % 12 < LAST_SMALL_HOUR) return (hour % 12) + 24;
   if (hour === 12 || part === 'morning' || (part === 'midday' && hour === 11)) return hour;
   return part || hour <= LAST_AFTERNOON_HOUR ? hour + 12 : hour;
 }

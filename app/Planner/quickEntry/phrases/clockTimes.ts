@@ -36,7 +36,7 @@ const foundTime = (time: NamedTime | null, needs: Needs) => time && found({ time
 
 // "930am", "9.30 pm", "at 9 30 pm"; without "at", "room 9 10am" is a room and a time.
 const withHalfDay = rule(
-  `${AT}(${HOUR})(?:(?:[:.]|(?<=at \\d\\d?) )?(\\d\\d))? ?(${HALF_DAY}|(?<=\\d)[ap])${END}`,
+  `${AT}(${HOUR})(?:(?:[:.]|(?<=at \\d\\d?) | (?=1[3-9]|[2-5]\\d))?(\\d\\d))? ?(${HALF_DAY}|(?<=\\d)[ap])${END}`,
   ([, at, hour = '', minute, halfDay = '']) => {
     const isOneLetter = halfDay.length === 1 && !minute;
     const needs = !isOneLetter ? 'nothing' : at ? 'closed' : 'preceded';
@@ -135,7 +135,7 @@ const NOT_A_DATE = `(?!\\d\\d? (?:of )?${MONTH}(?![a-z]))`;
 
 /** A reminder rings at the start of "2-4pm". */
 const range = rule(
-  `(from |at |between )?${RANGE_END}(?: ?- ?| (?:to|${UNTIL}) |(?<=between \\S+) and )${NOT_A_DATE}${RANGE_END}${END}`,
+  `(from |at |between )?${RANGE_END}(?: ?- ?| (?:to|${UNTIL}) |(?<=between \\S+(?: ${HALF_DAY})?) and )${NOT_A_DATE}${RANGE_END}${END}`,
   (match) => {
     const [words, lead, hour = '', minute, halfDay, lastHour = '', lastMinute, lastHalfDay] = match;
     const last = timeNamed(lastHour, Number(lastMinute ?? 0), lastHalfDay);

@@ -112,7 +112,9 @@ const nameWithDay = rule(
     `|sunday ${anyOf('roast school times papers? best league')}|usa today|high noon|1(?:-|[ -](?:to|on|2)[ -])1|[23] for [12]|24/7` +
     `|sun ${anyOf('cream screen lotion block hats? glasses')}|sat ?nav` +
     '|(?:(?:in|get|catch|avoid|enjoy|full|some|the) sun|get wed)(?! (?:at )?\\d)',
-  () => found({}),
+  // "On Easter Sunday" does say when, but its date is not known here.
+  ({ input, index, 0: words }) =>
+    words.endsWith('day') && input.endsWith(' on', index) ? unclearDay() : found({}),
 );
 
 export const NEAR_DAYS: Family[] = [

@@ -31,7 +31,7 @@ const partOfToday = rule(
 );
 
 const partOfDay = rule(
-  `(?:in the |during (?:the )?|(?<=(?:alarm|reminder|event|meeting)s? )for (?:the )?|at |first thing (?:in the )?)(${DAY_PART})|(first thing|lunch ?time)|(?:early |late )?(${DAY_PART}|morn|eve|nite|arvo|am|pm)`,
+  `(?:in (?:the )?|during (?:the )?|(?<=(?:alarm|reminder|event|meeting)s? )for (?:the )?|at |first thing (?:in the )?)(${DAY_PART}|arvo)|(first thing|lunch ?time)|(?:early |late )?(${DAY_PART}|morn|eve|nite|arvo|am|pm)`,
   ([, led, plain, bare]) =>
     found({ parts: [partNamed(led ?? plain ?? bare ?? '')] }, bare ? 'preceded' : 'closed'),
 );

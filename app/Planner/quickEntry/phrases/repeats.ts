@@ -133,7 +133,7 @@ const unsupportedPeriod = rule(
 );
 
 const forLength = rule(
-  `(?:for|over) (?:(?:the next |up to )?(${LENGTH})|(?<=(?:eve?ry|each|ly) .{0,30})the next (week|month|year))`,
+  `(?:for|over) (?:(?:the next |up to )?(${LENGTH})|(?<=(?:eve?ry|each|ly|days?) .{0,30})the next (week|month|year))`,
   ([, counted, one, words = counted ?? `a ${one}`]) => {
     const length = lengthNamed(words);
     return length?.minutes === 0 ? found({ until: { kind: 'after', length } }, 'closed') : null;

@@ -51,7 +51,8 @@ const everyWeekday = rule(
 
 const PLURAL = /(?:day|end|night|ing|noon)s\b/;
 const TWO_IN_FULL = new RegExp(`^${FULL_WEEKDAY}\\W+(?:\\w+ )?${FULL_WEEKDAY}$`);
-const NAMES_REPEAT = new RegExp(`${EVERY}|(?:week|dai|night)ly|a week`);
+const HAS_TIME = /\d ?[ap]\.?m|\d:\d|at \d|noon|midday/;
+const NAMES_REPEAT = new RegExp(`${EVERY}|(?:week|dai|night)ly|a week|\\bweeks\\b`);
 
 // "mon wed fri", "weekdays", "on Mondays", "Sunday evenings"
 const bareWeekdays = rule(
@@ -72,6 +73,7 @@ const bareWeekdays = rule(
     }
     // "Monday and Tuesday" may be this week's only.
     const once = { ...means, until: { kind: 'count', count: weekdays.length } } as const;
+    if (HAS_TIME.test(input)) return { ...found(once, 'closed'), others: [means] };
     return { ...unclearDay(), others: [once, means] };
   },
 );

@@ -13,17 +13,16 @@ import type { TaskForm } from '../useTaskForm';
 import { OfferChip } from './OfferChip';
 
 function doubtWords(doubts: Doubt[]): string {
-  const named = (isUnsupported: boolean) =>
-    listed(
-      doubts
-        .filter(({ kind }) => (kind === 'unsupported') === isUnsupported)
-        .map(({ text }) => quoted(text)),
-    );
-  const [unsupported, unread] = [named(true), named(false)];
+  const named = (...kinds: Doubt['kind'][]) =>
+    listed(doubts.filter(({ kind }) => kinds.includes(kind)).map(({ text }) => quoted(text)));
+  const unsupported = named('unsupported');
+  const unread = named('unread', 'rival');
+  const ambiguous = named('ambiguous');
   const question = doubts.some(({ offers }) => offers.length > 0) && 'Did you mean:';
   return [
     unsupported && `Planner cannot keep ${unsupported}.`,
     unread && `Not read: ${unread}.`,
+    ambiguous && `${ambiguous} was read as this evening.`,
     question || (unread && 'Check the date and time.'),
   ]
     .filter(Boolean)
