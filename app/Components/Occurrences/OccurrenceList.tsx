@@ -20,8 +20,9 @@ import { deleteRow } from './deleting';
 import { openLater } from './LaterSheet';
 import { DoneFoldLine, ListHeading } from './ListHeading';
 import { isRow, type ListItem, newKeyExtractor, type Row, rowKey } from './listItems';
-import { OccurrenceRow, type RowActions } from './OccurrenceRow';
+import { OccurrenceRow } from './OccurrenceRow';
 import { ReorderingList } from './ReorderingList';
+import type { RowActions } from './RowCard';
 import { SlidingRow, useRowSwipe } from './RowSwipe';
 
 export type { ListItem };

@@ -20,7 +20,7 @@ export interface AppPressableProps extends Omit<PressableProps, 'style' | 'child
    * What the control stands for. A quick second tap in one place counts only on the same identity.
    * Give it when one mounted control changes its meaning, or when several are one to the eye.
    */
-  identity?: string;
+  identity?: string | (() => string);
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -36,6 +36,7 @@ export function AppPressable({
   ...rest
 }: AppPressableProps) {
   const id = useId();
+  const identityNow = () => (typeof identity === 'function' ? identity() : (identity ?? id));
   // React Native's types have neither of these, and only a browser reads them.
   const browserProps: object = {
     'aria-pressed': selected,
@@ -50,7 +51,7 @@ export function AppPressable({
       role={role}
       accessibilityState={{ selected }}
       disabled={disabled}
-      onPress={(event) => pressUnlessStray(touchOf(event), identity ?? id, onPress)}
+      onPress={(event) => pressUnlessStray(touchOf(event), identityNow(), onPress)}
       // Without this, VoiceOver would press with a simulated touch.
       onAccessibilityTap={disabled ? undefined : () => onPress()}
       style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
