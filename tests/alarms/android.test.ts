@@ -83,6 +83,16 @@ describeOn('android')("the Android module's Kotlin", () => {
     expect(world.phone.soundCount).toBe(1);
   });
 
+  test('a swipe that leaves 20 alerts keeps the summary of the one not yet posted', async () => {
+    const world = await withTea();
+    await world.launch();
+    for (let n = 0; n < 20; n++) await world.add(`T${n}`, '2027-03-01T08:00');
+    await world.kill();
+    await world.runTo('2027-03-01T08:00');
+    await world.phone.swipe((await world.phone.tray())[0]);
+    expect(await world.phone.tray()).toContainEqual({ tag: 'more', count: 1 });
+  });
+
   test('a repeat that is always ignored does not pile up notifications', async () => {
     const world = await withTea({ repeat: 'daily' });
     await world.runTo('2027-03-20T09:00');

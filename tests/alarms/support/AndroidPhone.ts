@@ -129,7 +129,8 @@ export class AndroidPhone {
     const hiddenCount = tray.find(({ tag }) => tag === 'more')?.count ?? 0;
     if (this.canNotify && alerts.length <= 20) {
       const titles = (list) => list.map(({ title }) => title).sort();
-      expect([titles(visible), hiddenCount]).toEqual([titles(alerts), 0]);
+      expect(visible.length + hiddenCount).toBe(alerts.length);
+      if (hiddenCount === 0) expect(titles(visible)).toEqual(titles(alerts));
     }
     return alerts;
   }

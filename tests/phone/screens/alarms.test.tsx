@@ -30,7 +30,7 @@ describe("a notification's body", () => {
   function expectEditorOnDueOccurrence() {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Eye drops');
     expect(button('Date, Thu 7 Jan')).toBeOnTheScreen();
-    expect(button('Snooze 10 min')).toBeOnTheScreen();
+    expect(button('Mark as done')).toBeOnTheScreen();
   }
 
   test('starts the app cold on that occurrence, and Back leads to Today', async () => {
@@ -69,7 +69,7 @@ describe("a notification's body", () => {
     await typeTitle('Buy stamps');
     await settle(() => ringAt(world, DUE));
     await settle(() => world.device.answer(world.refAt(DUE), 'open'));
-    await press('Done');
+    await press('Mark as done');
     expect(world.linesOn('2027-01-07')).toEqual([`${DUE} Eye drops done`]);
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Buy stamps');
   });
@@ -93,6 +93,7 @@ describe('a full-screen alert', () => {
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
     await press('Snooze 10 min');
     expect(screen.queryByTestId('alarm-screen')).toBeNull();
+    await press(/^1 done/);
     expect(button(/Done 08:00/)).toBeOnTheScreen();
     expect(button(/Snoozed until 08:10/)).toBeOnTheScreen();
   });
