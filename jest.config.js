@@ -5,47 +5,45 @@ const aliases = {
     '<rootDir>/app/$1/$2',
 };
 
-const phone = {
-  resolver: 'react-native-worklets/jest/resolver.js',
+const TRANSFORMER = '<rootDir>/tests/support/transformer.js';
+
+const phone = (platform) => ({
   moduleNameMapper: aliases,
-  setupFiles: ['<rootDir>/tests/support/seed.ts'],
-};
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { '\\.(mjs|[jt]sx?)$': [TRANSFORMER, { platform }] },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|d3-))',
+  ],
+});
 
 /** The real screens as one platform, with that platform's own files of every library. */
 const screensAs = (platform) => ({
-  ...phone,
+  ...phone(platform),
   displayName: platform,
-  preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/phone/screens/*.test.tsx'],
-  transform: {
-    '\\.(mjs|[jt]sx?)$': [
-      'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
-    ],
-  },
-  transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|d3-))',
-    '/node_modules/@react-native/babel-preset/',
-  ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/screens/support/nativeModules.ts'],
 });
 
 module.exports = {
+  // Only a hang reaches it, however slow the machine is and however many `RUNS` are asked for.
+  testTimeout: 600_000 + Number(process.env.RUNS ?? 0) * 2000,
   projects: [
     {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/tests/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/tests/phone/'],
-      transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transform: { '\\.ts$': TRANSFORMER },
       moduleNameMapper: aliases,
       setupFiles: ['<rootDir>/tests/support/seed.ts'],
+      // Looking up a global is slow in Jest's sandbox. Not `Date`, which fake timers replace.
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
     },
     {
-      ...phone,
+      ...phone('ios'),
       displayName: 'phone',
-      preset: 'jest-expo',
       testMatch: ['<rootDir>/tests/phone/**/*.test.ts'],
     },
     screensAs('android'),

@@ -5,8 +5,6 @@ import { inflateSync } from 'node:zlib';
 import release1 from '../fixtures/release-1/android.json';
 import { describeOn, openPhone } from './support/phoneWorld';
 
-jest.setTimeout(60_000);
-
 const at = (time) => Date.parse(`2027-03-01T${time}Z`);
 const voices = (notices) =>
   notices.map(({ title, voice, tag }) => (voice ? `${title} ${voice}` : tag));

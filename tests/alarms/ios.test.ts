@@ -33,8 +33,6 @@ async function withMany(count, fields) {
   return world;
 }
 
-jest.setTimeout(60_000);
-
 describeOn('ios')('requests on ios', () => {
   test('have ready-made text, their buttons and a time with no zone', async () => {
     const fields = { notes: 'Bring the form', earlyAlerts: [30, 90, 10_080] };

@@ -9,7 +9,6 @@ const found = (text, pattern) => [...text.matchAll(pattern)].map(([, first]) => 
 const entitlements = () => found(read('ios/Planner/Planner.entitlements'), /<key>(.*)<\/key>/g);
 const info = () => read('ios/Planner/Info.plist');
 
-jest.setTimeout(180_000);
 beforeAll(() => prebuild('ios'));
 
 test('the app is entitled to time-sensitive notifications and not to push', () => {

@@ -35,7 +35,7 @@ beforeAll(async () => {
   libraries = await Promise.all(
     folders.filter((folder) => existsSync(join(folder, 'AndroidManifest.xml'))).map(manifestIn),
   );
-}, 120_000);
+});
 
 /** Merges as Android's build does: libraries, then the app, then the build type. */
 async function permissionsOf(buildType) {

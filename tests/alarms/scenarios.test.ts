@@ -4,7 +4,7 @@ import { runScenario, scenariosFor } from './support/script';
 for (const platform of ['memory', 'android', 'ios']) {
   describeOn(platform)(platform, () => {
     for (const scenario of scenariosFor(platform)) {
-      test(scenario.name, () => runScenario(scenario, platform), 60_000);
+      test(scenario.name, () => runScenario(scenario, platform));
     }
   });
 }

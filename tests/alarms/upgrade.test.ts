@@ -13,9 +13,6 @@ import { describeOn, openPhone } from './support/phoneWorld';
 // Release 1.0.0 wrote the fixtures at 08:45 on 3 March, with an alert on show and a Done and a
 // snooze unsaved. `expected` is what it went on to ring and show. Never regenerate them.
 
-// The first test also starts the JVM.
-jest.setTimeout(60_000);
-
 const INSTALL = {
   android({ folder }) {
     mkdirSync(join(folder, 'tasks'));

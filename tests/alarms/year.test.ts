@@ -2,8 +2,6 @@ import { wall } from '../support/time';
 import { describeOn } from './support/phoneWorld';
 import { Year } from './support/Year';
 
-jest.setTimeout(600_000);
-
 const times = (count, ...events) => Array(count).fill(events).flat();
 
 const UPSETS = ['reboot', 'switchOff', 'fly', 'clockForward', 'clockBack', 'wrongClock'];

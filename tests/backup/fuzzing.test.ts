@@ -8,7 +8,6 @@ import { deleteStep, editStep, recordsOf, RUNS, takeStep, viewOf } from '../supp
 import { openWorld } from '../support/world';
 import { fixture } from './files';
 
-jest.setTimeout(RUNS * 600);
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
 
 const TEXT = fixture('backup-v1.json');

@@ -6,8 +6,6 @@ import { writeBackup } from '@Services/Transfer/backup/writeBackup';
 
 import { histories, play, recordsOf, RUNS, tangledHistories, viewOf } from '../support/histories';
 
-jest.setTimeout(RUNS * 600);
-
 const exported = async (world) =>
   writeBackup(await world.planner.exportContents(), world.clock.now());
 

@@ -14,8 +14,6 @@ import { day, wall } from '../support/time';
 import { draft, openWorld } from '../support/world';
 import { calendar, event, imported, NOW, preview } from './files';
 
-jest.setTimeout(RUNS * 1000);
-
 const FIRST_DAY = '2027-01-07';
 const DAYS = 800;
 const END = wall(`${FIRST_DAY}T00:00`) + DAYS * 1440;

@@ -9,8 +9,6 @@ import { wallText } from '@Planner/time/text';
 import { play, recordsOf, RUNS, tangledHistories } from '../support/histories';
 import { naiveModel } from './naiveModel';
 
-jest.setTimeout(RUNS * 1500);
-
 const PERIODS = [7, 30];
 
 const lineOf = ({ task, at, dueAt, title, status, earlier = 0 }) =>

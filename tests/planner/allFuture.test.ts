@@ -19,8 +19,6 @@ import {
   tangledHistories,
 } from '../support/histories';
 
-jest.setTimeout(RUNS * 600);
-
 const REACH = 250;
 
 function occurrencesOf(world) {

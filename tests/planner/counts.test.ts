@@ -19,8 +19,6 @@ import { dayOf, timeOn } from '@Planner/time';
 
 import { play, recordsOf, RUNS, tangledHistories } from '../support/histories';
 
-jest.setTimeout(RUNS * 600);
-
 const keysOf = (occurrences) => occurrences.map((each) => refKey(refOf(each)));
 const byTime = (a, b) => a.occurrenceAt - b.occurrenceAt;
 

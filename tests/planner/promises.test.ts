@@ -29,8 +29,6 @@ import {
   TIDYING,
 } from '../support/histories';
 
-jest.setTimeout(RUNS * 1500);
-
 test('what the preview says is what is then drawn and armed, in both scopes', async () => {
   const property = fc.asyncProperty(
     tangledHistories(),

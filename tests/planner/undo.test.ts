@@ -11,8 +11,6 @@ import {
   viewOf,
 } from '../support/histories';
 
-jest.setTimeout(RUNS * 600);
-
 const removals = fc.array(fc.oneof(deleteStep('occurrence', 'future', 'task'), clearEarlierStep), {
   minLength: 1,
   maxLength: 3,

@@ -7,8 +7,6 @@ import { wall } from '../support/time';
 import { draft, memoryStore, openWorld } from '../support/world';
 import { copyOf, limitRoom } from './stores';
 
-jest.setTimeout(60_000);
-
 const NOW = '2027-03-10T07:00';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));

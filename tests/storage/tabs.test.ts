@@ -7,8 +7,6 @@ import { histories, recordsOf, RUNS, takeStep } from '../support/histories';
 import { openWorld } from '../support/world';
 import { copyOf } from './stores';
 
-jest.setTimeout(RUNS * 600);
-
 const NOW = '2027-03-01T07:00';
 const titlesIn = (world) =>
   world.state.taskIndex

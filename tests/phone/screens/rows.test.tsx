@@ -20,7 +20,11 @@ test('a screen reader’s Later action postpones a row, which says that it has a
 
 test('a double tap on Done answers one alarm, and a screen reader can answer the next at once', async () => {
   const world = await newPhone();
-  for (const title of ['A', 'B']) await world.add(title, '2027-01-06T11:00', { fullScreen: true });
+  for (const title of ['A', 'B']) {
+    await world.add(title, '2027-01-06T11:00', { fullScreen: true });
+    // Tasks made in the same millisecond would be ordered by their random ids.
+    world.clock.instant += 1;
+  }
   await ringAt(world, '2027-01-06T11:00');
   await start(world);
   await settle(() => jest.advanceTimersByTime(1000));

@@ -32,6 +32,4 @@ for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   NativeModules[`RNC${name}Picker`] = { open: jest.fn(), dismiss: jest.fn(async () => true) };
 }
 
-// The first test of a file also loads the app.
-jest.setTimeout(120_000);
 jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
