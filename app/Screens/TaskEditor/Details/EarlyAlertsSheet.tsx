@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { LEAD_UNITS, lengthWords } from '@Components/Alerts/alertWords';
 import { ChoiceRow } from '@Components/Pickers/ChoiceRow';
 import { AppText } from '@Components/ui/AppText';
 import { Button } from '@Components/ui/Button';
@@ -11,6 +10,7 @@ import { Sheet } from '@Components/ui/Sheet';
 import { EARLY_ALERT_LIMIT, LONGEST_LEAD_MINUTES, SHORTEST_LEAD_MINUTES } from '@Constants/limits';
 import { useTints } from '@Hooks/useTheme';
 import { sortedTimes } from '@Planner/editing/capture';
+import { LENGTH_UNITS, lengthWords } from '@Planner/text/lengths';
 import { MINUTES_PER_DAY } from '@Planner/time';
 import { capitalised } from '@Utils/text';
 
@@ -69,7 +69,7 @@ export function EarlyAlertsSheet({ leads, colour, onChange, onClose }: Props) {
           <ChoiceRow
             name="Unit"
             colour={colour}
-            choices={[...LEAD_UNITS].reverse().map(({ name, minutes }) => ({
+            choices={[...LENGTH_UNITS].reverse().map(({ name, minutes }) => ({
               label: capitalised(`${name}s`),
               selected: minutes === other.unit,
               onPress: () => setOther({ ...other, unit: minutes }),
