@@ -57,9 +57,9 @@ export function WeekdayBoxes({ weekdays, colour, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  // Seven targets of 48 dp need the gutters too on a 360 dp phone.
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -4 },
-  target: { width: '14.28%', paddingHorizontal: 3 },
+  // Seven targets of 48 dp need the gutters too on a 360 dp phone. On a narrower one they shrink.
+  row: { flexDirection: 'row', marginHorizontal: -4 },
+  target: { flex: 1, minWidth: 0, paddingHorizontal: 3 },
   box: {
     minHeight: 40,
     alignItems: 'center',
