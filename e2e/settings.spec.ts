@@ -92,7 +92,7 @@ test('export, delete all, import: every screen and alarm is as it was', async ({
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Vitamins|alarm\//);
 
   await app.chooseFile(`\uFEFF${file.replaceAll('\n', '\r\n')}`);
-  await expect(app.sheet).toContainText('has 20 tasks. It will replace the 0 tasks');
+  await expect(app.sheet).toContainText('has 20 tasks. There are none on this device');
   await app.tap('Replace all data');
   await expect(app.text('Imported 20 tasks')).toBeVisible();
   await expect(app.cards).toHaveCount(0);

@@ -8,11 +8,17 @@ import { Sheet } from '@Components/ui/Sheet';
 import { PILL } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
 import { themedStyles } from '@Hooks/useTheme';
+import type { Task } from '@Types/records';
 import { quoted } from '@Utils/text';
 
 import { taskCountWords } from '../contentsWords';
 import { type ImportStep, useImport } from '../useImport';
 import { CalendarPreview } from './CalendarPreview';
+
+const replacedWords = (tasks: Task[]) =>
+  tasks.length === 0
+    ? 'There are none on this device, so only your settings will be replaced.'
+    : `It will replace the ${taskCountWords(tasks)} on this device, with all history and settings. This cannot be undone.`;
 
 function titleOf(state: ImportStep): string {
   if (state.step === 'working') return state.doing;
@@ -62,9 +68,8 @@ export function ImportRow() {
           {state.step === 'backup' && (
             <>
               <AppText tone="muted">
-                {quoted(state.fileName)} has {taskCountWords(state.contents.tasks)}. It will replace
-                the {taskCountWords(taskIndex.all().map((history) => history.task))} on this device,
-                with all history and settings. This cannot be undone.
+                {quoted(state.fileName)} has {taskCountWords(state.contents.tasks)}.{' '}
+                {replacedWords(taskIndex.all().map((history) => history.task))}
               </AppText>
               <Button
                 label="Replace all data"

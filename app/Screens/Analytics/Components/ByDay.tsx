@@ -39,7 +39,7 @@ export function ByDay({ analytics, chosenDay, onChoose }: Props) {
       </View>
       {isListed ? (
         <View>
-          {days.map((each) => (
+          {[...days].reverse().map((each) => (
             <AppPressable
               key={each.day}
               selected={each.day === chosenDay}
