@@ -66,7 +66,7 @@ test('quick ticks down the overdue rows all count, and offer Undo', async ({ app
   const boxes = await app.rows().getByRole('checkbox').all();
   const places = await Promise.all(boxes.slice(0, 3).map((box) => box.boundingBox()));
   for (const { x, y } of places) await page.mouse.click(x + 24, y + 24);
-  await expect(app.text('Finished 3 reminders')).toBeVisible();
+  await expect(app.text('Ticked off 3 reminders')).toBeVisible();
 });
 
 test.describe('with a finger', () => {

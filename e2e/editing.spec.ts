@@ -116,6 +116,46 @@ test('Later keeps unsaved edits, and the form follows the new time', async ({ ap
   await app.expectArmed(['2027-01-07T11:00']);
 });
 
+test('Later on a miss takes unsaved edits to the new task, and beats a picked time', async ({
+  app,
+}) => {
+  await app.open();
+  await app.add('Call Jo');
+  await app.jumpTo('2027-01-09T10:20');
+  await app.edit('Call Jo');
+  await app.title.fill('Call Joanna');
+  await app.tap('18:00');
+  await app.tap('Later');
+  await app.tap('Tomorrow', app.sheet);
+  await expect(app.field('Date')).toHaveValue('2027-01-10');
+  await app.save();
+  await expect(app.rows()).toHaveText([/Call Joanna/]);
+  await app.expectArmed(['2027-01-10T11:00']);
+});
+
+test('the editor names early alerts, a doubling move and a break planned ahead', async ({
+  app,
+}) => {
+  await app.open();
+  await app.add('Swim every day at 6pm leave 4:20pm', () =>
+    expect(app.text(/Every day · Alert 1 h 40 min before$/)).toBeVisible(),
+  );
+  await app.edit('Swim');
+  await app.tap('Later');
+  await expect(app.sheet).toContainText('It already repeats tomorrow and next week');
+  await app.tap('Cancel');
+  await app.tap('Skip until…');
+  await app.field('First day to skip').fill('2027-01-12');
+  await app.tap('Skip these days');
+  await expect(app.rows('Skipping Tue 12 Jan to Mon 18 Jan')).toContainText('Tomorrow');
+  await app.edit('Swim');
+  await app.tap(/^Skipping/);
+  await app.tap('2 weeks');
+  await app.tap('Skip these days');
+  await expect(app.rows('Skipping Tue 12 Jan to Mon 25 Jan')).toBeVisible();
+  await app.expectArmed(['2027-01-06T18:00', '2027-01-07T18:00']);
+});
+
 test("yesterday's overdue task goes to today with an hour's chip", async ({ app }) => {
   await app.open('2027-01-05T10:20');
   await app.add('Call Jo at 2pm');

@@ -61,7 +61,11 @@ export function occurrenceCommands(core: PlannerCore, undoList: UndoList) {
 
   return {
     markDone: (ref: OccurrenceRef, { undoable }: Options = {}) =>
-      run(ref, (each, now) => markDone(each, now.instant, now.wall), undoable && said('finished')),
+      run(
+        ref,
+        (each, now) => markDone(each, now.instant, now.wall),
+        undoable && said('ticked off'),
+      ),
 
     /** Takes back a Done or a skip. */
     markOpen: (ref: OccurrenceRef) => run(ref, markOpen),
@@ -77,12 +81,15 @@ export function occurrenceCommands(core: PlannerCore, undoList: UndoList) {
         undoable && said('snoozed', detail),
       ),
 
-    move: (ref: OccurrenceRef, dueAt: WallTime, { detail }: Options = {}) =>
-      run(
-        ref,
-        (each, now, taskIndex) => moveTo(taskIndex, each, dueAt, now),
-        said('moved', detail),
-      ),
+    /** `movedRef` is what now has that time: a new task, if the occurrence stays behind as a miss. */
+    move(ref: OccurrenceRef, dueAt: WallTime, { detail }: Options = {}) {
+      const taskIndex = core.currentIndex();
+      const occurrence = requireOccurrence(taskIndex, ref);
+      const change = moveTo(taskIndex, occurrence, dueAt, core.clock.now());
+      const added = change.tasks?.[0];
+      const movedRef = added ? { taskId: added.id, occurrenceAt: added.startAt } : ref;
+      return { movedRef, armed: run(ref, () => change, said('moved', detail)) };
+    },
 
     dismiss,
     clearEarlier,
@@ -107,10 +114,14 @@ export function occurrenceCommands(core: PlannerCore, undoList: UndoList) {
       });
     },
 
-    skipUntil: (ref: OccurrenceRef, day: Day, { detail }: Options = {}) =>
+    skipUntil: (
+      ref: OccurrenceRef,
+      day: Day,
+      { detail, firstDay }: Options & { firstDay?: Day } = {},
+    ) =>
       run(
         ref,
-        (each, now, taskIndex) => skipUntil(taskIndex, each, day, now),
+        (each, now, taskIndex) => skipUntil(taskIndex, each, day, now, firstDay),
         said('skipping', detail),
       ),
 

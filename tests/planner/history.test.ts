@@ -53,7 +53,7 @@ describe('a daily task that was done once and then ignored', () => {
   });
 
   test('keeps a miss when that occurrence is moved, or all future ones are deleted', async () => {
-    await world.planner.move(at('05T08:00'), wall(jan('13T18:00')));
+    await world.planner.move(at('05T08:00'), wall(jan('13T18:00'))).armed;
     await world.planner.remove(at('06T08:00'), 'future');
     expect([figures().missed, world.armedLines()]).toEqual([11, ['2027-01-13T18:00 Drops']]);
   });
@@ -174,7 +174,7 @@ describe('Undo', () => {
     await world.planner.remove(at('01T08:00'), 'occurrence');
     expect(world.state.undoMessage).toBe('Skipped “Bins”');
     await world.planner.dismiss(at('02T08:00'));
-    await world.planner.move(at('03T08:00'), wall(jan('03T09:00')));
+    await world.planner.move(at('03T08:00'), wall(jan('03T09:00'))).armed;
     expect(world.state.undoMessage).toBe('Skipped 2 reminders, moved 1 reminder');
   });
 

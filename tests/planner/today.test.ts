@@ -21,12 +21,12 @@ const dailyAt = (...hours) => ({
 });
 
 function weekOf(world) {
-  const { days, routines, skipping, done } = weekAhead(world.agenda());
+  const { days, routines, resting, done } = weekAhead(world.agenda());
   const lines = (occurrences) => occurrences.map(world.describe);
   return {
     days: lines(days.flat()),
     routines: lines(routines),
-    skipping: lines(skipping.map(({ next }) => next)),
+    resting: lines(resting.map(({ next }) => next)),
     done: lines(done),
   };
 }
@@ -56,7 +56,7 @@ test('in the week ahead a routine is its next occurrence, and any that was moved
     recurrence: { ...dailyAt(18).recurrence, frequency: 'weekly', weekdays: [1, 3, 5] },
   });
   await world.planner.markDone(world.refAt('2027-01-07T08:00'));
-  await world.planner.move(world.refAt('2027-01-09T08:00'), wall('2027-01-09T10:30'));
+  await world.planner.move(world.refAt('2027-01-09T08:00'), wall('2027-01-09T10:30')).armed;
 
   expect(weekOf(world)).toEqual({
     days: [
@@ -66,20 +66,31 @@ test('in the week ahead a routine is its next occurrence, and any that was moved
       '2027-01-13T18:00 Gym upcoming',
     ],
     routines: ['2027-01-07T20:00 Tablets upcoming'],
-    skipping: [],
+    resting: [],
     done: ['2027-01-07T08:00 Tablets done'],
   });
 });
 
 test.each([
-  ['2027-01-08', '2027-01-09'],
-  ['2027-01-11', '2027-01-12'],
-  ['2027-02-20', '2027-02-21'],
-])('a routine skipped until %s is one row, on %s', async (until, back) => {
+  ['2027-01-06', 'routines', '2027-01-07'],
+  ['2027-01-12', 'days', '2027-01-13'],
+  ['2027-02-20', 'resting', '2027-02-21'],
+])('a routine skipped until %s is one row among the %s, on %s', async (until, place, back) => {
   const world = await openWorld('2027-01-06T10:00');
   await world.add('Walk', '2027-01-06T19:00', dailyAt(19));
   await world.planner.skipUntil(world.refAt('2027-01-06T19:00'), day(until));
 
-  const skipping = [`${back}T19:00 Walk upcoming`];
-  expect(weekOf(world)).toEqual({ days: [], routines: [], skipping, done: [] });
+  const empty = { days: [], routines: [], resting: [], done: [] };
+  expect(weekOf(world)).toEqual({ ...empty, [place]: [`${back}T19:00 Walk upcoming`] });
+});
+
+test('a break that is planned ahead leaves the days before it, and adds no row', async () => {
+  const world = await openWorld('2027-01-06T10:00');
+  await world.add('Walk', '2027-01-06T19:00', dailyAt(19));
+  const firstDay = day('2027-01-12');
+  await world.planner.skipUntil(world.refAt('2027-01-06T19:00'), firstDay + 6, { firstDay });
+
+  expect(world.agenda().skipping).toMatchObject([{ from: firstDay, until: firstDay + 6 }]);
+  const routines = ['2027-01-07T19:00 Walk upcoming'];
+  expect(weekOf(world)).toEqual({ days: [], routines, resting: [], done: [] });
 });

@@ -203,7 +203,7 @@ const COMMANDS = {
     world.planner.save(editedDraft(world, occurrence, changes), { ref: refOf(occurrence), scope })
       .armed,
   move: (world, { minutes }, occurrence) =>
-    world.planner.move(refOf(occurrence), world.clock.now().wall + minutes),
+    world.planner.move(refOf(occurrence), world.clock.now().wall + minutes).armed,
   skipUntil: (world, { dayCount }, occurrence) =>
     occurrence.task.recurrence &&
     world.planner.skipUntil(refOf(occurrence), dayOf(occurrence.dueAt) + dayCount),

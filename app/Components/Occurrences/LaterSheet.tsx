@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { GAP, RADIUS } from '@Constants/theme';
 import { isRinging, usePlanner } from '@Hooks/usePlanner';
 import { useFormats, useTints } from '@Hooks/useTheme';
-import { laterChoices } from '@Planner/editing/later';
+import { isTaken, laterChoices } from '@Planner/editing/later';
 import { type Occurrence, refOf, titleOf } from '@Planner/occurrences';
 import { dueWords, shortDayWords, timeWords } from '@Planner/text/wording';
 import { dayOf } from '@Planner/time';
 import { toWall } from '@Planner/time/zone';
 import { planner } from '@Stores/planner';
+import type { OccurrenceRef } from '@Types/records';
 import type { WallTime } from '@Types/time';
-import { capitalised, messageOf } from '@Utils/text';
+import { capitalised, listed, messageOf } from '@Utils/text';
 
 import { toastFailure } from '../Toasts/toast';
 import { AppPressable } from '../ui/AppPressable';
@@ -25,8 +26,11 @@ import { LaterTimePicker } from './LaterTimePicker';
 const DETAIL_HEIGHT = 28;
 const MOVE_NAMES = { evening: 'This evening', tomorrow: 'Tomorrow', nextWeek: 'Next week' };
 
-/** Offers to snooze, move or skip the occurrence, with Undo. `onAnswered` follows a saved choice. */
-export function openLater(occurrence: Occurrence, onAnswered?: () => void): void {
+/** Follows a saved choice. After a move, it is given the occurrence that has the new time. */
+export type OnAnswered = (movedRef?: OccurrenceRef) => void;
+
+/** Offers to snooze, move or skip the occurrence, with Undo. */
+export function openLater(occurrence: Occurrence, onAnswered?: OnAnswered): void {
   const overAlarm = isRinging(planner().store.getState());
   showSheet((close) => (
     <Sheet title="Later" onClose={close} overAlarm={overAlarm}>
@@ -37,7 +41,7 @@ export function openLater(occurrence: Occurrence, onAnswered?: () => void): void
 
 interface ChoicesProps {
   occurrence: Occurrence;
-  onAnswered?: () => void;
+  onAnswered?: OnAnswered;
   onClose: () => void;
 }
 
@@ -49,17 +53,24 @@ function Choices({ occurrence, onAnswered, onClose }: ChoicesProps) {
   const { colour } = occurrence.task;
   const ref = refOf(occurrence);
   const { snoozes, moves, dismissal } = laterChoices(occurrence, now);
+  const taskIndex = usePlanner((state) => state.taskIndex);
+  const doubled = moves
+    .filter(({ dueAt }) => isTaken(taskIndex, occurrence, dueAt))
+    .map(({ name }) => MOVE_NAMES[name].toLowerCase());
   const wordsFor = (dueAt: WallTime) =>
     dueWords({ ...occurrence, dueAt }, now.day, now.day, formats);
-  const choose = (command: () => Promise<unknown>) => {
+  const choose = (command: () => { armed: Promise<unknown>; movedRef?: OccurrenceRef }) => {
+    let movedRef;
     try {
-      command().catch(toastFailure);
+      const result = command();
+      result.armed.catch(toastFailure);
+      movedRef = result.movedRef;
     } catch (error) {
       // Shown here, since the Alarm screen hides toasts.
       return setFailure(messageOf(error));
     }
     onClose();
-    onAnswered?.();
+    onAnswered?.(movedRef);
   };
   const move = (dueAt: WallTime) =>
     choose(() => planner().move(ref, dueAt, { detail: `to ${wordsFor(dueAt)}` }));
@@ -85,7 +96,9 @@ function Choices({ occurrence, onAnswered, onClose }: ChoicesProps) {
                 colour={colour}
                 isNarrow
                 onPress={() =>
-                  choose(() => planner().snooze(ref, minutes, { undoable: true, detail }))
+                  choose(() => ({
+                    armed: planner().snooze(ref, minutes, { undoable: true, detail }),
+                  }))
                 }
               />
             );
@@ -106,13 +119,18 @@ function Choices({ occurrence, onAnswered, onClose }: ChoicesProps) {
           <Tile label="Pick a time" colour={colour} onPress={() => setPicking(true)} />
         </View>
       )}
+      {!isPicking && doubled.length > 0 && (
+        <AppText size="small" tone="muted">
+          It already repeats {listed(doubled)}, so a move there makes two.
+        </AppText>
+      )}
       <View style={styles.tiles}>
         {!isPicking && (
           <Button
             label={dismissal === 'skip' ? 'Skip' : 'Clear'}
             kind="plain"
             maxScale={1.4}
-            onPress={() => choose(() => planner().dismiss(ref))}
+            onPress={() => choose(() => ({ armed: planner().dismiss(ref) }))}
             style={styles.half}
           />
         )}

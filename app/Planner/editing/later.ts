@@ -3,7 +3,7 @@ import { ANY_TIME_MINUTE } from '@Constants/limits';
 import type { Change } from '@Types/records';
 import type { Instant, Moment, WallTime } from '@Types/time';
 
-import { isAnyTime, type Occurrence, statusOf, titleOf } from '../occurrences';
+import { isAnyTime, type Occurrence, occurrencesByDay, statusOf, titleOf } from '../occurrences';
 import { overdueOf } from '../occurrences/open';
 import { dismissedState } from '../occurrences/statusChanges';
 import { isRepeating } from '../recurrence';
@@ -50,6 +50,12 @@ export function laterChoices(occurrence: Occurrence, now: Moment): LaterChoices 
     dismissal: statusOf(occurrence, now) === 'missed' ? 'clear' : 'skip',
   };
 }
+
+/** Whether another occurrence of the series is due at that time, so that a move there makes two. */
+export const isTaken = (taskIndex: TaskIndex, { task }: Occurrence, dueAt: WallTime): boolean =>
+  occurrencesByDay(taskIndex.series(task.seriesId), dayOf(dueAt), 1)
+    .flat()
+    .some((other) => other.dueAt === dueAt);
 
 export function moveTo(
   taskIndex: TaskIndex,

@@ -60,22 +60,26 @@ function unskipped(parts: readonly TaskHistory[], now: Moment): Change {
 export const stopSkipping = (taskIndex: TaskIndex, { task }: Occurrence, now: Moment): Change =>
   unskipped(taskIndex.series(task.seriesId), now);
 
-/** From this occurrence to the end of `day`. While it is being skipped, this moves the last day. */
+/**
+ * From `chosenFirstDay`, or else this occurrence, to the end of `day`. A series has one break: while
+ * there is one, this changes it.
+ */
 export function skipUntil(
   taskIndex: TaskIndex,
   occurrence: Occurrence,
   day: Day,
   now: Moment,
+  chosenFirstDay?: Day,
 ): Change {
   const { seriesId, skipFrom } = occurrence.task;
   const isUnderWay = skippingUntil(taskIndex, seriesId, now) !== null && skipFrom !== null;
   const midnight = timeOn(dayOf(occurrence.dueAt));
   // From a day's first occurrence the whole day is skipped, even if its time changes later.
   const isFirstOfDay = timesBetween(occurrence.task, midnight, occurrence.dueAt).length === 0;
-  const from = Math.min(
-    isFirstOfDay ? midnight : occurrence.dueAt,
-    isUnderWay ? skipFrom : Infinity,
-  );
+  const from =
+    chosenFirstDay !== undefined
+      ? timeOn(chosenFirstDay)
+      : Math.min(isFirstOfDay ? midnight : occurrence.dueAt, isUnderWay ? skipFrom : Infinity);
   const firstDay = Math.max(dayOf(from), now.day);
   if (day < firstDay) throw new Error('Choose a day on or after the first one to skip');
   if (day - firstDay > SKIP_LIMIT_DAYS) {

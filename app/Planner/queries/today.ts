@@ -11,10 +11,10 @@ import {
   statusOf,
 } from '../occurrences';
 import { backlogOf, comingUp, overdueOf, rescheduledOf, tickedBetween } from '../occurrences/open';
-import { timesBetween, timesPerDay } from '../recurrence';
+import { timesPerDay } from '../recurrence';
 import type { TaskHistory } from '../tasks/TaskHistory';
 import type { TaskIndex } from '../tasks/TaskIndex';
-import { dayOf, MINUTES_PER_DAY } from '../time';
+import { dayOf } from '../time';
 
 /** A task that is due on this many of the next 7 days is listed once. */
 const MOST_DAYS = 4;
@@ -26,8 +26,9 @@ export interface OverdueRow extends Occurrence {
   earlier: number;
 }
 
-/** A repeat that is being skipped, and its first occurrence afterwards. */
+/** A repeat with a break that begins within the week, and its first occurrence afterwards. */
 export interface Skipping {
+  from: Day;
   until: Day;
   next: Occurrence;
 }
@@ -74,14 +75,16 @@ export function agendaOf(histories: readonly TaskHistory[], now: Moment): Agenda
 function skippingRepeats(histories: readonly TaskHistory[], now: Moment): Skipping[] {
   const bySeries = new Map<string, Skipping>();
   for (const history of histories) {
-    const { seriesId, skipUntil: until } = history.task;
-    if (until === null || until < now.day) continue;
+    const { seriesId, skipFrom, skipUntil: until } = history.task;
+    if (skipFrom === null || until === null || until < now.day) continue;
+    const from = dayOf(skipFrom);
+    if (from > now.day + UPCOMING_DAYS) continue;
     // A skip that starts later leaves occurrences before it, which are listed as usual.
-    const next = comingUp(history, now, UPCOMING_DAYS * timesPerDay(history.task)).find(
+    const next = comingUp(history, now, (UPCOMING_DAYS + 2) * timesPerDay(history.task)).find(
       (each) => dayOf(each.dueAt) > until,
     );
     const other = bySeries.get(seriesId)?.next;
-    if (next && !(other && other.dueAt < next.dueAt)) bySeries.set(seriesId, { until, next });
+    if (next && !(other && other.dueAt < next.dueAt)) bySeries.set(seriesId, { from, until, next });
   }
   return [...bySeries.values()].sort((a, b) => byDueTime(a.next, b.next));
 }
@@ -111,7 +114,8 @@ export const earlierThan = (taskIndex: TaskIndex, row: Occurrence, now: Moment):
 
 /**
  * The next 7 days, arranged so that one-offs stand out. A task that comes most days is given by its
- * next occurrence alone, apart from any that was moved, renamed or snoozed.
+ * next occurrence alone, apart from any that was moved, renamed or snoozed. `resting` are the repeats
+ * whose break leaves them no row in the week.
  */
 export function weekAhead({ upcoming, skipping }: Agenda) {
   const dayCounts = new Map<string, number>();
@@ -119,11 +123,6 @@ export function weekAhead({ upcoming, skipping }: Agenda) {
     for (const id of new Set(due.map(({ task }) => task.seriesId))) {
       dayCounts.set(id, (dayCounts.get(id) ?? 0) + 1);
     }
-  }
-  // Skipped days are not listed, so these go by their first week back.
-  for (const { next } of skipping) {
-    const week = timesBetween(next.task, next.dueAt, next.dueAt + UPCOMING_DAYS * MINUTES_PER_DAY);
-    dayCounts.set(next.task.seriesId, new Set(week.map(dayOf)).size);
   }
   const done: Occurrence[] = [];
   const routines = new Map<string, Occurrence>();
@@ -136,11 +135,8 @@ export function weekAhead({ upcoming, skipping }: Agenda) {
       else if (isRoutine) routines.set(seriesId, routines.get(seriesId) ?? each);
       else listed.push(each);
     }
-    return listed.filter((each) => !skipping.some(({ next }) => isSame(next, each)));
+    return listed;
   });
-  for (const { next } of skipping) {
-    const first = routines.get(next.task.seriesId);
-    if (first && isSame(first, next)) routines.delete(next.task.seriesId);
-  }
-  return { days, routines: [...routines.values()], skipping, done };
+  const resting = skipping.filter(({ next }) => !dayCounts.has(next.task.seriesId));
+  return { days, routines: [...routines.values()], resting, done };
 }

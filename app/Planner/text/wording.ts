@@ -28,6 +28,13 @@ export const longDayWords = (day: Day, today: Day, formats: Formats): string =>
 export const nearDayWords = (day: Day, today: Day, formats: Formats): string =>
   NEAR_DAYS[day - today] ?? shortDayWords(day, today, formats);
 
+/** "until Sun 24 Jan", or for a break that has not begun "Mon 18 Jan to Sun 24 Jan". */
+export function breakWords(first: Day, last: Day, today: Day, formats: Formats): string {
+  const end = shortDayWords(last, today, formats);
+  if (first <= today) return `until ${end}`;
+  return first === last ? end : `${shortDayWords(first, today, formats)} to ${end}`;
+}
+
 /** "09:00" on `knownDay`, and otherwise "tomorrow 09:00". */
 export function timeWords(time: WallTime, knownDay: Day, today: Day, formats: Formats): string {
   const clock = formats.time(time);

@@ -82,8 +82,12 @@ export function useTaskForm(subject: EditorSubject, edited: Edited | null) {
     ? state.text !== saved.title || (hasPicks && !isEqual(view.seriesDraft, saved))
     : state.copyOf !== null || state.text !== '' || hasPicks;
 
+  const minutesLeft = (preview.nextOccurrence?.dueAt ?? Infinity) - now.wall;
+
   return {
     ...view,
+    /** The early alerts that are too late for the next occurrence. */
+    passedAlerts: view.draft.earlyAlerts.filter((lead) => lead >= minutesLeft),
     state,
     saved,
     scope,

@@ -5,7 +5,7 @@ import { type Agenda, earlierThan, type OverdueRow, weekAhead } from '@Planner/q
 import { repeatWords } from '@Planner/recurrence';
 import type { TaskIndex } from '@Planner/tasks/TaskIndex';
 import type { Formats } from '@Planner/text/formats';
-import { dateWords, longDayWords } from '@Planner/text/wording';
+import { breakWords, dateWords, longDayWords } from '@Planner/text/wording';
 import type { Moment } from '@Types/time';
 
 import { askToClearOverdue } from './clearOverdue';
@@ -55,27 +55,33 @@ const under = (heading: string, rows: Row[]): (Heading | Row)[] =>
 function upcomingItems(agenda: Agenda, context: Context): ListItem[] {
   const { formats } = context;
   const { day } = agenda;
-  const { days, routines, skipping, done } = weekAhead(agenda);
+  const { days, routines, resting, done } = weekAhead(agenda);
+  const breakOf = ({ task }: Occurrence) => {
+    const found = agenda.skipping.find(({ next }) => next.task.seriesId === task.seriesId);
+    return found && `Skipping ${breakWords(found.from, found.until, day, formats)}`;
+  };
   const dated = (occurrence: Occurrence, remark?: string): Row => ({
     ...occurrence,
     namesDay: true,
-    remark,
+    remark: breakOf(occurrence) ?? remark,
+  });
+  const withBreak = (occurrence: Occurrence): Row => ({
+    ...occurrence,
+    remark: breakOf(occurrence),
   });
   const dayName = (index: number) =>
     index === 0
       ? `Tomorrow, ${dateWords(day + 1, day, formats)}`
       : longDayWords(day + 1 + index, day, formats);
   const open = [
-    ...days.flatMap((due, index) => under(dayName(index), due)),
+    ...days.flatMap((due, index) => under(dayName(index), due.map(withBreak))),
     ...under(
       'Most days',
       routines.map((each) => dated(each, repeatWords(each.task, formats, day))),
     ),
     ...under(
       'Taking a break',
-      skipping.map(({ next, until }) =>
-        dated(next, `Skipping until ${dateWords(until, day, formats)}`),
-      ),
+      resting.map(({ next }) => dated(next)),
     ),
   ];
   return section(

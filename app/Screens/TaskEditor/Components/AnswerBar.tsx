@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { openLater } from '@Components/Occurrences/LaterSheet';
+import { type OnAnswered, openLater } from '@Components/Occurrences/LaterSheet';
 import { attempt } from '@Components/Toasts/toast';
 import { AppText } from '@Components/ui/AppText';
 import { Chip } from '@Components/ui/Chip';
@@ -17,7 +17,7 @@ interface Props {
   occurrence: Occurrence;
   /** It was marked as done, or opened again. */
   onTicked: () => void;
-  onPostponed: () => void;
+  onPostponed: OnAnswered;
 }
 
 /** Where the occurrence stands, with its answers at hand. */

@@ -19,7 +19,8 @@ import { ScreenBar } from '@Components/ui/ScreenBar';
 import { GAP } from '@Constants/theme';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { useTheme, useTints } from '@Hooks/useTheme';
-import { isRepeating } from '@Planner/recurrence';
+import { isRepeating, timesPerDay } from '@Planner/recurrence';
+import type { OccurrenceRef } from '@Types/records';
 import type { EditorSubject } from '@Types/routes';
 
 import { saveTask } from '../saveTask';
@@ -79,6 +80,14 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
   const saveAfterTick = () =>
     hasChanges && draft.startAt === saved?.startAt ? save() : leaveIfUnchanged();
 
+  /** Unsaved edits go with the occurrence to its new time. Those of a whole series stay with it. */
+  function followLater(movedRef?: OccurrenceRef) {
+    if (!hasChanges) return leaveAfter();
+    if (!movedRef || (saved?.recurrence && !form.onlyThis)) return;
+    form.pick({ date: undefined, keptDay: undefined, time: undefined, replacedTime: undefined });
+    navigation.setParams({ ref: movedRef });
+  }
+
   function duplicate() {
     // The copy's screen would otherwise lay itself out under a keyboard that it never saw open.
     Keyboard.dismiss();
@@ -107,11 +116,7 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
         contentContainerStyle={[layout.gutters, styles.form]}
       >
         {occurrence && (
-          <AnswerBar
-            occurrence={occurrence}
-            onTicked={saveAfterTick}
-            onPostponed={leaveIfUnchanged}
-          />
+          <AnswerBar occurrence={occurrence} onTicked={saveAfterTick} onPostponed={followLater} />
         )}
         {occurrence && isRepeating(occurrence.task) && (
           <ScopeChoice scope={form.scope} onChange={form.setScope} colour={draft.colour} />
@@ -135,6 +140,7 @@ export function Editor({ subject, edited }: { subject: EditorSubject; edited: Ed
           startAt={draft.startAt}
           anyTime={draft.anyTime}
           isDefaultTime={form.isDefaultTime}
+          timeCount={form.onlyThis ? 1 : timesPerDay(draft)}
           colour={draft.colour}
           problem={problems.startAt}
           onPick={form.pick}

@@ -1,5 +1,4 @@
 import { LinkRow } from '@Components/ui/LinkRow';
-import { usePlanner } from '@Hooks/usePlanner';
 import { useStackNavigation } from '@Hooks/useStackNavigation';
 import { isRepeating } from '@Planner/recurrence';
 
@@ -22,8 +21,6 @@ export function LowerFields({ form, edited, onSkipped }: Props) {
   const navigation = useStackNavigation();
   const { draft, preview, pick } = form;
   const task = edited?.occurrence.task;
-  const now = usePlanner((state) => state.now.wall);
-  const minutesLeft = (preview.nextOccurrence?.dueAt ?? Infinity) - now;
   return (
     <>
       <WhenChips
@@ -53,7 +50,7 @@ export function LowerFields({ form, edited, onSkipped }: Props) {
             anyTime={draft.anyTime}
             fullScreen={draft.fullScreen}
             earlyAlerts={draft.earlyAlerts}
-            passedAlerts={draft.earlyAlerts.filter((lead) => lead >= minutesLeft)}
+            passedAlerts={form.passedAlerts}
             ringAgain={draft.ringAgain}
             notes={draft.notes}
             notesProblem={preview.problems.notes}

@@ -1,3 +1,4 @@
+import { earlyAlertWords } from '@Components/Alerts/alertWords';
 import { AppText } from '@Components/ui/AppText';
 import { Notice } from '@Components/ui/Notice';
 import { usePlanner } from '@Hooks/usePlanner';
@@ -50,14 +51,20 @@ export function Summary({ form, occurrence }: { form: TaskForm; occurrence?: Occ
   const when = whenWords();
   const repeat =
     schedule && isRepeating(schedule) ? ` · ${repeatWords(schedule, formats, now.day)}` : '';
+  const leads = nextRing === null ? [] : draft.earlyAlerts;
+  const toCome = leads.filter((lead) => repeat || !form.passedAlerts.includes(lead));
+  const early = toCome.length > 0 ? ` · Alert ${earlyAlertWords(toCome)}` : '';
   return (
     <>
       {droppedCount > 0 && <Notice tone="warning" text={droppedWords(droppedCount)} />}
       {when === null ? (
-        <Notice tone="warning" text={`${name} is already past, no alarm`} />
+        <Notice
+          tone="warning"
+          text={`${onlyThis ? 'This occurrence' : name} is already past, no alarm`}
+        />
       ) : (
         <AppText size="small" tone="muted" centred maxScale={1.3}>
-          {`${name} ${when}${repeat}`}
+          {`${name} ${when}${repeat}${early}`}
         </AppText>
       )}
     </>

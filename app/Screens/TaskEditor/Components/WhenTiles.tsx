@@ -20,15 +20,18 @@ interface Props {
   startAt: WallTime;
   anyTime: boolean;
   isDefaultTime: boolean;
+  /** How many times a day it rings. The tile shows one of them. */
+  timeCount: number;
   colour: string;
   problem: string | undefined;
   onPick: OnPick;
 }
 
 export const WhenTiles = memo(function WhenTiles(props: Props) {
-  const { startAt, anyTime, isDefaultTime, colour, problem, onPick } = props;
+  const { startAt, anyTime, isDefaultTime, timeCount, colour, problem, onPick } = props;
   const formats = useFormats();
   const today = usePlanner((state) => state.now.day);
+  const moreTimes = timeCount > 1 ? `and ${timeCount - 1} more` : undefined;
   return (
     <>
       <View style={styles.tiles}>
@@ -50,7 +53,7 @@ export const WhenTiles = memo(function WhenTiles(props: Props) {
             mode="time"
             label="Time"
             text={formats.time(startAt)}
-            hint={isDefaultTime ? 'default' : undefined}
+            hint={isDefaultTime ? 'default' : moreTimes}
             value={startAt}
             colour={colour}
             onChange={(picked) => onPick((form) => pickTime(form, minuteOfDay(picked), 'picker'))}

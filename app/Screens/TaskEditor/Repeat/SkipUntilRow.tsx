@@ -1,21 +1,21 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChoiceRow } from '@Components/Pickers/ChoiceRow';
 import { PickerTile } from '@Components/Pickers/PickerTile';
 import { attempt } from '@Components/Toasts/toast';
 import { AppText } from '@Components/ui/AppText';
 import { Button } from '@Components/ui/Button';
-import { layout } from '@Components/ui/layout';
 import { LinkRow } from '@Components/ui/LinkRow';
 import { Notice } from '@Components/ui/Notice';
 import { showSheet } from '@Components/ui/Questions';
 import { Sheet } from '@Components/ui/Sheet';
+import { GAP } from '@Constants/theme';
 import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats, useTints } from '@Hooks/useTheme';
 import { skippingUntil } from '@Planner/editing/skipping';
 import { type Occurrence, refOf } from '@Planner/occurrences';
-import { shortDayWords } from '@Planner/text/wording';
+import { breakWords, shortDayWords } from '@Planner/text/wording';
 import { dayOf, timeOn } from '@Planner/time';
 import { planner } from '@Stores/planner';
 import type { Day } from '@Types/time';
@@ -42,14 +42,25 @@ function SkipUntilSheet({ occurrence, skippedUntil, onClose, onSkipped }: SheetP
   const formats = useFormats();
   const tints = useTints(colour);
   const today = usePlanner((state) => state.now.day);
-  const from = Math.min((skippedUntil === null ? null : skipFrom) ?? Infinity, occurrence.dueAt);
-  const first = Math.max(dayOf(from), today);
+  const skippedFrom = skippedUntil === null || skipFrom === null ? null : dayOf(skipFrom);
+  // With no first day, the break begins at this occurrence, or goes on as it began.
+  const [firstDay, setFirstDay] = useState(
+    skippedFrom !== null && skippedFrom > today ? skippedFrom : undefined,
+  );
+  const first = Math.max(firstDay ?? skippedFrom ?? dayOf(occurrence.dueAt), today);
   const [last, setLast] = useState(skippedUntil ?? first + 6);
   const words = (day: Day) => shortDayWords(day, today, formats);
 
+  /** The break keeps its length, as an event does in a calendar. */
+  function moveStart(picked: Day) {
+    const day = Math.max(picked, today);
+    setFirstDay(day);
+    setLast(day + Math.max(last - first, 0));
+  }
+
   function skip() {
-    const detail = `until ${words(last)}`;
-    if (!attempt(() => planner().skipUntil(refOf(occurrence), last, { detail }))) return;
+    const options = { detail: breakWords(first, last, today, formats), firstDay };
+    if (!attempt(() => planner().skipUntil(refOf(occurrence), last, options))) return;
     onClose();
     onSkipped();
   }
@@ -65,11 +76,21 @@ function SkipUntilSheet({ occurrence, skippedUntil, onClose, onSkipped }: SheetP
           onPress: () => setLast(first + days - 1),
         }))}
       />
-      <View style={layout.tight}>
+      <View style={styles.tiles}>
+        <PickerTile
+          mode="date"
+          label="First day to skip"
+          text={words(first)}
+          hint="first day"
+          value={timeOn(first)}
+          colour={colour}
+          onChange={(picked) => moveStart(dayOf(picked))}
+        />
         <PickerTile
           mode="date"
           label="Last day to skip"
           text={words(last)}
+          hint="last day"
           value={timeOn(last)}
           colour={colour}
           onChange={(picked) => setLast(dayOf(picked))}
@@ -81,6 +102,12 @@ function SkipUntilSheet({ occurrence, skippedUntil, onClose, onSkipped }: SheetP
         <AppText size="small" tone="muted">
           No rings and no misses from {words(first)} to the end of {words(last)}.
         </AppText>
+      )}
+      {skippedUntil !== null && first !== Math.max(skippedFrom ?? today, today) && (
+        <Notice
+          tone="warning"
+          text={`This replaces the break that ends on ${words(skippedUntil)}.`}
+        />
       )}
       <Button label="Skip these days" colours={tints} disabled={last < first} onPress={skip} />
     </Sheet>
@@ -108,7 +135,7 @@ export function SkipUntilRow({ edited, onSkipped }: { edited: Edited; onSkipped:
       <LinkRow
         icon="pause"
         tone="warning"
-        label={`Skipping until ${shortDayWords(until, now.day, formats)}`}
+        label={`Skipping ${breakWords(dayOf(occurrence.task.skipFrom ?? now.wall), until, now.day, formats)}`}
         onPress={open}
       />
       <Button
@@ -119,3 +146,5 @@ export function SkipUntilRow({ edited, onSkipped }: { edited: Edited; onSkipped:
     </>
   );
 }
+
+const styles = StyleSheet.create({ tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP } });
