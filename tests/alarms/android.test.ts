@@ -34,9 +34,9 @@ async function withTea(fields) {
 }
 
 describeOn('android')("the Android module's Kotlin", () => {
-  test('holds one exact alarm and its backstop, and none when nothing is left', async () => {
+  test('holds one exact alarm and a later backstop, and none when nothing is left', async () => {
     const world = await withTea();
-    expect(world.phone.armed).toEqual({ exactAt: at('08:00'), backstopAt: at('08:00') });
+    expect(world.phone.armed).toEqual({ exactAt: at('08:00'), backstopAt: at('08:01') });
     await world.runTo('2027-03-01T09:00');
     expect(world.phone.armed).toEqual({ exactAt: null, backstopAt: null });
   });
@@ -45,9 +45,19 @@ describeOn('android')("the Android module's Kotlin", () => {
     const world = await withTea({ repeat: 'daily' });
     world.phone.mayArmExactly = false;
     await world.runTo('2027-03-02T09:00');
-    expect(world.rings.map((ring) => ring.wall - ring.dueAt)).toEqual([20, 20]);
+    expect(world.rings.map((ring) => ring.wall - ring.dueAt)).toEqual([21, 20]);
     await world.launch();
     expect(world.state).toMatchObject({ permission: { exact: false }, armedCount: 2 });
+  });
+
+  test('a full-screen alarm that the backstop wakes is heard through the channel', async () => {
+    const world = await withTea({ fullScreen: true });
+    world.phone.mayArmExactly = false;
+    await world.phone.systemEvent();
+    expect(world.phone.armed).toEqual({ exactAt: null, backstopAt: at('08:00') });
+    world.clock.instant = at('08:05');
+    await world.phone.wake();
+    expect(voices(world.phone.posts)).toEqual(['Tea channel']);
   });
 
   test('a full-screen alarm rings for 75 s and leaves a silent notification', async () => {

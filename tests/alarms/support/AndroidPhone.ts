@@ -44,21 +44,25 @@ export class AndroidPhone {
   }
 
   call(name, ...values) {
-    const { folder, canNotify, isUnlocked, failing } = this;
+    const { folder, canNotify, mayArmExactly, isUnlocked, failing } = this;
     const { instant, zone } = this.clock;
-    const conditions = { folder, canNotify, isUnlocked, failing, instant, zoneId: zone.id };
-    const reply = callJvm({ ...conditions, name, arguments: values }).then(
-      ({ value, error, exactAt, backstopAt, hasService, posts, rings, changed }) => {
-        this.calls.delete(reply);
-        this.armed = { exactAt, backstopAt };
-        this.hasService = hasService;
-        this.posts.push(...posts);
-        rings.forEach(this.onRing);
-        if (changed) this.listeners?.forEach((listener) => listener());
-        if (error) throw new Error(error);
-        return value;
-      },
-    );
+    const conditions = { folder, canNotify, mayArmExactly, isUnlocked, failing };
+    const reply = callJvm({
+      ...conditions,
+      instant,
+      zoneId: zone.id,
+      name,
+      arguments: values,
+    }).then(({ value, error, exactAt, backstopAt, hasService, posts, rings, changed }) => {
+      this.calls.delete(reply);
+      this.armed = { exactAt, backstopAt };
+      this.hasService = hasService;
+      this.posts.push(...posts);
+      rings.forEach(this.onRing);
+      if (changed) this.listeners?.forEach((listener) => listener());
+      if (error) throw new Error(error);
+      return value;
+    });
     this.calls.add(reply);
     return reply;
   }
@@ -103,7 +107,15 @@ export class AndroidPhone {
     return backstopAt === null ? null : backstopAt + INEXACT_DELAY_MS;
   }
 
-  wake = () => this.receive('catchUp');
+  /** A backstop that is due can come first, and may not start a service from the background. */
+  wake() {
+    const { failing, armed, listeners, clock } = this;
+    if (!listeners && (armed.backstopAt ?? Infinity) <= clock.instant) this.failing ??= 'service';
+    const received = this.receive('catchUp');
+    this.failing = failing;
+    return received;
+  }
+
   systemEvent = () => this.receive('recheck');
   powerOff = () => this.call('powerOff');
 
