@@ -139,6 +139,10 @@ describe('Android components', () => {
     expect(read(`${APP_CLASSES}/MainActivity.kt`)).not.toMatch(/when_?locked/i);
   });
 
+  test("Back reaches the alarm activity's onBackPressed, which predictive back would skip", () => {
+    expect(main.application[0].$['android:enableOnBackInvokedCallback']).toBe('false');
+  });
+
   test('nothing is backed up or moved to another phone', () => {
     const { $ } = main.application[0];
     expect($['android:allowBackup']).toBe('false');
