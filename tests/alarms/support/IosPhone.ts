@@ -147,7 +147,9 @@ export class IosPhone {
       if (alarm.isSounding && AUDIBLE.includes(alarm.sound)) this.sounds.add(instant);
     }
     this.centre.deliverDue();
-    if ((this.timerAt ?? Infinity) <= instant) await this.backgroundRefresh();
+    if ((this.timerAt ?? Infinity) > instant) return;
+    this.timerAt = null;
+    await this.backgroundRefresh();
   }
 
   powerOff() {
@@ -158,6 +160,8 @@ export class IosPhone {
   /** Only an app that is running hears of it. */
   async systemEvent(jump = 0) {
     this.bootedAt = this.bootedAt === null ? this.clock.instant : this.bootedAt + jump;
+    // A timer counts the time that passes, whatever the clock says.
+    if (this.timerAt) this.timerAt += jump;
     this.centre.skipToNow();
     if (this.listeners) await this.backgroundRefresh();
   }
