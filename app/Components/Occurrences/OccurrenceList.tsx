@@ -1,4 +1,12 @@
-import { memo, type ReactElement, type Ref, useCallback, useMemo } from 'react';
+import {
+  memo,
+  type ReactElement,
+  type Ref,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import { type FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -47,6 +55,7 @@ interface Props {
 
 /** The least that a row takes, with its margin. */
 const ROW_HEIGHT = 76;
+const SHORT_LIST = 20;
 
 /** A late tick can take a row off its list, so it offers Undo. */
 function toggle(row: Row): boolean {
@@ -66,6 +75,12 @@ export const OccurrenceList = memo(function OccurrenceList(props: Props) {
   const padding = useContentPadding(props.under ?? 'tabs');
   const { gesture, touch, offset, swiped } = useRowSwipe(props.swipes ?? true);
   const onScreen = Math.max(Math.ceil((useWindowDimensions().height - top) / ROW_HEIGHT), 2);
+
+  // A new day draws the rows that are on the screen first. A long list keeps rows ready further
+  // ahead only once it has been scrolled.
+  const isNewDay = useDeferredValue(firstDay) !== firstDay;
+  const [scrolledDay, setScrolledDay] = useState<Day | null>(null);
+  const drawsAhead = scrolledDay === firstDay || items.length <= SHORT_LIST;
 
   // eslint-disable-next-line react-hooks/exhaustive-deps -- each day starts its keys afresh
   const keyOf = useMemo(() => newKeyExtractor(), [firstDay]);
@@ -117,12 +132,13 @@ export const OccurrenceList = memo(function OccurrenceList(props: Props) {
         <ReorderingList
           ref={props.ref}
           testID={props.testID}
-          data={items}
+          data={isNewDay ? items.slice(0, onScreen) : items}
           keyExtractor={keyOf}
           renderItem={renderItem}
           initialNumToRender={onScreen}
           maxToRenderPerBatch={4}
-          windowSize={3}
+          windowSize={drawsAhead ? 4 : 1.3}
+          onScroll={() => setScrolledDay(firstDay)}
           removeClippedSubviews={false}
           showsVerticalScrollIndicator={false}
           contentContainerStyle={[styles.grow, padding]}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,7 +53,10 @@ const MESSAGES = (
 export function Toasts() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const undoMessage = usePlanner((state) => state.undoMessage);
+  // The change is drawn first, and the offer to undo it a frame later.
+  const offered = usePlanner((state) => state.undoMessage);
+  const drawn = useDeferredValue(offered);
+  const undoMessage = offered === null ? null : drawn;
   const isHidden = usePlanner(isRinging);
   return (
     <View style={[styles.toasts, { bottom: bottom + TAB_BAR_ROOM }, isHidden && styles.hidden]}>
