@@ -20,7 +20,7 @@ export function noteEditorOpened(): void {
 function outcomeOf({ nextRing, nextOccurrence }: SavePreview): Parameters<typeof toast> {
   const { permission, armingFails, now } = planner().store.getState();
   const { formats } = useAppearance.getState();
-  if (!nextOccurrence) return ['Saved, with no alarm left to ring'];
+  if (!nextOccurrence) return ['Saved'];
   if (nextRing === null) {
     const day = nearDayWords(dayOf(nextOccurrence.dueAt), now.day, formats);
     return [`Saved for ${day}, any time. It will not ring.`];
