@@ -161,6 +161,7 @@ test("yesterday's overdue task goes to today with an hour's chip", async ({ app 
   await app.add('Call Jo at 2pm');
   await app.jumpTo('2027-01-06T10:20');
   await app.edit('Call Jo');
+  await expect(app.text('“Call Jo” was due yesterday 14:00')).toBeVisible();
   await app.tap('18:00');
   await app.save();
   await app.expectArmed(['2027-01-06T18:00']);

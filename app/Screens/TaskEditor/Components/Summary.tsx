@@ -5,7 +5,7 @@ import { usePlanner } from '@Hooks/usePlanner';
 import { useFormats } from '@Hooks/useTheme';
 import type { Occurrence } from '@Planner/occurrences';
 import { endDayOf, isRepeating, repeatWords } from '@Planner/recurrence';
-import { nearDayWords, ringWords, shortDayWords } from '@Planner/text/wording';
+import { dueWords, nearDayWords, ringWords, shortDayWords } from '@Planner/text/wording';
 import { dayOf } from '@Planner/time';
 import { quoted, shortened } from '@Utils/text';
 
@@ -44,8 +44,11 @@ export function Summary({ form, occurrence }: { form: TaskForm; occurrence?: Occ
     if (occurrence && lastDay !== null && (lastDay < dayOf(draft.startAt) || !schedule)) {
       return `ends on ${shortDayWords(lastDay, now.day, formats)}`;
     }
-    const status = occurrence?.dueAt === draft.startAt ? occurrence.state?.status : undefined;
-    return status === 'done' || status === 'skipped' ? `is ${status}, so it will not ring` : null;
+    // Only a time that has just been set is warned about.
+    if (occurrence?.dueAt !== draft.startAt) return null;
+    const status = occurrence.state?.status;
+    if (status === 'done' || status === 'skipped') return `is ${status}, so it will not ring`;
+    return `was due ${dueWords(occurrence, -Infinity, now.day, formats)}`;
   }
 
   const when = whenWords();
@@ -58,10 +61,7 @@ export function Summary({ form, occurrence }: { form: TaskForm; occurrence?: Occ
     <>
       {droppedCount > 0 && <Notice tone="warning" text={droppedWords(droppedCount)} />}
       {when === null ? (
-        <Notice
-          tone="warning"
-          text={`${onlyThis ? 'This occurrence' : name} is already past, no alarm`}
-        />
+        <Notice tone="warning" text={`${name} is already past, no alarm`} />
       ) : (
         <AppText size="small" tone="muted" centred maxScale={1.3}>
           {`${name} ${when}${repeat}${early}`}
