@@ -7,6 +7,10 @@ const aliases = {
 
 const TRANSFORMER = '<rootDir>/tests/support/transformer.js';
 
+/** Looking up a global is slow in Jest's sandbox. So `Date` is real even under fake timers. */
+const HOT_GLOBALS =
+  'Array Boolean Date Infinity JSON Map Math Number Object Promise Set String Symbol'.split(' ');
+
 const phone = (platform) => ({
   moduleNameMapper: aliases,
   preset: `jest-expo/${platform}`,
@@ -38,8 +42,7 @@ module.exports = {
       transform: { '\\.ts$': TRANSFORMER },
       moduleNameMapper: aliases,
       setupFiles: ['<rootDir>/tests/support/seed.ts'],
-      // Looking up a global is slow in Jest's sandbox. Not `Date`, which fake timers replace.
-      sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
+      sandboxInjectedGlobals: HOT_GLOBALS,
     },
     {
       ...phone('ios'),
