@@ -31,6 +31,8 @@ const screensAs = (platform) => ({
 });
 
 module.exports = {
+  // The parent process only waits, so it needs no core of its own.
+  maxWorkers: '100%',
   // Only a hang reaches it, however slow the machine is and however many `RUNS` are asked for.
   testTimeout: 600_000 + Number(process.env.RUNS ?? 0) * 2000,
   projects: [
