@@ -4,7 +4,7 @@ import type { Phrase, Source, Span } from './types';
 import { anyOf, ASKS_TO_SCHEDULE, JOINING_WORD, TASK_VERB } from './words';
 
 const BREAK = new RegExp(
-  `^(?: ?(?:$|[,;:.!?()\\[\\]*#]|- |-$|[$_]\\d)| ${JOINING_WORD}(?![\\w'-]))`,
+  `^(?: ?(?:$|[,;:.!?()\\[\\]*#]|- |-$|[$_]\\d)| ${JOINING_WORD}(?![\\w'-])| \\w+ (?:an? )?(?:alert|reminder) (?:at|for) )`,
 );
 const NEXT_VERB = new RegExp(`^ ${TASK_VERB}(?![\\w'-])`);
 const OWN_PREPOSITION = /^(?:(?:at|on|by|in|for|every|each|before)\b|@)/;

@@ -119,16 +119,20 @@ function suggestedRepeats(
   ];
 }
 
+/** These are as often before dawn as in the afternoon. */
+const EARLY_START = /\b(?:flight|airport|ferry)\b/;
+
 /** "At 9", typed at 10:20, is read as this evening and may have meant tomorrow morning. */
 function otherHalfOfDay({ read, values }: Settled, whole: Meaning, folded: string): Question[] {
   const phrase = read.find(({ means }) => means.times);
   const [time] = phrase?.means.times ?? [];
-  if (!phrase || time?.form !== 'bare' || !hasOnly(whole, 'times', 'colour', 'alerts')) return [];
-  const hasMoved = time.hour > 6 && time.hour < 12 && (values.time ?? 0) >= 12 * 60;
-  if (!hasMoved) return [];
+  if (!phrase || time?.form !== 'bare' || whole.parts || repeats(whole)) return [];
+  if (time.hour === 12 || (values.time ?? 0) < 12 * 60) return [];
+  const mayBeEarly = time.hour >= 3 && EARLY_START.test(folded);
+  if (!mayBeEarly && !(time.hour > 6 && hasOnly(whole, 'times', 'colour', 'alerts'))) return [];
   const { start, end } = phrase;
   // "9:30" is also how the morning is written on a 24-hour clock.
-  const kind = /\d[:.]\d/.test(folded.slice(start, end)) ? 'ambiguous' : 'suggestion';
+  const kind = mayBeEarly || /\d[:.]\d/.test(folded.slice(start, end)) ? 'ambiguous' : 'suggestion';
   return [{ start, end, kind, readings: [{ times: [{ ...time, form: 'stated' }] }] }];
 }
 

@@ -6,12 +6,12 @@ import type { ReadOptions, TypedEntry } from './entry';
 import { findPhrases } from './findPhrases';
 import { isRoutine } from './joins';
 import { keptSpans, outside } from './kept';
-import { fieldsOf, meaningOf, namesDay, repeats } from './meaning';
+import { every, fieldsOf, meaningOf, namesDay, namesRepeat, repeats } from './meaning';
 import { acceptedPhrases, replaces, withOffer } from './offers';
 import { settle } from './settle';
 import { inTextOrder, masked, sourceOf } from './source';
 import { requestWords, titleWithout, withDanglingWords } from './title';
-import type { Phrase, Reference } from './types';
+import type { Meaning, Phrase, Reference } from './types';
 
 export { lastDayOf } from './days';
 export type * from './entry';
@@ -25,15 +25,28 @@ function referenceOf({ typedAt, selectedDay, dateOrder = 'dmy' }: ReadOptions): 
   return { now, today, baseDay: Math.max(today, selectedDay ?? today), instant, zone, dateOrder };
 }
 
+/** "Saturday at 1 and 3 for 5 weeks" is weekly, and "Monday at 8 and 8 until Friday" daily. */
+function weeklyOrDaily(until: NonNullable<Meaning['until']>): Pick<Phrase, 'means' | 'others'> {
+  const isShort =
+    until.kind === 'weekday' ||
+    (until.kind === 'after' && until.length.months === 0 && until.length.days < 14);
+  return {
+    means: { until, implied: isShort ? 'daily' : 'weekly' },
+    others: [{ until, ...every(isShort ? 'weekly' : 'daily') }],
+  };
+}
+
 /** What a phrase means can depend on the others that were chosen. */
 function inCompany(chosen: readonly Phrase[], folded: string): Phrase[] {
   const whole = meaningOf(chosen);
   const isCourse = whole.times && !namesDay(whole) && !repeats(whole);
+  const isOneWeekday = whole.day?.kind === 'weekday' && repeats(whole) && !namesRepeat(whole);
   return chosen.map((phrase) => {
     const { until } = phrase.means;
     // "Antibiotics at 8am for 7 days"
     if (isCourse && until?.kind === 'after')
       return { ...phrase, means: { until, implied: 'daily' } };
+    if (isOneWeekday && until) return { ...phrase, ...weeklyOrDaily(until) };
     // "Tablet after dinner at 8"
     return whole.times && isRoutine(phrase, folded) ? { ...phrase, staysInTitle: true } : phrase;
   });

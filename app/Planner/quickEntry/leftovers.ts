@@ -2,12 +2,14 @@
 // phrases, so it also finds those that no rule foresaw. An asterisk is a word that was read.
 import { matchesIn, textAfter, textBefore } from './source';
 import type { Span } from './types';
-import { anyOf, JOINING_WORD, NUMBER_WORD, NUMBERED, ORDINAL_WORD } from './words';
+import { anyOf, JOINING_WORD, MONEY, NUMBER_WORD, NUMBERED, ORDINAL_WORD } from './words';
 
 /** What the text has given so far. */
 export interface Given {
   day: boolean;
   time: boolean;
+  /** The time is an hour, and not only a part of the day. */
+  clock: boolean;
   repeat: boolean;
   /** The text asks for an alarm or a reminder. */
   asks: boolean;
@@ -15,25 +17,30 @@ export interface Given {
   expectsWhen: boolean;
 }
 
-const NUMBER = `(?:\\d{1,4}(?:[:.h/-]\\d\\d?)?(?:[ap]m?)?|\\d\\d?[hm]|${NUMBER_WORD}|hundred|half|quarter)`;
+const NUMBER = `(?:\\d{1,4}(?:[:.,;h/-]\\d\\d?)?(?:[ap]m?)?|\\d\\d?[hm]|${NUMBER_WORD}|hundred|half|quarter)`;
 const ORDINAL = `(?:\\d\\d?(?:st|nd|rd|th)|${ORDINAL_WORD})`;
 const TIME = anyOf(`mornings? afternoons? arvo evenings? (?:over)?nights? noon midday midnight dawn
   dusk twilight sun(?:rise|set|up|down) (?:bed|lunch|dinner|tea|day)time (?<!\\bi\\s)[ap]\\.?m o'?clock secs?
   seconds mins? minutes? hrs? hours? (?<!this\\s)later`);
-const DAY = anyOf(`(?:mon|tues|wednes|thurs|fri|satur|sun|pay)day days? weeks? weekend fortnights?
-  months? (?:new\\s)?years? term q[1-4] spring summer autumn winter christmas xmas easter thanksgiving
+const SHORT_WEEKDAY = anyOf('mon tues? weds? thur?s? fri sats? sun');
+const DAY = anyOf(`(?:mon|tues|wednes|thurs|fri|satur|sun|pay)day ${SHORT_WEEKDAY} days? sleeps
+  weeks? wks? weekend wke?nd fortnights? mths? months? (?:new\\s)?years? term q[1-4] spring summer autumn winter christmas xmas easter thanksgiving
   (?:mother|father|labou?r|memorial|independence|veteran|president)'?s?\\sday
   halloween hanukkah passover ramadan eid diwali jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?:il)? may
   june? july? aug(?:ust)? sep(?:t|tember)? oct(?:ober)? nov(?:ember)? dec(?:ember)?`);
-const REPEAT = anyOf(`every everyday (?:bi-?)?(?:dai|night|week|fortnight|month|quarter|year|hour)ly
+const REPEAT =
+  anyOf(`every everyday (?:bi-?)?(?:dai|night|week|wk|fortnight|month|mth|quarter|year|hour|hr)ly
   annual(?:ly)? weekdays? weekends always repeat\\w* re(?:oc)?curr\\w+ regularly`);
 
 /** After these, a word of the calendar says when in any text. */
 const TIME_LEAD = anyOf(
-  'at @ on in by around before after until till during over between next this except excluding',
+  `at @ on in by around before b4 after until till? during over between next this each except excluding
+  (?:end|start)\\sof`,
 );
+/** After these, a number is a time in a text that has one already: "at 2 then 6", "9 not 10". */
+const RIVAL_LEAD = /(?:\b(?<!look )at|@|then|not|starts|begins|opens) $/;
 /** These lead to a day as often as to what the task is about: "gift for Christmas". */
-const OTHER_LEAD = anyOf("for to from of it'?s is all each alternat\\w+");
+const OTHER_LEAD = anyOf("for to from of it'?s is all alternat\\w+");
 const FILLER = anyOf(`the an? and or other few couple following past rest early late mid`);
 
 const KEY = `(?:${ORDINAL}|${NUMBER}|${TIME}|${DAY}|${REPEAT})`;
@@ -60,9 +67,12 @@ const CLOSES = new RegExp(
 const NAMES_NUMBER = new RegExp(`(?:\\b${NUMBERED}|'s) $`);
 /** Alone, these are as often a name, a verb or a plain noun. */
 const WEAK =
-  /^(?:jan|mar|march|april|may|june|august|spring|first|second|minute|day|year|term|hr|am)$/;
+  /^(?:jan|mar|march|april|may|june|august|spring|first|second|minute|day|year|term|hr|sat|sun|wed|sleeps)$/;
+/** These say when in any text: "sat 9,30", "1st of month". */
+const PLAIN_PAIR = new RegExp(`^(?:${SHORT_WEEKDAY} \\d|${ORDINAL} month$)`);
 const RELATIVE = /^ (?:before|after|earlier|prior|ahead|from|out)\b/;
 const CLOCK = /^(?:0\d|1[3-9]|2[0-3])[.h][0-5]\d$|:|\d[ap]m$/;
+const QUARTER_HOUR = /^1?\d\.(?:15|30|45)$/;
 const HOUR_LEAD = /(?:at|@|around|by|for) $/;
 const MAY_BE_HOUR = /^(?:[a-z]|(?:1?\d|2[0-3])(?:[:.h/-]?\d\d?)?[a-z]*$)/;
 
@@ -101,6 +111,10 @@ interface Place {
   shiftsRead: boolean;
 }
 
+/** "Wk on Friday" */
+const isWeekOn = ({ start }: Run, folded: string): boolean =>
+  /^(?:\w+ )?w(?:ee)?ks? on /.test(folded.slice(start));
+
 function placeOf(run: Run, unread: string, folded: string): Place {
   const [before, after] = [textBefore(unread, run), textAfter(unread, run)];
   const hasTimeLead = HAS.timeLead.test(run.lead);
@@ -112,7 +126,8 @@ function placeOf(run: Run, unread: string, folded: string): Place {
     hasTimeLead,
     isLed: hasTimeLead || HAS.otherLead.test(run.lead),
     followsRead,
-    shiftsRead: after.startsWith(' *') && RELATIVE.test(textAfter(folded, run)),
+    shiftsRead:
+      after.startsWith(' *') && (RELATIVE.test(textAfter(folded, run)) || isWeekOn(run, folded)),
     isBesideRead: followsRead || /^ (?:(?:and|or|to|of) (?:the )?)?(?:last )?\*/.test(after),
   };
 }
@@ -125,7 +140,8 @@ function wordsMaySayWhen(
 ): boolean {
   const { after, isClosed, hasTimeLead, isLed, isBesideRead } = place;
   const isWeak = WEAK.test(keys.join(' '));
-  if (keys.length > 2 || (isClosed && hasTimeLead && !isWeak)) return true;
+  if (keys.length > 2 || PLAIN_PAIR.test(keys.join(' '))) return true;
+  if (isClosed && hasTimeLead && (!isWeak || lead.endsWith('end of '))) return true;
   if (!given.expectsWhen) return false;
   if (place.shiftsRead) return true;
   if (RELATIVE.test(after)) return given.asks || !given.time;
@@ -150,17 +166,24 @@ function numbersMaySayWhen({ lead, keys }: Run, place: Place, given: Given): boo
     if (given.day) return isClosed && isBesideRead && !WEAK.test(words);
     return isDigits || (isClosed && isLed);
   }
-  // "From 2 to 4", "half 3", "17.30" and "in 25" are times in any text.
+  // "From 2 to 4", "half 3", "at 8", "17.30" and "in 25" are times in any text.
   const isPair = /(?:from|between) $/.test(lead) || /^(?:half|quarter) (?!half)/.test(words);
   if (isClosed && keys.length === 2 && isPair) return true;
+  if (isClosed && /^\d\d?[./]\d\d? \d\d?[.:]\d\d$/.test(words)) return true;
+  if (isClosed && lead === 'at ' && /^(?:\d|1[0-2])$/.test(words)) return true;
+  if (isClosed && QUARTER_HOUR.test(first) && !MONEY.test(before)) return true;
   if (isClosed && CLOCK.test(first) && (isLed || !first.includes(':'))) return true;
-  if (lead.endsWith('in ') && /^\d?[05]$/.test(first) && !after) return true;
+  if (lead.endsWith('in ') && /^\d\d?$/.test(first) && !after) return true;
   if (!given.expectsWhen) return false;
-  if (!given.time) {
+  if (!given.day && keys.length === 2 && after.startsWith(' *')) return true;
+  if (!given.clock) {
     const isPlaced =
       followsRead || HOUR_LEAD.test(lead) || (isClosed && (isLed || isBesideRead || given.asks));
-    return isPlaced && MAY_BE_HOUR.test(first) && !after.startsWith(' people');
+    // With a part of the day, only a twelve-hour clock's number can be its hour.
+    const fitsPart = !given.time || !(Number(first) > 12);
+    return isPlaced && fitsPart && MAY_BE_HOUR.test(first) && !after.startsWith(' people');
   }
+  if (MAY_BE_HOUR.test(first) && RIVAL_LEAD.test(before + lead)) return true;
   // A number on the end of a time, or in a list with it, is likely a part that the rules missed.
   return (
     isClosed && keys.length < 3 && (followsRead || /^ (?:and|or) \*/.test(after) || hasTimeLead)
@@ -175,25 +198,16 @@ function maySayWhen(run: Run, place: Place, given: Given): boolean {
   return field ? wordsMaySayWhen(run, place, field, given) : numbersMaySayWhen(run, place, given);
 }
 
-/** "After the match", "when I get home": a time that only the person knows. */
-const EVENT =
-  /(?<!look |ing )\b(?:(?:before|after)(?! it\b)|(?:when|once|as soon as) (?:i|we))(?: [a-z']+){1,3}/g;
-
 /** Small words that would read oddly at the start of a notice. */
 const OPENING = /^(?:(?:an?|and|is|\w+(?= in )) )*/;
 
 export function findLeftovers(unread: string, folded: string, given: Given): Span[] {
-  const runs = runsIn(unread)
+  return runsIn(unread)
     .filter((run) => maySayWhen(run, placeOf(run, unread, folded), given))
     .map((run) => ({
       start: run.start + (OPENING.exec(run.lead)?.[0].length ?? 0),
       end: run.end + (RELATIVE.exec(textAfter(unread, run))?.[0].length ?? 0),
     }));
-  if (runs.length > 0 || !given.expectsWhen || given.time) return runs;
-  return matchesIn(unread, EVENT).map(({ 0: words, index }) => ({
-    start: index,
-    end: index + words.length,
-  }));
 }
 
 const OPENS_WITH_NUMBER = new RegExp(`^${NUMBER}\\b`);
@@ -201,7 +215,12 @@ const BARE_LEAD = new RegExp(`^(?:(?:${OTHER_LEAD}|and|or|around|by|@) )*`);
 
 /** Puts leftover words in a form that the rules can make an offer of: "at 9" for "9". */
 export function reworded(words: string): string {
-  const bare = words.replace(BARE_LEAD, '');
+  const bare = words
+    .replace(BARE_LEAD, '')
+    .replace('sleeps', 'days')
+    .replace(/([a-z]{2})(?=\d)/, '$1 ')
+    .replace(/(\d)[,;](?=\d\d)/, '$1:');
+  if (/^(?:breakfast|lunch|tea|dinner|supper)/.test(bare)) return `at ${bare}`;
   const [minutes] = /\bin \d+$/.exec(bare) ?? [];
   if (minutes) return `${minutes} min`;
   if (/^\w+ (?:min|hour|hr|day|week|month)\w*$/.test(bare)) return `in ${bare}`;

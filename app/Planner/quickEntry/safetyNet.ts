@@ -7,6 +7,7 @@ import { clampedDay, dayOfMonth, monthIn, monthOf, MS_PER_MINUTE, yearOf } from 
 import { fixed } from './days';
 import type { DateOrder } from './entry';
 import { findLeftovers, reworded } from './leftovers';
+import { findLooseWords } from './looseWords';
 import { namesDay, namesTime, repeats } from './meaning';
 import { afterLength } from './phrases/fromNow';
 import { masked, matchesIn, textAfter, textBefore } from './source';
@@ -127,11 +128,13 @@ export function findSuspects(
       }
     }
   }
-  for (const { start, end } of findLeftovers(masked(unread, suspects), folded, {
-    ...has,
-    asks,
-    expectsWhen,
-  }))
-    suspects.push({ start, end, rewritten: reworded(unread.slice(start, end)) });
+  const given = { ...has, clock: !!read.times, asks, expectsWhen };
+  const addAll = (spans: Span[]) => {
+    for (const { start, end } of spans)
+      suspects.push({ start, end, rewritten: reworded(unread.slice(start, end)) });
+  };
+  addAll(findLeftovers(masked(unread, suspects), folded, given));
+  // The loosest look is only needed when nothing else has put the person on their guard.
+  if (suspects.length === 0) addAll(findLooseWords(unread, given));
   return suspects;
 }

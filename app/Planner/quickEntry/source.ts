@@ -18,7 +18,8 @@ export function sourceOf(text: string): Source {
     .replace(EMOJI, (emoji) => '*'.repeat(emoji.length))
     // Other letters and signs count as parts of the word that they touch.
     .replace(/[^ -~]+/g, blanked)
-    .replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
+    .replace(/[A-Z]+/g, (letters) => letters.toLowerCase())
+    .replace(/ n /g, ' & ');
   return { typed, folded };
 }
 

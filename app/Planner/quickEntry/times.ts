@@ -21,12 +21,12 @@ const ERRAND =
 /** The "night" of an unread "Saturday night" is that day's, and no part of the title. */
 const occasion = (opening: string, closing: string): RegExp =>
   new RegExp(
-    `^(?:${opening}) |(?<!${FULL_WEEKDAY} |morrow )\\b(?:${closing})(?:$| (?:with|at|out|party)\\b)`,
+    `^(?:${opening})(?: |$)|(?<!${FULL_WEEKDAY} |morrow )\\b(?:${closing})(?:$| (?:with|at|out|party)\\b)`,
   );
 
 const MORNING_TITLE = occasion('morning', 'morning|breakfast|wake(?: me)?(?: up)?|get(?: me)? up');
 const EVENING_TITLE = occasion(
-  'evening|dinner|supper|night(?= (?:shift|feed|out|meds|pills|tablets|walk|routine))',
+  'evening|dinner|supper|concert|gig|drinks|pub|night(?= (?:shift|feed|out|meds|pills|tablets|walk|routine))',
   'tonight|night|evening|dinner|supper|bedtime|(?:^|to |before )bed',
 );
 

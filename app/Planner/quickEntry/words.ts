@@ -48,6 +48,10 @@ export const ORDINAL = `(?:${ORDINAL_DIGITS}|${ORDINAL_WORD})`;
 /** Nouns that a number names: "room 12". */
 export const NUMBERED = anyOf('chapter room flat unit level part page week year number');
 
+/** Near these, "12.30" is an amount. */
+export const MONEY =
+  /\b(?:pay|rent|fees?|bill|owes?|transfer|give|send|lend|save|withdraw|costs?)\b/;
+
 // Quick tests that most texts fail, which spare them the long patterns.
 export const WEEKDAY_CUE =
   /\b(?:(?:mon|tues?|weds?|thur?s?|fri|sat|sun)s?\b|(?!to|every)\w{3,7}day)/;

@@ -4,6 +4,7 @@ import {
   anyOf,
   BY,
   HOUR_WORD,
+  MONEY,
   MONTH,
   NUMBER,
   NUMBER_WORD,
@@ -17,6 +18,8 @@ import {
 const AT = `((?:at (?:about |around |approx )?|@ ?|around |${BY} ))?`;
 const HOUR = `(?:\\d\\d?|${HOUR_WORD})`;
 const HALF_DAY = '(?:[ap]\\.m\\.?|[ap]m)';
+/** A thumb hits the semicolon, or a keyboard adds a space. "Room 4: 10am" is still two things. */
+const COLON = '(?:[:;]| ?[:;] ?(?=0|1[3-9]|[2-5]\\d))';
 const ZONE = anyOf('utc gmt bst cet cest [ecmp][sd]t et pt ist aest jst');
 /** A time in another zone is not this clock's time, so it stays in the title. */
 const END = `(?: ?-?ish| sharp)?(?! ?(?:${HALF_DAY} )?${ZONE}\\b)`;
@@ -36,7 +39,7 @@ const foundTime = (time: NamedTime | null, needs: Needs) => time && found({ time
 
 // "930am", "9.30 pm", "at 9 30 pm"; without "at", "room 9 10am" is a room and a time.
 const withHalfDay = rule(
-  `${AT}(${HOUR})(?:(?:[:.]|(?<=at \\d\\d?) | (?=1[3-9]|[2-5]\\d))?(\\d\\d))? ?(${HALF_DAY}|(?<=\\d)[ap])${END}`,
+  `${AT}(${HOUR})(?:(?:${COLON}|\\.|(?<=at \\d\\d?) | (?=1[3-9]|[2-5]\\d))?(\\d\\d))? ?(${HALF_DAY}|(?<=\\d)[ap])${END}`,
   ([, at, hour = '', minute, halfDay = '']) => {
     const isOneLetter = halfDay.length === 1 && !minute;
     const needs = !isOneLetter ? 'nothing' : at ? 'closed' : 'preceded';
@@ -45,10 +48,13 @@ const withHalfDay = rule(
 );
 
 const withColon = rule(
-  `${AT}(\\d\\d?):(\\d\\d)(?::00| ?hrs|h)?${END}`,
-  ([, at, hour = '', minute]) => {
-    const mayBeVerse = !at && hour.length === 1 && Number(minute) % 5 !== 0;
-    return foundTime(timeNamed(hour, Number(minute)), mayBeVerse ? 'neighbour' : 'nothing');
+  `${AT}(\\d\\d?)(${COLON})(\\d\\d)(?::00| ?hrs|h)?${END}`,
+  ([, at, hour = '', colon = '', minute]) => {
+    const mayBeVerse = hour.length === 1 && Number(minute) % 5 !== 0;
+    const time = timeNamed(hour, Number(minute));
+    // "At 8; 40 chairs needed"
+    if (at) return foundTime(time, colon.length > 1 ? 'closed' : 'nothing');
+    return foundTime(time, colon === ':' && !mayBeVerse ? 'nothing' : 'neighbour');
   },
 );
 
@@ -56,7 +62,6 @@ const PRICING = /\b(?:sell|bid|priced?|valued?)\b/;
 const MEASURING = new RegExp(
   `\\b${anyOf('bake roast oven preheat thermostat heating wash')}\\b|${PRICING.source}`,
 );
-const MONEY = /\b(?:pay|rent|fees?|bill|owes?|transfer|give|send|lend|save|withdraw|costs?)\b/;
 
 // "at 5", "at five", "tomorrow 9"
 const hourAlone = rule(`${AT}(${HOUR})${END}`, ({ input, 1: at, 2: hour = '' }) => {
@@ -158,7 +163,7 @@ const range = rule(
 export const CLOCK_TIMES: Family[] = [
   { cue: /-|\b(?:to|until+|till?|through|thru|and) (?:\d|[otfsen])/, rules: [range] },
   { cue: /[ap]\.?m|\d ?[ap]\b/, rules: [withHalfDay] },
-  { cue: /:/, rules: [withColon] },
+  { cue: /[:;]/, rules: [withColon] },
   { cue: /clock|ish/, rules: [oClock] },
   { cue: new RegExp(`(?:^|\\W)${HOUR}(?:\\W|ish|$)`), rules: [hourAlone] },
   { cue: /\d[. ]?\d\d/, rules: [hourAndMinute] },

@@ -58,13 +58,14 @@ const everyPeriod = rule(
 const ADVERB = 'daily|everyday|nightly|weekly|fortnightly|monthly|quarterly|yearly|annual(?:ly)?';
 
 const adverb = rule(
-  `(repeat(?:s|ing|ed)? |recurring |once |on an? (?=\\w+ basis))?(?:(bi|semi|half)[ -]?)?(${ADVERB}|(hourly))(?: basis)?(?=( (?:reminder|alarm|alert|event|meeting|appointment|call|stand-?up|class))?)`,
-  ({ input, 1: lead, 2: prefix, 3: word = '', 4: hourly, 5: noun }) => {
+  `(repeat(?:s|ing|ed)? |recurring |once |on an? (?=\\w+ basis))?(?:(bi|semi|half)[ -]?)?(${ADVERB}|(?:(\\d\\d?)[ -])?(hourly))(?: basis)?(?=( (?:reminder|alarm|alert|event|meeting|appointment|call|stand-?up|class))?)`,
+  ({ input, 1: lead, 2: prefix, 3: word = '', 4: hours = '1', 5: hourly, 6: noun }) => {
     // "Weekly review" is a name, and "set a weekly reminder" a request.
     const isPlain =
       (lead && !lead.startsWith('recurring')) || (noun && ASKS_TO_SCHEDULE.test(input));
     const needs = isPlain ? 'nothing' : 'closed';
-    if (hourly) return found({ withinDay: { stepMinutes: 60 } }, needs);
+    if (hourly)
+      return found({ withinDay: { stepMinutes: Math.max(1, Number(hours)) * 60 } }, needs);
     if (word === 'nightly') return found({ implied: 'daily', parts: [partNamed(word)] }, needs);
     if (!prefix) return everyPeriods(1, word, needs);
     if (/^[ya]/.test(word)) return everyPeriods(6, 'months', needs);
@@ -112,9 +113,9 @@ const SPREAD_OVER_WEEK = [
 ];
 
 const timesPerPeriod = rule(
-  `(?:${TIMES}|(${NUMBER}) (?:days|nights))(?:(?: (?:an?|per|each|every) |/)(${PERIOD}|hour)| (${ADVERB}))`,
-  ([, twice, thrice, times, days, named, period = named ?? '']) => {
-    const count = countNamed(twice, thrice, times ?? days);
+  `(?:${TIMES}|(${NUMBER}) (?:days|nights)|x ?(\\d+))(?:(?: (?:an?|per|each|every) |/|(?<=x) (?=day))(${PERIOD}|hour)| (${ADVERB}))`,
+  ([, twice, thrice, times, days, after, named, period = named ?? '']) => {
+    const count = countNamed(twice, thrice, times ?? days ?? after);
     if (count === 7 && period.startsWith('w')) return found(every('daily'));
     if (count === 1 && period !== 'hour') return everyPeriods(1, period);
     if (/^[de]/.test(period) && count > 1 && count <= TIMES_PER_DAY_LIMIT)
