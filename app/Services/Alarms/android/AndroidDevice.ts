@@ -7,6 +7,7 @@ import type { Clock } from '@Types/time';
 import { JournalDelivery } from '../shared/JournalDelivery';
 import type { NotificationPermission } from '../shared/notificationPermission';
 import { newTestPlan } from '../shared/testAlarm';
+import { watchAlerts } from '../shared/watchAlerts';
 
 /** The bridge copies every field, so an alert is cut down to what names it. */
 const bare = ({ taskId, occurrenceAt }: OccurrenceRef): OccurrenceRef => ({ taskId, occurrenceAt });
@@ -68,16 +69,7 @@ export class AndroidDevice implements AlarmDevice {
   }
 
   onAlerts(listener: (alerts: Alert[]) => void): () => void {
-    let listening = true;
-    const report = () => {
-      this.native.screenAlerts().then((alerts) => listening && listener(alerts), console.warn);
-    };
-    const changes = this.native.addListener('onChange', report);
-    report();
-    return () => {
-      listening = false;
-      changes.remove();
-    };
+    return watchAlerts(this.native, () => this.native.screenAlerts(), listener);
   }
 
   async catchUp(): Promise<void> {

@@ -12,6 +12,7 @@ import { GRANTED } from '../shared/InMemoryDevice';
 import { JournalDelivery } from '../shared/JournalDelivery';
 import type { NotificationPermission } from '../shared/notificationPermission';
 import { newTestPlan } from '../shared/testAlarm';
+import { watchAlerts } from '../shared/watchAlerts';
 import { registerButtons } from './buttons';
 import { commandSender, type Send } from './commands';
 import { sentPlan } from './sentPlan';
@@ -94,16 +95,7 @@ export class IosDevice implements AlarmDevice {
   }
 
   onAlerts(listener: (alerts: Alert[]) => void): () => void {
-    let listening = true;
-    const report = () => {
-      this.screenAlerts().then((alerts) => listening && listener(alerts), console.warn);
-    };
-    const changes = this.native.addListener('onChange', report);
-    report();
-    return () => {
-      listening = false;
-      changes.remove();
-    };
+    return watchAlerts(this.native, () => this.screenAlerts(), listener);
   }
 
   async catchUp(): Promise<void> {
