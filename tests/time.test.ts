@@ -1,3 +1,6 @@
+import { execFileSync } from 'node:child_process';
+
+import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 
 import { clampedDay, dayOfMonth, monthIn, monthOf, nextFullHour, weekdayOf } from '@Planner/time';
@@ -18,6 +21,21 @@ test('month, date and weekday agree with the calendar from 1900 to 2200', () => 
     }),
     { numRuns: 2000 },
   );
+});
+
+test.each([
+  ['Pacific/Kiritimati', 1994, ['1994-12-01', '1994-12-01', '1994-12-30']],
+  ['Pacific/Apia', 2011, ['2011-12-01', '2011-12-01', '2011-12-30']],
+])('a device in %s knows the December of %i, which lost a day there', (TZ, year, expected) => {
+  // A running process cannot change its zone from inside Jest.
+  const contents = `import { firstDayOf } from '@Planner/time/index';
+    import { firstWorkdayOf, lastWorkdayOf } from '@Planner/time/workdays';
+    const finders = [firstDayOf, firstWorkdayOf, lastWorkdayOf];
+    console.log(JSON.stringify(finders.map((find) => find(${monthIn(year, 11)}))));`;
+  const stdin = { contents, resolveDir: __dirname };
+  const input = buildSync({ stdin, bundle: true, write: false }).outputFiles[0].text;
+  const options = { input, env: { ...process.env, TZ }, timeout: 120_000 };
+  expect(JSON.parse(execFileSync(process.execPath, ['-'], options)).map(dayText)).toEqual(expected);
 });
 
 test('the 31st clamps to the last day of a short month', () => {

@@ -29,11 +29,14 @@ export const weekdayOf = (day: Day): number => ((day % 7) + 11) % 7;
 export const comingWeekday = (from: Day, weekday: number): Day =>
   from + ((weekday - weekdayOf(from) + 7) % 7);
 
-/** Counted from noon in mid-month, so that the device's zone cannot shift a day. */
-const MID_JANUARY_1970 = new Date(1970, 0, 15, 12);
+/**
+ * A stand-in for that date, for date-fns, which counts in the device's zone. Noon is clear of clock
+ * changes. The calendar repeats every 400 years, and 2000 years on no zone skips a day, as Samoa did.
+ */
+export const noonOn = (month: Month, date: number): Date => new Date(1970 + 2000, month, date, 12);
 
 export const firstDayOf = memoize((month: Month): Day =>
-  differenceInCalendarDays(addMonths(MID_JANUARY_1970, month), MID_JANUARY_1970),
+  differenceInCalendarDays(addMonths(noonOn(0, 1), month), noonOn(0, 1)),
 );
 
 export function monthOf(day: Day): Month {
