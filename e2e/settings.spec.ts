@@ -27,6 +27,7 @@ test('check 10: dark applies to every screen at once, and survives a restart wit
   await app.tap('Dark');
   for (const tab of ['settings', 'analytics', 'calendar', 'today']) {
     await app.tab(tab);
+    await (tab === 'analytics' ? app.text('Most missed') : app.rows()).first().waitFor();
     expect(await ground(page)).toBe(CHARCOAL);
   }
   await app.tap('Add task');
@@ -71,7 +72,8 @@ async function everyScreen(app) {
   for (const tab of ['today', 'calendar', 'analytics']) {
     await app.tab(tab);
     seen.push((await app.rows().allTextContents()).slice(0, 6));
-    seen.push(await app.page.getByTestId(/^(day-\d|stat-|colour-tally)/).allTextContents());
+    const figures = app.page.getByTestId(/^(day-\d|stat-|colour-tally)/);
+    seen.push(await figures.filter({ visible: true }).allTextContents());
   }
   return [seen, await app.armed()];
 }
