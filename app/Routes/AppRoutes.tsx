@@ -23,6 +23,10 @@ import { useAlarmRoutes } from './useAlarmRoutes';
 
 const PAGE_TITLE = { formatter: () => 'Planner' };
 
+/** A module loads when it is first named. The editor's does while the person is reading Today. */
+const loadEditor = () => TaskEditorScreen;
+const LOAD_EDITOR_MS = 300;
+
 export function AppRoutes() {
   const theme = useNavigationTheme();
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
@@ -41,11 +45,12 @@ export function AppRoutes() {
         onReady={() => {
           setReady(true);
           void BootSplash.hide({ fade: true });
+          setTimeout(loadEditor, LOAD_EDITOR_MS);
         }}
       >
         <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
           <Stack.Screen name="Tabs" getComponent={() => Tabs} />
-          <Stack.Screen name="TaskEditor" getComponent={() => TaskEditorScreen} />
+          <Stack.Screen name="TaskEditor" getComponent={loadEditor} />
           <Stack.Screen name="Search" getComponent={() => SearchScreen} />
           <Stack.Screen name="History" getComponent={() => SeriesHistoryScreen} />
           <Stack.Screen name="ColourNames" getComponent={() => ColourNamesScreen} />
