@@ -96,7 +96,7 @@ const byCreation: Order<Task> = (a, b) => a.createdAt - b.createdAt || compareTe
 export const byDueTime: Order<Occurrence> = (a, b) =>
   a.dueAt - b.dueAt || byCreation(a.task, b.task) || a.occurrenceAt - b.occurrenceAt;
 
-/** One task at one time of day. */
+/** One task's occurrences in the window, at each of its times of day. */
 interface Track {
   history: TaskHistory;
   window: Expansion;
@@ -105,22 +105,24 @@ interface Track {
 const byTaskCreation: Order<Track> = (a, b) => byCreation(a.history.task, b.history.task);
 
 /** Runs for every dot of the calendar, so it is plain loops that only add. */
-function addTrack(track: Track, minute: number, lists: Occurrence[][], firstDay: Day): void {
-  const { history } = track;
-  const { task, hasStates } = history;
-  const { days, cycle, from, to } = track.window;
-  const step = cycle * MINUTES_PER_DAY;
-  for (let index = 0; index < days.length; index++) {
-    let at = (days[index] as Day) * MINUTES_PER_DAY + minute;
-    let offset = (days[index] as Day) - firstDay;
-    if (at < from) {
-      at += step;
-      offset += cycle;
-    }
-    for (; at < to; at += step, offset += cycle) {
-      const list = lists[offset] as Occurrence[];
-      const state = hasStates ? history.stateAt(at) : undefined;
-      if (state === undefined || (state.status !== 'skipped' && state.overrideAt === null)) {
+function addMinute(tracks: Track[], minute: number, lists: Occurrence[][], firstDay: Day): void {
+  for (let place = 0; place < tracks.length; place++) {
+    const { history, window } = tracks[place] as Track;
+    const { task, hasStates } = history;
+    const { days, cycle, from, to } = window;
+    const step = cycle * MINUTES_PER_DAY;
+    for (let index = 0; index < days.length; index++) {
+      const day = days[index] as Day;
+      let at = day * MINUTES_PER_DAY + minute;
+      let offset = day - firstDay;
+      if (at < from) {
+        at += step;
+        offset += cycle;
+      }
+      for (; at < to; at += step, offset += cycle) {
+        const state = hasStates ? history.stateAt(at) : undefined;
+        if (state && (state.status === 'skipped' || state.overrideAt !== null)) continue;
+        const list = lists[offset] as Occurrence[];
         list[list.length] = { task, occurrenceAt: at, dueAt: at, state };
       }
     }
@@ -139,20 +141,22 @@ export function occurrencesByDay(
   const offRule: Occurrence[] = [];
 
   // Filling the days a minute at a time leaves every list sorted.
-  const tracksAt = new Array<Track[] | undefined>(MINUTES_PER_DAY);
-  for (const history of histories) {
+  const tracksAt = new Array<Track[]>(MINUTES_PER_DAY);
+  histories.forEach((history) => {
     if (history.hasStates) collectOffRule(history, from, to, offRule);
     const window = expand(history.task, from, to);
-    if (window.days.length === 0) continue;
-    for (const minute of window.minutes) {
-      const tracks = tracksAt[minute];
-      if (tracks) insertSorted(tracks, { history, window }, byTaskCreation);
-      else tracksAt[minute] = [{ history, window }];
+    if (window.days.length === 0) return;
+    const track = { history, window };
+    const { minutes } = window;
+    for (let index = 0; index < minutes.length; index++) {
+      const tracks = tracksAt[minutes[index] as number];
+      if (!tracks) tracksAt[minutes[index] as number] = [track];
+      else tracks[tracks.length] = track;
     }
-  }
-  tracksAt.forEach((tracks, minute) => {
-    for (const track of tracks as Track[]) addTrack(track, minute, days, firstDay);
   });
+  tracksAt.forEach((tracks, minute) =>
+    addMinute(tracks.length > 1 ? tracks.sort(byTaskCreation) : tracks, minute, days, firstDay),
+  );
   for (const occurrence of offRule) {
     insertSorted(days[dayOf(occurrence.dueAt) - firstDay] as Occurrence[], occurrence, byDueTime);
   }
