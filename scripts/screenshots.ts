@@ -19,16 +19,19 @@ for (const theme of ['dark', 'light']) {
     await shoot('calendar');
 
     await app.tab('analytics');
-    await app.text('Wed').waitFor();
+    await app.text('Most missed').last().waitFor();
     await shoot('analytics');
 
     await app.tab('today');
     await app.tap('Add task');
+    await app.tap(/^Colour/);
     await app.tap('Red');
+    await app.sheet.waitFor({ state: 'detached' });
     await app.title.fill('Pay rent tomorrow 9am monthly');
     await shoot('editor');
 
-    await app.reload();
+    await app.tap('Back');
+    await app.tap('Discard');
     await app.jumpTo('2027-01-06T14:30');
     await app.alarm.waitFor();
     await shoot('alarm');
