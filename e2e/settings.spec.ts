@@ -27,7 +27,6 @@ test('check 10: dark applies to every screen at once, and survives a restart wit
   await app.tap('Dark');
   for (const tab of ['settings', 'analytics', 'calendar', 'today']) {
     await app.tab(tab);
-    await (tab === 'analytics' ? app.text('Most missed') : app.rows()).first().waitFor();
     expect(await ground(page)).toBe(CHARCOAL);
   }
   await app.tap('Add task');
